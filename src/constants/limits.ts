@@ -1,0 +1,18 @@
+export const TARGET_DEG = 5;
+export const BEARING_DOWN_DEG = -3;
+/** A peak under this is no lift at all. */
+export const MIN_LIFT_DEG = 1;
+
+/** Longer than this between two frames is a gap in the signal. */
+export const GAP_MS = 500;
+/** Longer than this without a frame is a drop. */
+export const SILENCE_MS = 5000;
+export const CONNECT_ATTEMPTS = 3;
+export const LIVE_WINDOW_MS = 15_000;
+
+export const BATTERY_WARN_PCT = 15;
+export const BATTERY_BLOCK_PCT = 5;
+
+/** In UTF-16 units, as both JavaScript and the Firestore rules count. */
+export const NOTE_MAX_LENGTH = 500;
+export const NICKNAME_MAX_LENGTH = 40;

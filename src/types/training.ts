@@ -1,0 +1,86 @@
+import type { Observable } from '../utils/observable';
+import type { Routine, ScoredRep } from './records';
+import type { Stoppable } from './system';
+
+export type Cue =
+  /** The baseline at the start or after a pause. */
+  | 'keepStill'
+  | 'lift'
+  | 'hold'
+  | 'relax'
+  /** The countdown to the next lift. */
+  | 'stayRelaxed'
+  /** Not back at rest: a new baseline is being taken. */
+  | 'letGo';
+
+export type PauseReason =
+  'asked' | 'leftApp' | 'silence' | 'weakSignal' | 'trainerRestarted';
+
+export type Stage =
+  | {
+      kind: 'running';
+      cue: Cue;
+      /** Whole seconds left of the hold or the rest; null during a baseline. */
+      secondsLeft: number | null;
+      canStartAnyway: boolean;
+    }
+  | { kind: 'paused'; reason: PauseReason }
+  | { kind: 'saving' }
+  | { kind: 'saveFailed'; message: string }
+  | { kind: 'saved'; sessionId: string }
+  /** Ended before the first rep, so nothing was saved. */
+  | { kind: 'empty' };
+
+/** Changes about once a second, never with each frame. */
+export interface TrainingState {
+  routine: Routine;
+  stage: Stage;
+  reps: readonly ScoredRep[];
+  /** The latest hold was lost to the radio, and will be repeated. */
+  lastHoldUnmeasured: boolean;
+  /** Why storing after a rep failed, until a later save succeeds. */
+  storageError: string | null;
+}
+
+export interface Sample {
+  tMs: number;
+  angleTenths: number;
+}
+
+export interface LiftPoint {
+  tMs: number;
+  liftDeg: number;
+}
+
+export interface Span {
+  fromMs: number;
+  toMs: number;
+}
+
+/** Changes with each frame. Times are on the samples' timeline. */
+export interface LiveSignal {
+  /** Unsmoothed. Null after 0.5 s without a frame. */
+  liftDeg: number | null;
+  nowMs: number;
+  /** The last `LIVE_WINDOW_MS`, oldest first. A point never changes once added. */
+  points: readonly LiftPoint[];
+  /** Holds that touch the window. The same array until one comes, goes or is cut. */
+  holds: readonly Span[];
+}
+
+export interface TrainingService extends Stoppable {
+  /** Null between sessions. */
+  state: Observable<TrainingState | null>;
+  signal: Observable<LiveSignal>;
+  start: (routine: Routine) => void;
+  startAnyway: () => void;
+  pause: () => void;
+  resume: () => void;
+  /** Saves the finished reps, from a running or a paused session. */
+  end: () => void;
+  retrySave: () => void;
+  /** Drops the session and its stored recording; `state` becomes null. */
+  discard: () => Promise<void>;
+  /** Puts away a saved or empty session; `state` becomes null. */
+  dismiss: () => void;
+}
