@@ -48,7 +48,7 @@ module.exports = {
   rules: {
     'import/no-restricted-paths': ['error', { zones }],
     'no-empty': 'error',
-    curly: 'off',
+    curly: ['error', 'multi-line'],
   },
   overrides: [
     {
@@ -85,7 +85,7 @@ module.exports = {
     },
     {
       files: ['*.test.*', 'testing/**'],
-      env: { jest: true },
+      env: { jest: true, node: true },
       rules: { 'import/no-restricted-paths': 'off' },
     },
   ],

@@ -1,19 +1,28 @@
-const ignored = ['/node_modules/', '<rootDir>/build/'];
+const preset = require('@react-native/jest-preset');
 
-// These packages ship only ES modules or Flow, which Jest has to compile.
-const transformIgnorePatterns = [
-  'node_modules/(?!(react-native|@react-native|@react-navigation|@notifee|expo|react-redux|immer|@reduxjs))',
-];
+const common = {
+  transform: { ...preset.transform, '\\.mjs$': 'babel-jest' },
+  // These packages ship only ES modules or Flow, which Jest has to compile.
+  transformIgnorePatterns: [
+    'node_modules/(?!(react-native|@react-native|@react-navigation|@notifee|expo|react-redux|immer|@reduxjs|d3-))',
+  ],
+  modulePathIgnorePatterns: ['<rootDir>/build/', '<rootDir>/functions/'],
+};
 
 module.exports = {
   watchman: false,
+  testTimeout: 60_000,
   projects: [
     {
+      ...common,
       displayName: 'unit',
       preset: '@react-native/jest-preset',
-      testMatch: ['**/*.test.ts?(x)'],
-      testPathIgnorePatterns: [...ignored, '\\.(emulator|phone)\\.test\\.'],
-      transformIgnorePatterns,
+      testMatch: ['**/*.test.ts?(x)', '!**/*.(emulator|phone).test.*'],
+    },
+    {
+      ...common,
+      displayName: 'emulator',
+      testMatch: ['**/*.emulator.test.ts'],
     },
   ],
 };

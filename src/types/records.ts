@@ -81,6 +81,15 @@ export interface Session extends OwnedRecord, SessionDraft {
   deleted: false;
 }
 
+export interface DeletedSession extends OwnedRecord {
+  deleted: true;
+}
+
+export type AnyRecord = Profile | Device | Session | DeletedSession;
+export type Collection = 'profile' | 'devices' | 'sessions';
+/** Both its key on the phone and its place under `users/{uid}`. */
+export type RecordPath = `${Collection}/${string}`;
+
 /** Immutable. A part that has not changed keeps its identity. */
 export interface RecordSnapshot {
   profile: Profile | null;
@@ -106,6 +115,8 @@ export interface RecordService {
   pairDevice: (facts: DeviceFacts) => Promise<void>;
   updateDevice: (changes: Partial<DeviceFacts>) => Promise<void>;
   forgetDevice: () => Promise<void>;
+  /** Two phones may each have paired one. The later pairing stays. */
+  forgetRivalDevices: () => Promise<void>;
   saveSession: (draft: SessionDraft, samples: Uint8Array) => Promise<void>;
   discardRecording: (id: string) => Promise<void>;
   /** Closes the recordings that a killed app left behind, and returns them. */

@@ -16,15 +16,17 @@ export type RadioAccess = 'checking' | 'unasked' | 'ready' | RadioProblem;
 
 export interface NearbyTrainer {
   bleId: string;
-  name: string;
+  name: string | null;
   rssi: number | null;
 }
 
 export type Connection =
   | { kind: 'idle' }
   | { kind: 'connecting'; attempt: number }
+  /** Scanning for the trainer with her serial. */
+  | { kind: 'searching' }
   /** Frames are arriving, and `battery` is from the latest. */
-  | { kind: 'connected'; battery: number }
+  | { kind: 'connected'; battery: number; damagedFrames: number }
   /** Every attempt has failed. */
   | { kind: 'failed' };
 
@@ -36,23 +38,21 @@ export type Pairing =
   | { kind: 'pairing' | 'paired'; trainer: NearbyTrainer }
   | { kind: 'pairFailed'; trainer: NearbyTrainer; message: string };
 
-export interface TrainerService extends Stoppable {
+export interface RadioService extends Stoppable {
   access: Observable<RadioAccess>;
   connection: Observable<Connection>;
   pairing: Observable<Pairing>;
   /** Raises the system's prompt. */
   requestAccess: () => Promise<void>;
+  recheckAccess: () => Promise<void>;
   /** Opens the system settings that remedy the current problem. */
   openSettings: () => Promise<void>;
   startScan: () => void;
   pair: (trainer: NearbyTrainer) => void;
   /** Ends a scan or a pairing under way; `pairing` becomes idle. */
   leavePairing: () => void;
-  /** Starts a round of attempts, unless connected or already trying. */
+  /** Tries the stored address, then looks for her serial. */
   connect: () => void;
-  forget: () => Promise<void>;
-  /** The battery in the next frame, or null if the trainer is silent. */
-  readBattery: () => Promise<number | null>;
   /** Valid frames from her own trainer, across reconnections. */
   onFrame: (listener: (frame: Frame) => void) => Unsubscribe;
 }

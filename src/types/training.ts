@@ -16,14 +16,15 @@ export type Cue =
 export type PauseReason =
   'asked' | 'leftApp' | 'silence' | 'weakSignal' | 'trainerRestarted';
 
+export interface Prompt {
+  cue: Cue;
+  /** Whole seconds left of the hold or the rest; null during a baseline. */
+  secondsLeft: number | null;
+  canStartAnyway: boolean;
+}
+
 export type Stage =
-  | {
-      kind: 'running';
-      cue: Cue;
-      /** Whole seconds left of the hold or the rest; null during a baseline. */
-      secondsLeft: number | null;
-      canStartAnyway: boolean;
-    }
+  | ({ kind: 'running' } & Prompt)
   | { kind: 'paused'; reason: PauseReason }
   | { kind: 'saving' }
   | { kind: 'saveFailed'; message: string }
@@ -31,13 +32,15 @@ export type Stage =
   /** Ended before the first rep, so nothing was saved. */
   | { kind: 'empty' };
 
+/** Null from a cue to its verdict, so that an old one is not taken for this rep's. */
+export type HoldOutcome = 'scored' | 'unmeasured' | null;
+
 /** Changes about once a second, never with each frame. */
 export interface TrainingState {
   routine: Routine;
   stage: Stage;
   reps: readonly ScoredRep[];
-  /** The latest hold was lost to the radio, and will be repeated. */
-  lastHoldUnmeasured: boolean;
+  lastHold: HoldOutcome;
   /** Why storing after a rep failed, until a later save succeeds. */
   storageError: string | null;
 }

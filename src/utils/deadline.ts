@@ -1,11 +1,5 @@
 import type { Clock } from '../types/system';
 
-export class DeadlineError extends Error {
-  constructor(ms: number) {
-    super(`No answer within ${ms / 1000} s.`);
-  }
-}
-
 /** Rejects when the time is up. The work itself goes on: its result is dropped. */
 export function withDeadline<T>(
   clock: Clock,
@@ -13,7 +7,9 @@ export function withDeadline<T>(
   work: Promise<T>,
 ): Promise<T> {
   return new Promise((resolve, reject) => {
-    const cancel = clock.after(ms, () => reject(new DeadlineError(ms)));
+    const cancel = clock.after(ms, () =>
+      reject(new Error(`No answer within ${ms / 1000} s.`)),
+    );
     work.finally(cancel).then(resolve, reject);
   });
 }

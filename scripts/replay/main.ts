@@ -1,0 +1,48 @@
+import { resolve } from 'node:path';
+import { draftSession } from '../../src/domain/engine/sessionDraft';
+import { encodeSamples } from '../../src/domain/sampleBlob';
+import type { Session } from '../../src/types/records';
+import { errorMessage } from '../../src/utils/errorMessage';
+import { playTrace } from './playTrace';
+import { readTrace } from './traceFile';
+
+function replay(
+  path: string,
+): (Session & { sampleCount: number; sampleBytes: number }) | null {
+  const engine = playTrace(readTrace(path));
+  // A trace has no owner or date. Fixed ones keep the output the same each run.
+  const draft = draftSession(engine, {
+    id: 'replay',
+    deviceId: 'replay',
+    startedAt: 0,
+  });
+  return (
+    draft && {
+      ...draft,
+      userId: 'replay',
+      notes: '',
+      syncState: 'local',
+      updatedAt: 0,
+      deleted: false,
+      sampleCount: engine.samples.length,
+      sampleBytes: encodeSamples(engine.samples).length,
+    }
+  );
+}
+
+const files = process.argv.slice(2);
+if (files.length === 0) {
+  console.error('Usage: npm run -s replay -- trace.json [more.json …]');
+  process.exitCode = 1;
+}
+for (const file of files) {
+  try {
+    // npm runs scripts from the project's root, wherever the command was typed.
+    console.log(
+      JSON.stringify(replay(resolve(process.env.INIT_CWD ?? '.', file))),
+    );
+  } catch (error) {
+    console.error(`${file}: ${errorMessage(error)}`);
+    process.exitCode = 1;
+  }
+}

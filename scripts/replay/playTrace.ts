@@ -1,0 +1,57 @@
+import { GAP_MS } from '../../src/constants/limits';
+import { SessionEngine } from '../../src/domain/engine/sessionEngine';
+import {
+  decodeFrame,
+  encodeFrame,
+  trainerElapsed,
+} from '../../src/domain/protocol';
+import type { Frame } from '../../src/types/trainer';
+import type { Trace } from './traceFile';
+
+const LOOK_AHEAD = 5;
+
+/** How long after `previous` a frame arrives: 0 if it is out of sequence. */
+function arrivalStep(
+  previous: Frame,
+  frame: Frame,
+  following: Frame[],
+): number {
+  const stepTo = (next: Frame): number =>
+    trainerElapsed(previous.tMs, next.tMs);
+  const step = stepTo(frame);
+  const traceGoesBack = following.some(
+    next => stepTo(next) > 0 && stepTo(next) < step - GAP_MS,
+  );
+  return step <= 0 || traceGoesBack ? 0 : step;
+}
+
+export function playTrace(trace: Trace): SessionEngine {
+  const frames = trace.frames
+    .map(([seq, tMs, angleTenths, battery]) =>
+      decodeFrame(encodeFrame({ seq, tMs, angleTenths, battery })),
+    )
+    .filter(frame => frame !== null);
+  const engine = new SessionEngine(trace.routine, 0);
+  const is = (kind: string): boolean => engine.status.kind === kind;
+  let at = 0;
+  let previous = frames[0];
+
+  frames.forEach((frame, i) => {
+    const step = arrivalStep(
+      previous,
+      frame,
+      frames.slice(i + 1, i + 1 + LOOK_AHEAD),
+    );
+    const arrivesAt = at + step;
+    while (is('running') && at + engine.msUntilDue(at) < arrivesAt) {
+      at += engine.msUntilDue(at);
+      engine.tick(at);
+    }
+    at = arrivesAt;
+    if (step > 0 || is('paused')) previous = frame;
+    engine.resume(at);
+    engine.frame(frame, at);
+  });
+  engine.end(at);
+  return engine;
+}

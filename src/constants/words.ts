@@ -1,0 +1,24 @@
+import type { Fault, Routine } from '../types/records';
+import type { Cue } from '../types/training';
+
+export const CUE_WORDS: Record<Cue, string> = {
+  keepStill: 'Keep still',
+  lift: 'Lift',
+  hold: 'Hold',
+  relax: 'Relax',
+  stayRelaxed: 'Stay relaxed',
+  letGo: 'Let go fully and keep still',
+};
+
+export const ROUTINE_NAMES: Record<Routine, string> = {
+  quick: 'Quick training',
+  standard: 'Standard training',
+  test: 'Self-Test',
+};
+
+export const FAULT_NAMES: Record<Fault, string> = {
+  none: 'Correct',
+  bearingDown: 'Bearing down',
+  weakHold: 'Weak hold',
+  tooShort: 'Too short',
+};

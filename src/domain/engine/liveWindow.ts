@@ -1,0 +1,72 @@
+import { LIVE_WINDOW_MS } from '../../constants/limits';
+import type { LiftPoint, LiveSignal, Span } from '../../types/training';
+import type { SessionEngine } from './sessionEngine';
+
+export const NO_SIGNAL: LiveSignal = {
+  liftDeg: null,
+  nowMs: 0,
+  points: [],
+  holds: [],
+};
+
+/** Follows an engine and keeps its last few seconds, at a constant cost a frame. */
+export class LiveWindow {
+  private readonly engine: SessionEngine;
+  private samplesSeen = 0;
+  private points: readonly LiftPoint[] = [];
+  private holds: readonly Span[] = [];
+  private openBand: Span | null = null;
+  private shown = NO_SIGNAL;
+
+  constructor(engine: SessionEngine) {
+    this.engine = engine;
+  }
+
+  read(at: number): LiveSignal {
+    const { nowMs } = this.engine;
+    this.followSamples(nowMs - LIVE_WINDOW_MS);
+    this.followHolds(nowMs - LIVE_WINDOW_MS);
+    const latestDeg = this.points[this.points.length - 1]?.liftDeg ?? 0;
+    const { points, holds, shown } = this;
+    const liftDeg = this.engine.hasSignal(at) ? latestDeg : null;
+    // Frames move the line. The clock moves it only while there are none.
+    const moved =
+      points !== shown.points || (liftDeg === null && nowMs !== shown.nowMs);
+    if (moved || liftDeg !== shown.liftDeg || holds !== shown.holds) {
+      this.shown = { liftDeg, nowMs, points, holds };
+    }
+    return this.shown;
+  }
+
+  private followSamples(oldestMs: number): void {
+    const { samples, baselineTenths } = this.engine;
+    if (samples.length === this.samplesSeen || baselineTenths === null) return;
+    const added = samples
+      .slice(this.samplesSeen)
+      .map(({ tMs, angleTenths }) => ({
+        tMs,
+        liftDeg: (angleTenths - baselineTenths) / 10,
+      }));
+    this.samplesSeen = samples.length;
+    this.points = this.points
+      .filter(point => point.tMs >= oldestMs)
+      .concat(added);
+  }
+
+  private followHolds(oldestMs: number): void {
+    const { openHold, nowMs } = this.engine;
+    const drawn = this.openBand;
+    if (openHold?.cueMs === drawn?.fromMs) return;
+    const earlier = this.holds.filter(
+      hold => hold !== drawn && hold.toMs >= oldestMs,
+    );
+    this.openBand = openHold && {
+      fromMs: openHold.cueMs,
+      toMs: openHold.cueMs + openHold.plannedMs,
+    };
+    if (this.openBand) this.holds = [...earlier, this.openBand];
+    else if (drawn && drawn.toMs > nowMs) {
+      this.holds = [...earlier, { ...drawn, toMs: nowMs }];
+    }
+  }
+}

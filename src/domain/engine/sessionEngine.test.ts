@@ -1,0 +1,197 @@
+import { playTrace } from '../../../scripts/replay/playTrace';
+import {
+  asFrame,
+  goodLift,
+  level,
+  sessionOf,
+  traceOf,
+} from '../../../testing/traces';
+import { LiveWindow } from './liveWindow';
+import { SessionEngine } from './sessionEngine';
+
+/** An engine and a way to feed it the trace's frames up to a time. */
+function begin(trace) {
+  const engine = new SessionEngine(trace.routine, 0);
+  const waiting = trace.frames.map(asFrame).reverse();
+  const until = ms => {
+    while (waiting.at(-1)?.tMs <= ms) {
+      engine.frame(waiting.at(-1), waiting.pop().tMs);
+    }
+    engine.tick(ms);
+    return engine.status;
+  };
+  return { engine, until };
+}
+
+const goodLifts = (count, options) =>
+  traceOf(Array(count).fill(goodLift), options);
+
+test('cues follow the timetable', () => {
+  const { until } = begin(goodLifts(2));
+  expect(
+    [2950, 3000, 4000, 7950, 8000, 14_950, 15_000, 18_000]
+      .map(until)
+      .map(s => `${s.cue} ${s.secondsLeft}`),
+  ).toEqual([
+    'keepStill null',
+    'lift 5',
+    'hold 4',
+    'hold 1',
+    'relax 10',
+    'relax 4',
+    'stayRelaxed 3',
+    'lift 5',
+  ]);
+});
+
+test('the baseline waits for a steady block', () => {
+  const { until } = begin(
+    traceOf([level(0)], { posture: ms => Math.min(ms / 100, 30) }),
+  );
+  expect(until(5950).cue).toBe('keepStill');
+  expect(until(6000).cue).toBe('lift');
+});
+
+test('she may start anyway after 15 s of fidgeting, and not before', () => {
+  const { engine, until } = begin(
+    goodLifts(2, { posture: ms => 30 + 4 * Math.sin(ms / 200) }),
+  );
+  until(14_950);
+  engine.startAnyway(14_950);
+  expect(until(15_000)).toMatchObject({
+    cue: 'keepStill',
+    canStartAnyway: true,
+  });
+  engine.startAnyway(15_000);
+  expect(engine.status.cue).toBe('lift');
+});
+
+test('silence greys the gauge at 0.5 s and pauses after 5 s', () => {
+  const { engine, until } = begin(goodLifts(2, { missing: ms => ms > 10_000 }));
+  until(10_000);
+  expect([engine.hasSignal(10_499), engine.hasSignal(10_500)]).toEqual([
+    true,
+    false,
+  ]);
+  expect(until(15_000).kind).toBe('running');
+  expect(until(15_001)).toEqual({ kind: 'paused', reason: 'silence' });
+  expect(engine.reps).toHaveLength(1);
+});
+
+test('every third unmeasured rep pauses for a weak signal', () => {
+  const { engine, until } = begin(
+    goodLifts(4, { missing: ms => ms % 15_000 > 4000 && ms % 15_000 < 6000 }),
+  );
+  expect(until(38_000).kind).toBe('running');
+  expect(until(40_000)).toEqual({ kind: 'paused', reason: 'weakSignal' });
+  expect(engine.reps).toEqual([]);
+});
+
+test.each([
+  [7950, []],
+  [8000, [{ holdSec: 4.5 }]],
+  [8300, [{ holdSec: 4.8 }]],
+])('End at %d ms closes the window there', (ms, reps) => {
+  const { engine, until } = begin(traceOf([level(8, 500, 5500)]));
+  until(ms);
+  engine.end(ms);
+  expect(engine.reps).toMatchObject(reps);
+});
+
+test('an interruption in the grace second keeps a settled verdict and repeats an open one', () => {
+  const repsAfterCall = movement => {
+    const { engine, until } = begin(traceOf([movement], { routine: 'test' }));
+    until(6050);
+    engine.pause('leftApp', 6050);
+    return engine.reps.map(rep => rep.fault);
+  };
+  expect(repsAfterCall(level(8, 200, 3200))).toEqual(['none']);
+  expect(repsAfterCall(level(8, 800, 3800))).toEqual([]);
+});
+
+test('paused time is left out, and the hold that was cut off is repeated', () => {
+  const { engine, until } = begin(goodLifts(2));
+  until(20_000);
+  engine.pause('asked', 20_000);
+  engine.resume(80_000);
+  for (const frame of goodLifts(1, { posture: () => 50 }).frames.map(asFrame)) {
+    engine.frame({ ...frame, tMs: frame.tMs + 80_000 }, frame.tMs + 80_000);
+  }
+  expect(engine.reps[1]).toMatchObject({
+    index: 1,
+    cueMs: 23_050,
+    baselineDeg: 50,
+    fault: 'none',
+  });
+  expect(engine.nowMs).toBe(38_050);
+});
+
+test.each([-9000, 60_000])(
+  'the fifth frame in a row that is %d ms off means a restart',
+  jumpMs => {
+    const { engine, until } = begin(goodLifts(1));
+    until(10_000);
+    const kinds = [50, 100, 150, 200, 250].map(ms => {
+      engine.frame(asFrame([0, 10_000 + jumpMs + ms, 300, 90]), 10_000 + ms);
+      return engine.status.reason ?? 'running';
+    });
+    expect(kinds).toEqual([
+      'running',
+      'running',
+      'running',
+      'running',
+      'trainerRestarted',
+    ]);
+  },
+);
+
+test.each([3000, 900_000])(
+  'one frame with a time %d ms ahead changes nothing',
+  jumpMs => {
+    const trace = goodLifts(3);
+    const clean = sessionOf(trace);
+    trace.frames.splice(100, 0, [100, 5000 + jumpMs, -900, 90]);
+    expect(sessionOf(trace)).toEqual(clean);
+  },
+);
+
+test('no frame is lost when seq goes from 65535 to 0', () => {
+  const { frames } = goodLifts(1);
+  const wrapping = frames.map(([seq, ...rest]) => [
+    (seq + 65_500) % 65_536,
+    ...rest,
+  ]);
+  expect(
+    playTrace({ routine: 'quick', frames: wrapping }).samples,
+  ).toHaveLength(frames.length);
+});
+
+test('a drop in the last rest completes the session', () => {
+  const { until } = begin(goodLifts(10, { missing: ms => ms > 145_000 }));
+  expect(until(151_000)).toEqual({ kind: 'ended' });
+});
+
+test('a session that never settles ends after an hour', () => {
+  const engine = new SessionEngine('quick', 0);
+  for (let ms = 0; ms <= 3_600_000; ms += 1000) {
+    engine.frame(asFrame([0, ms, 0, 90]), ms);
+  }
+  expect(engine.status).toEqual({ kind: 'ended' });
+});
+
+test('the live window holds 15 s however long the session, and cuts a paused hold', () => {
+  const { engine, until } = begin(goodLifts(20, { routine: 'standard' }));
+  const live = new LiveWindow(engine);
+  for (let ms = 0; ms <= 290_000; ms += 50) {
+    until(ms);
+    live.read(ms);
+  }
+  expect(live.read(290_000).liftDeg).toBe(8);
+  engine.pause('asked', 290_000);
+  const { points, holds } = live.read(290_000);
+  expect(points).toHaveLength(301);
+  expect(holds).toEqual([
+    { fromMs: 273_000, toMs: 278_000 },
+    { fromMs: 288_000, toMs: 290_000 },
+  ]);
+});

@@ -1,0 +1,210 @@
+import { GAP_MS, MAX_SESSION_MS, SILENCE_MS } from '../../constants/limits';
+import { ROUTINES } from '../../constants/routines';
+import type { Routine, ScoredRep } from '../../types/records';
+import type { Frame } from '../../types/trainer';
+import type {
+  HoldOutcome,
+  PauseReason,
+  Prompt,
+  Sample,
+} from '../../types/training';
+import { FRAME_INTERVAL_MS } from '../protocol';
+import { CueSchedule } from './cueSchedule';
+import { FrameTimeline } from './frameTimeline';
+import {
+  canMeasureUntil,
+  type CuedHold,
+  faultOf,
+  GRACE_MS,
+  measureHold,
+} from './scoring';
+
+const UNMEASURED_PER_PAUSE = 3;
+
+export type EngineStatus =
+  | ({ kind: 'running' } & Prompt)
+  | { kind: 'paused'; reason: PauseReason }
+  | { kind: 'ended' };
+
+/** One session. Every `at` is the phone's monotonic clock, which the caller reads. */
+export class SessionEngine {
+  readonly routine: Routine;
+  /** Replaced, never changed, so that a new verdict shows in its identity. */
+  reps: readonly ScoredRep[] = [];
+  readonly samples: Sample[] = [];
+  /** On the samples' timeline, which stands still during a pause. */
+  nowMs = 0;
+  private timeline!: FrameTimeline;
+  private schedule!: CueSchedule;
+  private halted: Exclude<EngineStatus, { kind: 'running' }> | null = null;
+  private outcome: HoldOutcome = null;
+  private unmeasuredCount = 0;
+
+  constructor(routine: Routine, at: number) {
+    this.routine = routine;
+    this.run(at);
+  }
+
+  get status(): EngineStatus {
+    return (
+      this.halted ?? { kind: 'running', ...this.schedule.prompt(this.nowMs) }
+    );
+  }
+
+  get baselineTenths(): number | null {
+    return (
+      this.schedule.baselineTenths ??
+      this.timeline.samples[0]?.angleTenths ??
+      null
+    );
+  }
+
+  get openHold(): CuedHold | null {
+    return this.schedule.openHold;
+  }
+
+  get lastHold(): HoldOutcome {
+    return this.openHold ? null : this.outcome;
+  }
+
+  hasSignal(at: number): boolean {
+    return !this.halted && at - this.timeline.heardAt < GAP_MS;
+  }
+
+  /** How long the caller may wait before `tick`, if no frame comes. */
+  msUntilDue(at: number): number {
+    const quietMs = at - this.timeline.heardAt;
+    const nextLimitMs = quietMs < GAP_MS ? GAP_MS : SILENCE_MS + 1;
+    return Math.max(
+      1,
+      Math.min(nextLimitMs - quietMs, this.schedule.msToNextChange(this.nowMs)),
+    );
+  }
+
+  frame(frame: Frame, at: number): void {
+    this.noticeSilence(at);
+    if (this.halted) return;
+    const known = this.timeline.samples.length;
+    const assumedMs = this.timeline.timeAt(at);
+    this.timeline.add(frame, at);
+    this.samples.push(...this.timeline.samples.slice(known));
+    this.schedule.delayOpenHold(this.timeline.timeAt(at) - assumedMs);
+    this.tick(at);
+    if (this.timeline.trainerRestarted) this.pause('trainerRestarted', at);
+  }
+
+  tick(at: number): void {
+    this.noticeSilence(at);
+    if (this.halted) return;
+    this.nowMs = this.timeline.timeAt(at);
+
+    const hold = this.openHold;
+    if (hold && canMeasureUntil(this.timeline.samples, windowEndMs(hold))) {
+      this.judge(hold, false);
+      if (
+        this.lastHold === 'unmeasured' &&
+        this.unmeasuredCount % UNMEASURED_PER_PAUSE === 0
+      ) {
+        return this.halt('weakSignal');
+      }
+    }
+    if (this.nowMs >= MAX_SESSION_MS) this.halt(null);
+    else if (!this.hasAllReps) this.schedule.advance(this.nowMs);
+    else if (this.schedule.isRestOver(this.nowMs)) this.halt(null);
+  }
+
+  startAnyway(at: number): void {
+    this.tick(at);
+    if (!this.halted) this.schedule.startAnyway(this.nowMs);
+  }
+
+  pause(reason: PauseReason, at: number): void {
+    this.tick(at);
+    if (!this.halted) this.halt(reason);
+  }
+
+  resume(at: number): void {
+    if (this.halted?.kind === 'paused') this.run(at);
+  }
+
+  end(at: number): void {
+    this.pause('asked', at);
+    this.halted = { kind: 'ended' };
+  }
+
+  private get hasAllReps(): boolean {
+    return this.reps.length === ROUTINES[this.routine].reps;
+  }
+
+  private run(at: number): void {
+    const last = this.samples[this.samples.length - 1];
+    if (last) this.nowMs = Math.max(this.nowMs, last.tMs + FRAME_INTERVAL_MS);
+    this.timeline = new FrameTimeline(this.nowMs, at);
+    this.schedule = new CueSchedule(
+      this.timeline.samples,
+      ROUTINES[this.routine].holdMs,
+      this.nowMs,
+    );
+    this.halted = null;
+  }
+
+  private noticeSilence(at: number): void {
+    const silentAt = this.timeline.heardAt + SILENCE_MS;
+    if (this.halted || at <= silentAt) return;
+    this.nowMs = this.timeline.timeAt(silentAt);
+    this.halt('silence');
+  }
+
+  /** Ends the session if there is no reason to pause, or nothing left to resume. */
+  private halt(reason: PauseReason | null): void {
+    const hold = this.openHold;
+    if (hold) this.outcome = null;
+    if (hold && this.nowMs >= hold.cueMs + hold.plannedMs) {
+      this.judge(hold, reason !== 'asked');
+    }
+    this.schedule.closeHold();
+    this.halted =
+      reason && !this.hasAllReps
+        ? { kind: 'paused', reason }
+        : { kind: 'ended' };
+  }
+
+  private judge(hold: CuedHold, interrupted: boolean): void {
+    this.schedule.closeHold();
+    const unseenMs = Math.max(0, windowEndMs(hold) - this.nowMs);
+    const measure = measureHold(
+      this.timeline.samples,
+      hold,
+      windowEndMs(hold) - unseenMs,
+    );
+    this.outcome = 'unmeasured';
+    if (!measure) {
+      this.unmeasuredCount++;
+      return;
+    }
+    const fault = faultOf(measure, hold.plannedMs);
+    const faultHadSheHeldOn = faultOf(
+      { ...measure, heldMs: measure.heldMs + unseenMs },
+      hold.plannedMs,
+    );
+    // A phone call must not turn a late, good hold into a fault: she repeats it.
+    if (interrupted && fault !== faultHadSheHeldOn) return;
+    this.outcome = 'scored';
+    this.reps = [
+      ...this.reps,
+      {
+        index: this.reps.length,
+        peakDeg: measure.peakTenths / 10,
+        holdSec: measure.heldMs / 1000,
+        correct: fault === 'none',
+        fault,
+        cueMs: hold.cueMs,
+        baselineDeg: hold.baselineTenths / 10,
+      },
+    ];
+  }
+}
+
+function windowEndMs(hold: CuedHold): number {
+  return hold.cueMs + hold.plannedMs + GRACE_MS;
+}

@@ -1,0 +1,13 @@
+declare module 'react-zlib-js' {
+  const zlib: {
+    deflateSync(bytes: Uint8Array, options?: { strategy: number }): Uint8Array;
+    inflateSync(bytes: Uint8Array): Uint8Array;
+    Z_RLE: number;
+  };
+  export default zlib;
+}
+
+declare module 'react-zlib-js/buffer' {
+  const ZlibBuffer: { from(bytes: ArrayLike<number>): Uint8Array };
+  export default ZlibBuffer;
+}

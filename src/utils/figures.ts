@@ -1,0 +1,13 @@
+/** At most one decimal, and a true minus sign. */
+export function degrees(value: number): string {
+  return `${Math.round(value * 10) / 10}°`.replace('-', '−');
+}
+
+/** Rounds down, so that 3.95 s, a weak hold, is never shown as 4 s. */
+export function seconds(value: number): string {
+  return `${Math.floor(Math.round(value * 1000) / 100) / 10} s`;
+}
+
+export function counted(count: number, noun: string): string {
+  return `${count} ${noun}${count === 1 ? '' : 's'}`;
+}
