@@ -1,0 +1,89 @@
+import {
+  isDevice,
+  isSession,
+  pairedByPriority,
+} from '../../domain/records/conflict';
+import { PROFILE_PATH } from '../../domain/records/schema';
+import type {
+  Device,
+  Profile,
+  RecordPath,
+  RecordSnapshot,
+  Session,
+} from '../../types/records';
+import type { Entry } from './storedEntry';
+
+const isRecording = (entry: Entry): boolean =>
+  isSession(entry.record) && entry.record.status === 'recording';
+
+const listed = (entry: Entry | null | undefined): Session | null =>
+  entry && isSession(entry.record) && !isRecording(entry) ? entry.record : null;
+
+/** The records in memory, arranged so that a change never walks the history. */
+export class RecordIndex {
+  readonly entries = new Map<RecordPath, Entry>();
+  /** The sync queue. */
+  readonly unsent = new Map<RecordPath, Entry>();
+  readonly unreadable = new Set<RecordPath>();
+  private readonly devices = new Map<RecordPath, Device>();
+  private sessions: readonly Session[];
+
+  constructor(stored: [RecordPath, Entry | null][]) {
+    for (const [path, entry] of stored) {
+      if (entry) this.file(path, entry);
+      else this.unreadable.add(path);
+    }
+    this.sessions = stored
+      .flatMap(([, entry]) => listed(entry) ?? [])
+      .sort((a, b) => b.startedAt - a.startedAt);
+  }
+
+  get pairedDevices(): Device[] {
+    return pairedByPriority(this.devices.values());
+  }
+
+  set(path: RecordPath, entry: Entry | null): void {
+    this.relist(listed(this.entries.get(path)), listed(entry));
+    this.unsent.delete(path);
+    if (entry) this.file(path, entry);
+    else this.entries.delete(path);
+  }
+
+  snapshot(): RecordSnapshot {
+    const unsent = [...this.unsent.values()];
+    const failedCount = unsent.filter(
+      entry => entry.record.syncState === 'failed',
+    ).length;
+    return {
+      profile:
+        (this.entries.get(PROFILE_PATH)?.record as Profile | undefined) ?? null,
+      device: this.pairedDevices[0] ?? null,
+      sessions: this.sessions,
+      waitingCount: unsent.length - failedCount,
+      failedCount,
+      unsentSessionCount: unsent.filter(listed).length,
+      unreadableCount: this.unreadable.size,
+    };
+  }
+
+  private file(path: RecordPath, entry: Entry): void {
+    this.entries.set(path, entry);
+    if (isDevice(entry.record)) this.devices.set(path, entry.record);
+    if (entry.record.syncState !== 'synced' && !isRecording(entry)) {
+      this.unsent.set(path, entry);
+    }
+  }
+
+  private relist(before: Session | null, after: Session | null): void {
+    if (!before && !after) return;
+    const sessions = this.sessions.slice();
+    if (before) sessions.splice(sessions.indexOf(before), 1);
+    if (after) {
+      const older = sessions.findIndex(
+        session => session.startedAt <= after.startedAt,
+      );
+      sessions.splice(older < 0 ? sessions.length : older, 0, after);
+    }
+    this.sessions = sessions;
+  }
+}

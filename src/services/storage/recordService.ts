@@ -1,0 +1,166 @@
+import uuid from 'react-native-uuid';
+import * as v from 'valibot';
+import { DEFAULT_PREFERENCES } from '../../constants/preferences';
+import { finalStatus } from '../../domain/engine/sessionDraft';
+import { editTime, isSession } from '../../domain/records/conflict';
+import {
+  noteSchema,
+  preferencesSchema,
+  PROFILE_PATH,
+} from '../../domain/records/schema';
+import type {
+  AnyRecord,
+  DeviceFacts,
+  OwnedRecord,
+  RecordPath,
+  RecordService,
+  Session,
+} from '../../types/records';
+import type { Clock } from '../../types/system';
+import type { Change, RecordTable } from './recordTable';
+
+type Unstamped<T> = T extends unknown
+  ? Omit<T, Exclude<keyof OwnedRecord, 'id'>>
+  : never;
+
+export function createRecordService(
+  table: RecordTable,
+  userId: string,
+  clock: Clock,
+): RecordService {
+  const { index, snapshot } = table;
+
+  function edit(
+    path: RecordPath,
+    fields: Unstamped<AnyRecord>,
+    now = clock.now(),
+  ): Change {
+    const previous = index.entries.get(path);
+    const updatedAt = editTime(now, previous?.record);
+    return {
+      path,
+      entry: {
+        record: { ...fields, userId, updatedAt, syncState: 'local' },
+        onServer: previous?.onServer ?? false,
+      },
+    };
+  }
+
+  /** Does nothing if the session has gone, as when her other phone deleted it. */
+  function changeSession(
+    id: string,
+    plan: (session: Session, path: RecordPath) => Change[],
+  ): Promise<void> {
+    return table.change(() => {
+      const record = index.entries.get(`sessions/${id}`)?.record;
+      return isSession(record) ? plan(record, `sessions/${id}`) : [];
+    });
+  }
+
+  const forgetPaired = (keep = 0): Change[] =>
+    index.pairedDevices
+      .slice(keep)
+      .map(device =>
+        edit(`devices/${device.id}`, { ...device, state: 'forgotten' }),
+      );
+
+  return {
+    snapshot,
+
+    saveProfile: changes =>
+      table.change(() => {
+        const profile = snapshot.get().profile ?? {
+          id: uuid.v4(),
+          createdAt: clock.now(),
+          ...DEFAULT_PREFERENCES,
+        };
+        return [
+          edit(PROFILE_PATH, {
+            ...profile,
+            ...v.parse(preferencesSchema, { ...profile, ...changes }),
+          }),
+        ];
+      }),
+
+    pairDevice: facts =>
+      table.change(() => {
+        const id = uuid.v4();
+        return [
+          ...forgetPaired(),
+          edit(`devices/${id}`, {
+            ...facts,
+            id,
+            pairedAt: clock.now(),
+            state: 'paired',
+          }),
+        ];
+      }),
+
+    updateDevice: changes =>
+      table.change(() => {
+        const [device] = index.pairedDevices;
+        const fields = Object.keys(changes) as (keyof DeviceFacts)[];
+        if (
+          !device ||
+          fields.every(field => changes[field] === device[field])
+        ) {
+          return [];
+        }
+        // A reading is not her edit: 1 ms later cannot undo a Forget on another phone.
+        return [
+          edit(
+            `devices/${device.id}`,
+            { ...device, ...changes },
+            device.updatedAt,
+          ),
+        ];
+      }),
+
+    forgetDevice: () => table.change(() => forgetPaired()),
+
+    forgetRivalDevices: () => table.change(() => forgetPaired(1)),
+
+    saveSession: (draft, samples) =>
+      table.change(() => [
+        {
+          ...edit(`sessions/${draft.id}`, {
+            ...draft,
+            notes: '',
+            deleted: false,
+          }),
+          samples,
+        },
+      ]),
+
+    discardRecording: id =>
+      changeSession(id, (session, path) =>
+        session.status === 'recording' ? [{ path, entry: null }] : [],
+      ),
+
+    async recoverRecordings() {
+      const recovered = [...index.entries.values()]
+        .map(entry => entry.record)
+        .filter(isSession)
+        .filter(session => session.status === 'recording')
+        .map(session => ({ ...session, status: finalStatus(session) }));
+      await table.change(() =>
+        recovered.map(session => edit(`sessions/${session.id}`, session)),
+      );
+      return recovered;
+    },
+
+    editNote: (id, notes) =>
+      changeSession(id, (session, path) =>
+        notes === session.notes
+          ? []
+          : [edit(path, { ...session, notes: v.parse(noteSchema, notes) })],
+      ),
+
+    deleteSession: id =>
+      changeSession(id, (_, path) => [
+        { ...edit(path, { id, deleted: true }), samples: new Uint8Array() },
+      ]),
+
+    readSamples: id => table.readSamples(`sessions/${id}`),
+  };
+}

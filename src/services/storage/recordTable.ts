@@ -1,0 +1,111 @@
+import { fromUint8Array, isValid, toUint8Array } from 'js-base64';
+import { isRecordPath } from '../../domain/records/schema';
+import type { RecordPath, RecordSnapshot } from '../../types/records';
+import type { KeyValueStorage } from '../../types/system';
+import { observable, type Writable } from '../../utils/observable';
+import { serialQueue } from '../../utils/serialQueue';
+import { RecordIndex } from './recordIndex';
+import {
+  type Entry,
+  entryFromText,
+  entryToText,
+  samplesKey,
+} from './storedEntry';
+
+// SQLite before Android 12 takes at most 999 parameters in a statement.
+const KEYS_PER_READ = 900;
+
+export interface Change {
+  path: RecordPath;
+  /** Null purges the record and its samples. */
+  entry: Entry | null;
+  samples?: Uint8Array;
+}
+
+/** One user's storage: a key for each record and a key for each blob. */
+export class RecordTable {
+  readonly index: RecordIndex;
+  readonly snapshot: Writable<RecordSnapshot>;
+  /** Counts the changes made on this phone, so that sync hears of each. */
+  readonly edits = observable(0);
+  /** Runs a task while no change is under way. */
+  readonly exclusively = serialQueue();
+  private readonly storage: KeyValueStorage;
+  private erased = false;
+
+  static async open(storage: KeyValueStorage): Promise<RecordTable> {
+    const paths = (await storage.getAllKeys()).filter(isRecordPath);
+    const stored: [RecordPath, Entry | null][] = [];
+    while (paths.length > 0) {
+      const batch = paths.splice(0, KEYS_PER_READ);
+      const texts = await storage.getMany(batch);
+      for (const path of batch) {
+        stored.push([path, entryFromText(path, texts[path])]);
+      }
+    }
+    return new RecordTable(storage, new RecordIndex(stored));
+  }
+
+  private constructor(storage: KeyValueStorage, index: RecordIndex) {
+    this.storage = storage;
+    this.index = index;
+    this.snapshot = observable(index.snapshot());
+  }
+
+  /** `plan` sees every earlier change, so her edit and a pull cannot cross. */
+  change(plan: () => Change[]): Promise<void> {
+    return this.exclusively(async () => {
+      const changes = this.erased ? [] : plan();
+      if (changes.length === 0) return;
+      try {
+        await this.write(changes.filter(change => change.entry));
+        await this.purge(changes.filter(change => !change.entry));
+      } finally {
+        this.snapshot.set(this.index.snapshot());
+      }
+      if (changes.some(change => change.entry?.record.syncState === 'local')) {
+        this.edits.set(this.edits.get() + 1);
+      }
+    });
+  }
+
+  async readSamples(path: RecordPath): Promise<Uint8Array | null> {
+    const text = await this.readText(samplesKey(path));
+    return text && isValid(text) ? toUint8Array(text) : null;
+  }
+
+  async readText(key: string): Promise<string | null> {
+    return (await this.storage.getMany([key]))[key];
+  }
+
+  writeText(key: string, text: string): Promise<void> {
+    return this.exclusively(async () => {
+      if (!this.erased) await this.storage.setMany({ [key]: text });
+    });
+  }
+
+  /** Removes everything, and lets nothing that is still in flight write again. */
+  erase(): Promise<void> {
+    this.erased = true;
+    return this.exclusively(() => this.storage.clear());
+  }
+
+  private async write(changes: Change[]): Promise<void> {
+    if (changes.length === 0) return;
+    const texts: Record<string, string> = {};
+    for (const { path, entry, samples } of changes) {
+      if (entry) texts[path] = entryToText(entry);
+      if (samples) texts[samplesKey(path)] = fromUint8Array(samples);
+    }
+    await this.storage.setMany(texts);
+    for (const { path, entry } of changes) this.index.set(path, entry);
+  }
+
+  private async purge(changes: Change[]): Promise<void> {
+    if (changes.length === 0) return;
+    await this.storage.removeMany(
+      changes.flatMap(({ path }) => [path, samplesKey(path)]),
+    );
+    for (const { path } of changes) this.index.set(path, null);
+  }
+}
