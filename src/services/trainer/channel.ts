@@ -1,0 +1,73 @@
+import { decodeFrame } from '../../domain/protocol';
+import type { DeviceFacts } from '../../types/records';
+import type { Cancel, Clock } from '../../types/system';
+import type { Frame } from '../../types/trainer';
+import {
+  ATTEMPT_MS,
+  type TrainerIdentity,
+  type TrainerLink,
+} from './trainerLink';
+
+export interface Radio {
+  link: TrainerLink;
+  clock: Clock;
+}
+
+/** `dropped` follows `onOpen`; the others come in its place. */
+export type ChannelEnd = 'unreachable' | 'stranger' | 'dropped';
+
+export interface ChannelListener {
+  /** With a serial, any other trainer is turned away before its first frame. */
+  serial?: string;
+  onOpen: (facts: Omit<DeviceFacts, 'name'>) => void;
+  /** Null stands for a damaged frame. */
+  onFrame?: (frame: Frame | null) => void;
+  onEnd: (end: ChannelEnd) => void;
+}
+
+/** One attempt to reach a trainer. It is open from its first valid frame. */
+export function openChannel(
+  { link, clock }: Radio,
+  bleId: string,
+  listener: ChannelListener,
+): Cancel {
+  let identity: TrainerIdentity;
+  let opened = false;
+
+  const cancelDeadline = clock.after(ATTEMPT_MS, () => end('unreachable'));
+  const disconnect = link.connect(bleId, {
+    onIdentity(heard) {
+      identity = heard;
+      if (listener.serial !== undefined && heard.serial !== listener.serial) {
+        end('stranger');
+      }
+    },
+    onPacket(bytes) {
+      const frame = decodeFrame(bytes);
+      if (frame && !opened) {
+        opened = true;
+        cancelDeadline();
+        listener.onOpen({
+          bleId,
+          serial: identity.serial,
+          firmware: identity.firmware,
+          lastBattery: frame.battery,
+        });
+      }
+      listener.onFrame?.(frame);
+    },
+    onLost: () => end(opened ? 'dropped' : 'unreachable'),
+  });
+
+  function close(): void {
+    cancelDeadline();
+    disconnect();
+  }
+
+  function end(reason: ChannelEnd): void {
+    close();
+    listener.onEnd(reason);
+  }
+
+  return close;
+}
