@@ -1,0 +1,47 @@
+import { CUE_WORDS } from '../../constants/words';
+import { latestFeedback } from '../../domain/repFeedback';
+import type { Cue, TrainingState } from '../../types/training';
+import type { Observable, Unsubscribe } from '../../utils/observable';
+
+export interface Alerts {
+  buzz: (times: number) => void;
+  announce: (words: string) => void;
+}
+
+// iOS fixes the length of a buzz, so they differ in number.
+const BUZZES: Partial<Record<Cue, number>> = { lift: 1, relax: 2 };
+const PAUSE_BUZZES = 3;
+
+export function cueOf(state: TrainingState | null): Cue | null {
+  return state?.stage.kind === 'running' ? state.stage.cue : null;
+}
+
+/** Lets her follow a session without looking at it. */
+export function alertOnCues(
+  training: Observable<TrainingState | null>,
+  alerts: Alerts,
+): Unsubscribe {
+  let previous = training.get();
+  return training.subscribe(state => {
+    const before = previous;
+    previous = state;
+    if (!state) return;
+
+    const cue = cueOf(state);
+    if (cue && cue !== cueOf(before)) {
+      const buzzes = BUZZES[cue];
+      if (buzzes) alerts.buzz(buzzes);
+      alerts.announce(CUE_WORDS[cue]);
+    }
+    const feedback = latestFeedback(state);
+    if (feedback && !before?.lastHold) alerts.announce(feedback.words);
+    if (
+      state.stage.kind === 'paused' &&
+      state.stage.reason !== 'asked' &&
+      cueOf(before)
+    ) {
+      alerts.buzz(PAUSE_BUZZES);
+      alerts.announce('Paused');
+    }
+  });
+}

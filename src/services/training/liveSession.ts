@@ -1,0 +1,122 @@
+import uuid from 'react-native-uuid';
+import { LiveWindow } from '../../domain/engine/liveWindow';
+import {
+  draftSession,
+  type SessionOrigin,
+} from '../../domain/engine/sessionDraft';
+import { SessionEngine } from '../../domain/engine/sessionEngine';
+import { encodeSamples } from '../../domain/sampleBlob';
+import type { RecordService, Routine } from '../../types/records';
+import type { Cancel, Clock } from '../../types/system';
+import type { LiveSignal, Stage, TrainingState } from '../../types/training';
+import { errorMessage } from '../../utils/errorMessage';
+
+/** While no frame comes, the line still scrolls at this pace. */
+const SILENT_TICK_MS = 100;
+
+export interface SessionParts {
+  clock: Clock;
+  records: RecordService;
+  onState: (state: TrainingState) => void;
+  onSignal: (signal: LiveSignal) => void;
+}
+
+/** Gives one session's engine its clock and its storage. */
+export class LiveSession {
+  readonly origin: SessionOrigin;
+  private readonly parts: SessionParts;
+  private readonly engine: SessionEngine;
+  private readonly window: LiveWindow;
+  private cancelTick: Cancel | null = null;
+  private ending: Stage = { kind: 'saving' };
+  private storageError: string | null = null;
+  private lastStored = '';
+  private lastShown = '';
+  private closed = false;
+
+  constructor(parts: SessionParts, routine: Routine, deviceId: string) {
+    this.parts = parts;
+    this.origin = { id: uuid.v4(), deviceId, startedAt: parts.clock.now() };
+    this.engine = new SessionEngine(routine, parts.clock.monotonic());
+    this.window = new LiveWindow(this.engine);
+  }
+
+  /** Passes a frame or a command to the engine, and acts on what follows from it. */
+  drive(step: (engine: SessionEngine, at: number) => void): void {
+    const { engine } = this;
+    const at = this.parts.clock.monotonic();
+    step(engine, at);
+    const { kind } = engine.status;
+    if (kind === 'running') this.scheduleTick(at);
+    else this.stopTicking();
+    this.parts.onSignal(this.window.read(at));
+
+    const milestone = `${engine.reps.length} ${kind === 'ended'}`;
+    if (milestone !== this.lastStored) {
+      this.lastStored = milestone;
+      this.store();
+    }
+    this.show();
+  }
+
+  async store(): Promise<void> {
+    const ended = this.engine.status.kind === 'ended';
+    const draft = draftSession(this.engine, this.origin);
+    let outcome: Stage = draft
+      ? { kind: 'saved', sessionId: draft.id }
+      : { kind: 'empty' };
+    this.ending = { kind: 'saving' };
+    this.show();
+    try {
+      if (draft) {
+        await this.parts.records.saveSession(
+          draft,
+          encodeSamples(this.engine.samples),
+        );
+      }
+      this.storageError = null;
+    } catch (error) {
+      this.storageError = errorMessage(error);
+      outcome = { kind: 'saveFailed', message: this.storageError };
+    }
+    if (ended) this.ending = outcome;
+    this.show();
+  }
+
+  close(): void {
+    this.closed = true;
+    this.stopTicking();
+  }
+
+  private scheduleTick(at: number): void {
+    if (this.cancelTick) return;
+    const paceMs = this.engine.hasSignal(at) ? Infinity : SILENT_TICK_MS;
+    this.cancelTick = this.parts.clock.after(
+      Math.ceil(Math.min(paceMs, this.engine.msUntilDue(at))),
+      () => {
+        this.cancelTick = null;
+        this.drive((engine, now) => engine.tick(now));
+      },
+    );
+  }
+
+  private stopTicking(): void {
+    this.cancelTick?.();
+    this.cancelTick = null;
+  }
+
+  private show(): void {
+    const { status, routine, reps, lastHold } = this.engine;
+    const { storageError } = this;
+    const stage = status.kind === 'ended' ? this.ending : status;
+    const summary = JSON.stringify([
+      stage,
+      reps.length,
+      lastHold,
+      storageError,
+    ]);
+    if (this.closed || summary === this.lastShown) return;
+    this.lastShown = summary;
+    this.parts.onState({ routine, stage, reps, lastHold, storageError });
+  }
+}
