@@ -47,6 +47,26 @@ const repSchema = v.object({
   baselineDeg: v.number(),
 });
 
+const sessionContent = {
+  deviceId: v.string(),
+  type: v.picklist(['training', 'test']),
+  routine: v.picklist(['quick', 'standard', 'test']),
+  startedAt: v.number(),
+  localDate: v.pipe(v.string(), v.isoDate()),
+  status: v.picklist(['recording', 'completed', 'aborted']),
+  durationSec: v.number(),
+  repsPlanned: v.number(),
+  repsDone: v.number(),
+  avgPeakDeg: v.number(),
+  maxPeakDeg: v.number(),
+  bestHoldSec: v.number(),
+  correctPct: v.number(),
+  notes: noteSchema,
+  reps: v.array(repSchema),
+};
+
+export const SESSION_CONTENT_FIELDS = Object.keys(sessionContent);
+
 const schemas: Record<Collection, v.GenericSchema<unknown, AnyRecord>> = {
   profile: v.object({
     ...owned,
@@ -64,25 +84,7 @@ const schemas: Record<Collection, v.GenericSchema<unknown, AnyRecord>> = {
     state: v.picklist(['paired', 'forgotten']),
   }),
   sessions: v.variant('deleted', [
-    v.object({
-      ...owned,
-      deleted: v.literal(false),
-      deviceId: v.string(),
-      type: v.picklist(['training', 'test']),
-      routine: v.picklist(['quick', 'standard', 'test']),
-      startedAt: v.number(),
-      localDate: v.pipe(v.string(), v.isoDate()),
-      status: v.picklist(['recording', 'completed', 'aborted']),
-      durationSec: v.number(),
-      repsPlanned: v.number(),
-      repsDone: v.number(),
-      avgPeakDeg: v.number(),
-      maxPeakDeg: v.number(),
-      bestHoldSec: v.number(),
-      correctPct: v.number(),
-      notes: noteSchema,
-      reps: v.array(repSchema),
-    }),
+    v.object({ ...owned, deleted: v.literal(false), ...sessionContent }),
     v.object({ ...owned, deleted: v.literal(true) }),
   ]),
 };

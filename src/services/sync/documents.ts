@@ -1,0 +1,97 @@
+import {
+  Bytes,
+  deleteField,
+  type DocumentData,
+  type QueryDocumentSnapshot,
+  serverTimestamp,
+  Timestamp,
+} from 'firebase/firestore/lite';
+import { isDeleted, isSession } from '../../domain/records/conflict';
+import {
+  readRecord,
+  SCHEMA_VERSION,
+  SESSION_CONTENT_FIELDS,
+} from '../../domain/records/schema';
+import type {
+  AnyRecord,
+  DeletedSession,
+  RecordPath,
+  Session,
+} from '../../types/records';
+
+const TIME_FIELDS = ['updatedAt', 'createdAt', 'pairedAt', 'startedAt'];
+
+export interface ServerCopy {
+  path: RecordPath;
+  /** Null if this release cannot read the document. */
+  record: AnyRecord | null;
+  samples?: Uint8Array;
+  /** `syncedAt` at the server's full precision, which a cursor needs. */
+  syncedMicros: number;
+}
+
+function convertTimes(
+  fields: DocumentData,
+  convert: (time: never) => unknown,
+): DocumentData {
+  const converted = { ...fields };
+  for (const field of TIME_FIELDS) {
+    if (field in fields) converted[field] = convert(fields[field] as never);
+  }
+  return converted;
+}
+
+export function wholeDocument(
+  record: AnyRecord,
+  samples: Uint8Array | null,
+): DocumentData {
+  const fields = convertTimes(record, Timestamp.fromMillis);
+  delete fields.syncState;
+  return {
+    ...fields,
+    ...(isSession(record) && {
+      syncState: 'synced',
+      samples: Bytes.fromUint8Array(samples ?? new Uint8Array()),
+    }),
+    schema: SCHEMA_VERSION,
+    syncedAt: serverTimestamp(),
+  };
+}
+
+/** All that can change in a session. A delete takes the health data with it. */
+export function sessionUpdate(record: Session | DeletedSession): DocumentData {
+  return {
+    ...(isDeleted(record)
+      ? Object.fromEntries(
+          [...SESSION_CONTENT_FIELDS, 'syncState', 'samples'].map(field => [
+            field,
+            deleteField(),
+          ]),
+        )
+      : { notes: record.notes }),
+    deleted: record.deleted,
+    updatedAt: Timestamp.fromMillis(record.updatedAt),
+    syncedAt: serverTimestamp(),
+  };
+}
+
+export function timestampFromMicros(micros: number): Timestamp {
+  return new Timestamp(Math.floor(micros / 1e6), (micros % 1e6) * 1000);
+}
+
+export function serverCopy(snapshot: QueryDocumentSnapshot): ServerCopy {
+  const path = `${snapshot.ref.parent.id}/${snapshot.id}` as RecordPath;
+  const { schema, samples, syncedAt, ...data } = snapshot.data();
+  const fields = convertTimes(data, (time: unknown) =>
+    time instanceof Timestamp ? Math.round(time.toMillis()) : null,
+  );
+  return {
+    path,
+    record: readRecord(path, schema, { ...fields, syncState: 'synced' }),
+    samples: samples instanceof Bytes ? samples.toUint8Array() : undefined,
+    syncedMicros:
+      syncedAt instanceof Timestamp
+        ? syncedAt.seconds * 1e6 + Math.floor(syncedAt.nanoseconds / 1000)
+        : 0,
+  };
+}

@@ -1,0 +1,50 @@
+import * as v from 'valibot';
+import { SCHEMA_VERSION } from '../../domain/records/schema';
+import { type Observable, observable } from '../../utils/observable';
+import type { RecordTable } from '../storage/recordTable';
+import { parseStoredJson } from '../storage/storedEntry';
+
+// A release with a later schema starts a new journal, and so pulls what this one skipped.
+const JOURNAL_KEY = `sync/${SCHEMA_VERSION}`;
+
+const cursorSchema = v.object({
+  /** The latest `syncedAt` seen. */
+  micros: v.number(),
+  movedAt: v.number(),
+  /** No earlier write can still turn up, so pulls need no overlap. */
+  settled: v.boolean(),
+});
+
+const journalSchema = v.object({
+  cursors: v.record(v.string(), v.optional(cursorSchema)),
+  lastSyncedAt: v.nullable(v.number()),
+  /** Documents that this release cannot read. */
+  skipped: v.array(v.string()),
+});
+
+export type Cursor = v.InferOutput<typeof cursorSchema>;
+type JournalEntries = v.InferOutput<typeof journalSchema>;
+
+/** How far this phone has got. Losing it costs one whole pull, and nothing else. */
+export interface SyncJournal extends Observable<JournalEntries> {
+  write: (changes: Partial<JournalEntries>) => Promise<void>;
+}
+
+export async function openJournal(table: RecordTable): Promise<SyncJournal> {
+  const orEmpty = v.fallback(journalSchema, () => ({
+    cursors: {},
+    lastSyncedAt: null,
+    skipped: [],
+  }));
+  const entries = observable<JournalEntries>(
+    v.parse(orEmpty, parseStoredJson(await table.readText(JOURNAL_KEY))),
+  );
+  return {
+    ...entries,
+    async write(changes) {
+      const next = { ...entries.get(), ...changes };
+      await table.writeText(JOURNAL_KEY, JSON.stringify(next));
+      entries.set(next);
+    },
+  };
+}

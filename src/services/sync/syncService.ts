@@ -1,0 +1,130 @@
+import { COLLECTIONS } from '../../domain/records/schema';
+import type { RecordService } from '../../types/records';
+import type { SyncService, SyncStatus } from '../../types/sync';
+import type { Cancel, Clock, Presence } from '../../types/system';
+import { withDeadline } from '../../utils/deadline';
+import { type Observable, observable } from '../../utils/observable';
+import type { RecordTable } from '../storage/recordTable';
+import type { Pass } from './pass';
+import { pullChanges } from './pull';
+import { markFailed, pushUnsent } from './push';
+import type { Remote } from './remote';
+import type { SyncJournal } from './syncJournal';
+
+const REQUEST_MS = 15_000;
+const BACKOFF_MS = [30_000, 120_000, 600_000];
+/** A note is stored at each keystroke, and sent when she stops typing. */
+const EDIT_SETTLE_MS = 800;
+
+interface Parts {
+  clock: Clock;
+  presence: Observable<Presence>;
+  online: Observable<boolean>;
+  table: RecordTable;
+  records: RecordService;
+  journal: SyncJournal;
+  remote: Remote;
+}
+
+export function createSyncService({
+  clock,
+  presence,
+  online,
+  table,
+  records,
+  journal,
+  remote,
+}: Parts): SyncService {
+  const describe = (activity: SyncStatus['activity']): SyncStatus => {
+    const { cursors, lastSyncedAt, skipped } = journal.get();
+    return {
+      activity,
+      lastSyncedAt,
+      profileChecked: 'profile' in cursors,
+      skippedCount: skipped.length,
+    };
+  };
+  const status = observable(describe('idle'));
+  let cancelWait: Cancel | null = null;
+  let failures = 0;
+  let passWanted = false;
+  let stopped = false;
+
+  function throwIfStopped(): void {
+    if (stopped) throw new Error('Sync has stopped.');
+  }
+
+  const pass: Pass = {
+    table,
+    async ask(request) {
+      throwIfStopped();
+      return withDeadline(clock, REQUEST_MS, request(remote)).finally(
+        throwIfStopped,
+      );
+    },
+  };
+
+  async function runPass(): Promise<void> {
+    await pushUnsent(pass);
+    for (const name of COLLECTIONS) {
+      await pullChanges(pass, name, journal, clock);
+    }
+    await records.forgetRivalDevices();
+    await journal.write({ lastSyncedAt: clock.now() });
+  }
+
+  async function sync(): Promise<void> {
+    cancelWait?.();
+    passWanted = status.get().activity === 'syncing';
+    if (passWanted) return;
+    status.set(describe('syncing'));
+    // Whatever ended the pass, the remedy is the same: try again, then tell her.
+    const [outcome] = await Promise.allSettled([runPass()]);
+    if (stopped) return;
+    if (outcome.status === 'fulfilled' || passWanted) {
+      status.set(describe('idle'));
+    } else backOff();
+    if (passWanted) sync();
+  }
+
+  function backOff(): void {
+    const waitMs = BACKOFF_MS[failures++];
+    status.set(describe(waitMs ? 'retrying' : 'failed'));
+    if (waitMs) syncAfter(waitMs);
+    // If even this cannot be stored, the status above still shows the failure.
+    else {
+      Promise.allSettled([markFailed(table, [...table.index.unsent.keys()])]);
+    }
+  }
+
+  function syncAfter(ms: number): void {
+    cancelWait?.();
+    cancelWait = clock.after(ms, sync);
+  }
+
+  function syncNow(): void {
+    failures = 0;
+    sync();
+  }
+
+  const subscriptions = [
+    journal.subscribe(() => status.set(describe(status.get().activity))),
+    presence.subscribe(now => now === 'active' && syncNow()),
+    online.subscribe(isOnline => isOnline && syncNow()),
+    table.edits.subscribe(() => {
+      failures = 0;
+      syncAfter(EDIT_SETTLE_MS);
+    }),
+  ];
+  syncNow();
+
+  return {
+    status,
+    syncNow,
+    stop() {
+      stopped = true;
+      cancelWait?.();
+      subscriptions.forEach(unsubscribe => unsubscribe());
+    },
+  };
+}
