@@ -64,7 +64,13 @@ export function createBleLink(clock: Clock): TrainerLink {
 
   function release(bleId: string): void {
     // A refusal means that it was not connected, which is what was wanted.
-    released = Promise.allSettled([withDeadline(clock, RELEASE_WAIT_MS, manager().cancelDeviceConnection(bleId))]);
+    released = Promise.allSettled([
+      withDeadline(
+        clock,
+        RELEASE_WAIT_MS,
+        manager().cancelDeviceConnection(bleId),
+      ),
+    ]);
   }
 
   return {
@@ -107,7 +113,9 @@ export function createBleLink(clock: Clock): TrainerLink {
 
     connect(bleId, { onIdentity, onPacket, onLost }) {
       // Android throws natively on an id that is no address, as one from her iPhone is.
-      if (Platform.OS === 'android' && !MAC_ADDRESS.test(bleId)) return clock.after(0, onLost);
+      if (Platform.OS === 'android' && !MAC_ADDRESS.test(bleId)) {
+        return clock.after(0, onLost);
+      }
       let open = true;
       wantedId = bleId;
       const subscriptions: Subscription[] = [];
@@ -149,7 +157,7 @@ export function createBleLink(clock: Clock): TrainerLink {
         open = false;
         subscriptions.forEach(subscription => subscription.remove());
         wantedId = null;
-release(bleId);
+        release(bleId);
       };
     },
   };

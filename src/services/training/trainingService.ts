@@ -10,10 +10,11 @@ import { LiveSession } from './liveSession';
 interface Parts {
   clock: Clock;
   presence: Observable<Presence>;
+  keepAwake: (awake: boolean) => void;
 }
 
 export function createTrainingService(
-  { clock, presence }: Parts,
+  { clock, presence, keepAwake }: Parts,
   records: RecordService,
   radio: RadioService,
 ): TrainingService {
@@ -33,6 +34,7 @@ export function createTrainingService(
   ];
 
   function putAway(): void {
+    if (session) keepAwake(false);
     session?.close();
     session = null;
     state.set(null);
@@ -58,6 +60,7 @@ export function createTrainingService(
         device.id,
       );
       session.drive((engine, at) => engine.tick(at));
+      keepAwake(true);
     },
     startAnyway: () => session?.drive((engine, at) => engine.startAnyway(at)),
     pause: () => session?.drive((engine, at) => engine.pause('asked', at)),

@@ -1,0 +1,21 @@
+import type { Clock, KeyValueStorage, Presence } from '../types/system';
+import type { Cue } from '../types/training';
+import type { Observable } from '../utils/observable';
+import type { Notifier } from './reminders/reminderService';
+import type { RadioPermissions, TrainerLink } from './trainer/trainerLink';
+import type { Alerts } from './training/cueAlerts';
+
+/** All that the services need from the phone, the browser preview or a test. */
+export interface Host {
+  clock: Clock;
+  presence: Observable<Presence>;
+  online: Observable<boolean>;
+  openStorage: (name: string) => KeyValueStorage;
+  link: TrainerLink;
+  permissions: RadioPermissions;
+  notifier: Notifier;
+  alerts: Alerts;
+  keepAwake: (awake: boolean) => void;
+  /** For the stand-in trainer, whose wearer has to see the cues. */
+  onCue?: (cue: Cue | null) => void;
+}

@@ -1,0 +1,51 @@
+import notifee, {
+  AlarmType,
+  AndroidVisibility,
+  AuthorizationStatus,
+  TriggerType,
+} from '@notifee/react-native';
+import { openSettings } from 'react-native-permissions';
+import type { Notifier } from './reminderService';
+
+export const phoneNotifier: Notifier = {
+  async isAllowed(mayPrompt) {
+    const settings = await (mayPrompt
+      ? notifee.requestPermission()
+      : notifee.getNotificationSettings());
+    return settings.authorizationStatus >= AuthorizationStatus.AUTHORIZED;
+  },
+
+  async schedule({ text, times }) {
+    const visibility = AndroidVisibility.SECRET;
+    const channelId = await notifee.createChannel({
+      id: 'reminders',
+      name: 'Reminders',
+      visibility,
+    });
+    await notifee.cancelTriggerNotifications();
+    for (const [day, timestamp] of times.entries()) {
+      await notifee.createTriggerNotification(
+        {
+          id: `reminder-${day}`,
+          body: text,
+          android: {
+            channelId,
+            visibility,
+            smallIcon: 'ic_notification',
+            pressAction: { id: 'default' },
+          },
+        },
+        // This kind of alarm needs no exact-alarm permission.
+        {
+          type: TriggerType.TIMESTAMP,
+          timestamp,
+          alarmManager: { type: AlarmType.SET_AND_ALLOW_WHILE_IDLE },
+        },
+      );
+    }
+  },
+
+  cancelAll: () => notifee.cancelAllNotifications(),
+
+  openSettings: () => openSettings('notifications'),
+};

@@ -1,0 +1,78 @@
+import { planReminders, type ReminderPlan } from '../../domain/reminderPlan';
+import type { RecordService } from '../../types/records';
+import type { ReminderService, ReminderStatus } from '../../types/reminders';
+import type { Clock, Presence } from '../../types/system';
+import { type Observable, observable } from '../../utils/observable';
+import { serialQueue } from '../../utils/serialQueue';
+
+export interface Notifier {
+  isAllowed: (mayPrompt: boolean) => Promise<boolean>;
+  /** Replaces whatever was scheduled. */
+  schedule: (plan: ReminderPlan) => Promise<void>;
+  cancelAll: () => Promise<void>;
+  openSettings: () => Promise<void>;
+}
+
+interface Parts {
+  clock: Clock;
+  presence: Observable<Presence>;
+  notifier: Notifier;
+}
+
+export function createReminderService(
+  { clock, presence, notifier }: Parts,
+  { snapshot }: RecordService,
+): ReminderService {
+  const status = observable<ReminderStatus>('off');
+  const inTurn = serialQueue();
+  let stopped = false;
+
+  const currentPlan = (): ReminderPlan | null => {
+    const { profile } = snapshot.get();
+    return profile && planReminders(profile, clock.now());
+  };
+
+  async function schedule(mayPrompt: boolean): Promise<ReminderStatus> {
+    if (stopped) return status.get();
+    const allowed =
+      currentPlan() !== null && (await notifier.isAllowed(mayPrompt));
+    // Planned again: the first time may have passed while she read the prompt.
+    const plan = currentPlan();
+    if (!plan || !allowed) {
+      await notifier.cancelAll();
+      return plan ? 'denied' : 'off';
+    }
+    await notifier.schedule(plan);
+    return 'scheduled';
+  }
+
+  function renew(mayPrompt: boolean): void {
+    inTurn(() => schedule(mayPrompt)).then(status.set, () =>
+      status.set('failed'),
+    );
+  }
+
+  let wishes = snapshot.get().profile;
+  const subscriptions = [
+    snapshot.subscribe(({ profile }) => {
+      const changed =
+        profile?.reminderTime !== wishes?.reminderTime ||
+        profile?.discreetNotifications !== wishes?.discreetNotifications;
+      wishes = profile;
+      if (changed) renew(true);
+    }),
+    // No prompt here: on Android a prompt is itself a trip out of the foreground.
+    presence.subscribe(now => now === 'active' && renew(false)),
+  ];
+  renew(true);
+
+  return {
+    status,
+    openSettings: notifier.openSettings,
+    cancelAll: () => inTurn(notifier.cancelAll),
+    stop() {
+      stopped = true;
+      subscriptions.forEach(unsubscribe => unsubscribe());
+    },
+  };
+}

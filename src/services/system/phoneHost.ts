@@ -1,0 +1,62 @@
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import NetInfo from '@react-native-community/netinfo';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { AccessibilityInfo, Platform, Vibration } from 'react-native';
+import { type Observable, observable } from '../../utils/observable';
+import type { Host } from '../host';
+import { phoneNotifier } from '../reminders/phoneNotifier';
+import { createBleLink } from '../trainer/bleLink';
+import { phonePermissions } from '../trainer/phonePermissions';
+import { createStandInLink } from '../trainer/standIn/standInLink';
+import { StandInTrainer } from '../trainer/standIn/standInTrainer';
+import { watchPresence } from './appPresence';
+import { systemClock } from './systemClock';
+
+function watchNetwork(): Observable<boolean> {
+  const online = observable(true);
+  // Its reachability test would call a third party.
+  NetInfo.configure({ reachabilityShouldRun: () => false });
+  NetInfo.addEventListener(({ isConnected }) =>
+    online.set(isConnected !== false),
+  );
+  return online;
+}
+
+function buzz(times: number): void {
+  const waits = Array.from({ length: times }, (_, i) => (i === 0 ? 0 : 150));
+  // iOS takes only the waits, counted from the start of each fixed 400 ms buzz.
+  Vibration.vibrate(
+    Platform.OS === 'ios'
+      ? waits.map(wait => wait && wait + 400)
+      : waits.flatMap(wait => [wait, times === 1 ? 400 : 150]),
+  );
+}
+
+function standInRadio(): Pick<Host, 'link' | 'onCue'> {
+  const trainer = new StandInTrainer(systemClock);
+  return {
+    link: createStandInLink(systemClock, [trainer]),
+    onCue: cue => trainer.followCue(cue),
+  };
+}
+
+export function createPhoneHost(withStandIn: boolean): Host {
+  return {
+    clock: systemClock,
+    presence: watchPresence(),
+    online: watchNetwork(),
+    openStorage: createAsyncStorage,
+    ...(withStandIn ? standInRadio() : { link: createBleLink(systemClock) }),
+    permissions: phonePermissions,
+    notifier: phoneNotifier,
+    alerts: {
+      buzz,
+      announce: words => AccessibilityInfo.announceForAccessibility(words),
+    },
+    // Android refuses while it has no window, and then there is no screen to keep awake.
+    keepAwake: awake =>
+      Promise.allSettled([
+        awake ? activateKeepAwakeAsync() : deactivateKeepAwake(),
+      ]),
+  };
+}

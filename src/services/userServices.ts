@@ -1,0 +1,64 @@
+import type { RecordService, Session } from '../types/records';
+import type { ReminderService } from '../types/reminders';
+import type { SyncService } from '../types/sync';
+import type { Stoppable } from '../types/system';
+import type { RadioService } from '../types/trainer';
+import type { TrainingService } from '../types/training';
+import type { Host } from './host';
+import { createReminderService } from './reminders/reminderService';
+import { createRecordService } from './storage/recordService';
+import { RecordTable } from './storage/recordTable';
+import type { Remote } from './sync/remote';
+import { openJournal } from './sync/syncJournal';
+import { createSyncService } from './sync/syncService';
+import { createRadioService } from './trainer/radioService';
+import { alertOnCues, cueOf } from './training/cueAlerts';
+import { createTrainingService } from './training/trainingService';
+
+/** Everything that belongs to one signed-in user, and ends when she signs out. */
+export interface UserServices extends Stoppable {
+  records: RecordService;
+  sync: SyncService;
+  radio: RadioService;
+  training: TrainingService;
+  reminders: ReminderService;
+  /** Sessions that were running when the app was last killed. */
+  recovered: readonly Session[];
+  erase: () => Promise<void>;
+}
+
+export async function openUserServices(
+  host: Host,
+  uid: string,
+  remote: Remote,
+): Promise<UserServices> {
+  const table = await RecordTable.open(host.openStorage(`steady-${uid}`));
+  const records = createRecordService(table, uid, host.clock);
+  const [journal, recovered] = await Promise.all([
+    openJournal(table),
+    records.recoverRecordings(),
+  ]);
+
+  const sync = createSyncService({ ...host, table, records, journal, remote });
+  const radio = createRadioService(host, records);
+  const training = createTrainingService(host, records, radio);
+  const reminders = createReminderService(host, records);
+  const subscriptions = [
+    alertOnCues(training.state, host.alerts),
+    training.state.subscribe(state => host.onCue?.(cueOf(state))),
+  ];
+
+  return {
+    records,
+    sync,
+    radio,
+    training,
+    reminders,
+    recovered,
+    erase: () => table.erase(),
+    stop() {
+      [sync, training, radio, reminders].forEach(service => service.stop());
+      subscriptions.forEach(unsubscribe => unsubscribe());
+    },
+  };
+}
