@@ -1,3 +1,4 @@
+import { GAP_MS } from '../../constants/limits';
 import type { Frame } from '../../types/trainer';
 import type { Sample } from '../../types/training';
 import { trainerElapsed } from '../protocol';
@@ -14,11 +15,12 @@ export class FrameTimeline {
   readonly samples: Sample[] = [];
   heardAt: number;
   private readonly originMs: number;
-  private lastTrainerMs = 0;
+  private latest: { tMs: number; trainerMs: number } | null = null;
   /** Timeline minus phone clock, from the least delayed frame so far. */
   private offset = -Infinity;
   private strays = 0;
-  private unconfirmed: Frame | null = null;
+  private early: Frame | null = null;
+  private readonly late: Sample[] = [];
 
   constructor(originMs: number, openedAt: number) {
     this.originMs = originMs;
@@ -35,34 +37,41 @@ export class FrameTimeline {
   }
 
   add(frame: Frame, at: number): void {
-    const last = this.samples[this.samples.length - 1];
-    if (!last) return this.accept(frame, at);
+    if (!this.latest) return this.accept(frame, at);
 
-    const step = trainerElapsed(this.lastTrainerMs, frame.tMs);
-    const lead = last.tMs + step - this.timeAt(at);
-    const stray = lead > STRAY_MS || step < -STRAY_MS;
+    const tMs = this.place(frame);
+    const lead = tMs - this.timeAt(at);
+    const stray = lead > STRAY_MS || tMs < this.latest.tMs - STRAY_MS;
     this.strays = stray ? this.strays + 1 : 0;
-    if (stray || step <= 0) return;
+    if (stray || tMs <= this.latest.tMs) return;
 
     if (lead > TRUSTED_LEAD_MS) {
       // One damaged time would shift every later cue, so a second frame must agree.
-      const earlier = this.unconfirmed;
-      this.unconfirmed = frame;
-      if (!earlier || trainerElapsed(earlier.tMs, frame.tMs) <= 0) return;
+      const earlier = this.early;
+      this.early = frame;
+      if (!earlier || this.place(earlier) >= tMs) return;
       this.accept(earlier, at);
     }
     this.accept(frame, at);
   }
 
-  private accept(frame: Frame, at: number): void {
-    const last = this.samples[this.samples.length - 1];
-    const tMs = last
-      ? last.tMs + trainerElapsed(this.lastTrainerMs, frame.tMs)
+  private place(frame: Frame): number {
+    const { latest } = this;
+    return latest
+      ? latest.tMs + trainerElapsed(latest.trainerMs, frame.tMs)
       : this.originMs;
-    this.samples.push({ tMs, angleTenths: frame.angleTenths });
-    this.lastTrainerMs = frame.tMs;
+  }
+
+  private accept(frame: Frame, at: number): void {
+    const tMs = this.place(frame);
+    this.latest = { tMs, trainerMs: frame.tMs };
     this.offset = Math.max(this.offset, tMs - at);
+    this.early = null;
+    // A delayed frame and a clock that has slipped look alike, and a slip would put
+    // her lift beside its cue. A frame on time proves that it was only a delay.
+    this.late.push({ tMs, angleTenths: frame.angleTenths });
+    if (this.timeAt(at) - tMs > GAP_MS) return;
+    this.samples.push(...this.late.splice(0));
     this.heardAt = at;
-    this.unconfirmed = null;
   }
 }

@@ -155,6 +155,28 @@ test.each([3000, 900_000])(
   },
 );
 
+test('a trainer whose clock slips back 3 s gives a pause, never a fault', () => {
+  const engine = new SessionEngine('quick', 0);
+  for (const frame of goodLifts(1).frames.map(asFrame)) {
+    engine.frame(
+      { ...frame, tMs: frame.tMs < 4000 ? frame.tMs : frame.tMs - 3000 },
+      frame.tMs,
+    );
+  }
+  expect([engine.status.kind, engine.reps]).toEqual(['paused', []]);
+});
+
+test('frames held up for 4 s of a hold are late, not lost', () => {
+  const engine = new SessionEngine('quick', 0);
+  for (const frame of goodLifts(1).frames.map(asFrame)) {
+    engine.frame(
+      frame,
+      frame.tMs < 6000 ? frame.tMs : Math.max(frame.tMs, 10_000),
+    );
+  }
+  expect(engine.reps).toMatchObject([{ fault: 'none', holdSec: 5 }]);
+});
+
 test('no frame is lost when seq goes from 65535 to 0', () => {
   const { frames } = goodLifts(1);
   const wrapping = frames.map(([seq, ...rest]) => [
