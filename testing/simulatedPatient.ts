@@ -1,12 +1,11 @@
-import { randomLcg, randomNormal } from 'd3-random';
+import { randomNormal } from 'd3-random';
 import { REST_MS, ROUTINES } from '../src/constants/routines';
+import { dice } from './dice';
 import { level, sessionOf, together, traceOf } from './traces';
 
 /** A noisy, lossy trace, and the verdict that each movement was drawn to deserve. */
 function simulatedTrace(seed) {
-  const random = randomLcg(Math.imul(seed, 0x9e3779b1));
-  const between = (low, high) => low + random() * (high - low);
-  const oneOf = options => options[Math.floor(random() * options.length)];
+  const { random, between, oneOf } = dice(seed);
   const routine = oneOf(['quick', 'standard', 'test']);
   const { reps, holdMs } = ROUTINES[routine];
 

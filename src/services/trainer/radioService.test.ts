@@ -1,0 +1,217 @@
+import { air } from '../../../testing/fakeBleModule';
+import { NativeModules, Platform } from 'react-native';
+import { BleManager } from 'react-native-ble-plx';
+import { factsOf, testPhone } from '../../../testing/testPhone';
+import { createBleLink } from './bleLink';
+import { StandInTrainer } from './standIn/standInTrainer';
+
+let phone, clock, trainer, neighbour, app;
+
+beforeEach(() => {
+  Platform.OS = 'android';
+  phone = testPhone();
+  ({ clock, trainer } = phone);
+  neighbour = Object.assign(new StandInTrainer(clock, 2), {
+    advertising: false,
+    battery: 33,
+  });
+  air.reset(clock, [neighbour, trainer]);
+  phone.host.link = createBleLink(clock);
+});
+
+afterEach(async () => {
+  app.stop();
+  await clock.advance(2000);
+  const leftBehind = [
+    clock.pendingTimers(),
+    air.connections.size,
+    ...air.listeners(),
+  ];
+  await new BleManager().destroy();
+  expect(leftBehind).toEqual([0, 0, 0, 0, 0]);
+});
+
+async function scanFor(ms) {
+  app = await phone.open();
+  app.radio.startScan();
+  await clock.advance(ms);
+}
+
+test('without permission the radio is never touched; granted in Settings, the scan starts', async () => {
+  phone.permission = 'denied';
+  await scanFor(1000);
+  expect([app.radio.access.get(), air.managersMade, air.scans]).toEqual([
+    'denied',
+    0,
+    0,
+  ]);
+  phone.host.presence.set('background');
+  phone.permission = 'granted';
+  phone.host.presence.set('active');
+  await clock.advance(1000);
+  expect(app.radio.pairing.get().found).toHaveLength(1);
+});
+
+test('a radio that is Unknown for 2 s starts the scan when it is on, without an error', async () => {
+  air.state = 'Unknown';
+  await scanFor(2000);
+  expect([app.radio.access.get(), air.scans]).toEqual(['checking', 0]);
+  air.setState('PoweredOn');
+  await clock.advance(19_999);
+  expect(app.radio.pairing.get()).toMatchObject({
+    kind: 'scanning',
+    found: [{ bleId: trainer.bleId }],
+  });
+  await clock.advance(1);
+  expect(app.radio.pairing.get().kind).toBe('scanned');
+});
+
+test('Location off is named, and the scan goes on once it is back', async () => {
+  air.scanErrorCode = 601;
+  await scanFor(30_000);
+  expect([app.radio.access.get(), app.radio.pairing.get().kind]).toEqual([
+    'locationOff',
+    'scanning',
+  ]);
+  air.scanErrorCode = null;
+  await app.radio.recheckAccess();
+  await clock.advance(1000);
+  expect(app.radio.pairing.get().found).toHaveLength(1);
+});
+
+test("Android's scan throttle asks her to wait", async () => {
+  air.scanErrorCode = 600;
+  await scanFor(1000);
+  expect(app.radio.pairing.get().message).toContain('Wait half a minute');
+});
+
+test('the list keeps the order in which trainers were first heard', async () => {
+  await scanFor(1000);
+  neighbour.advertising = true;
+  await clock.advance(1000);
+  expect(app.radio.pairing.get().found.map(found => found.bleId)).toEqual([
+    trainer.bleId,
+    neighbour.bleId,
+  ]);
+});
+
+test('a new trainer replaces the old one only at its first valid frame', async () => {
+  app = await phone.openConnected();
+  Object.assign(neighbour, { advertising: true, battery: 101 });
+  app.radio.pair(neighbour);
+  await clock.advance(10_000);
+  expect(app.radio.pairing.get().kind).toBe('pairFailed');
+  expect(app.records.snapshot.get().device.serial).toBe('STAND-IN-1');
+
+  neighbour.battery = 33;
+  app.radio.pair(neighbour);
+  await clock.advance(1000);
+  expect(app.records.snapshot.get().device).toMatchObject(factsOf(neighbour));
+  expect(app.radio.connection.get()).toMatchObject({
+    kind: 'connected',
+    battery: 33,
+  });
+});
+
+test.each(['connect', 'discovery', 'read'])(
+  'a %s that never answers fails at the deadline and is cancelled',
+  async step => {
+    air.hangsAt = step;
+    await scanFor(1000);
+    app.radio.pair(trainer);
+    await clock.advance(9999);
+    expect([app.radio.pairing.get().kind, air.connections.size]).toEqual([
+      'pairing',
+      1,
+    ]);
+    await clock.advance(1);
+    expect([app.radio.pairing.get().kind, air.connections.size]).toEqual([
+      'pairFailed',
+      0,
+    ]);
+  },
+);
+
+test('50 drops leave one listener and one subscription, and deliver each frame once', async () => {
+  app = await phone.openConnected();
+  const times = [];
+  app.radio.onFrame(frame => times.push(frame.tMs));
+  for (let drop = 0; drop < 50; drop++) {
+    if (drop % 2) air.disconnect(trainer.bleId);
+    else trainer.stopFor(5500);
+    await clock.advance(7000);
+    expect(app.radio.connection.get().kind).toBe('connected');
+  }
+  expect([air.monitors.size, ...air.listeners()]).toEqual([1, 0, 1, 1]);
+  expect(times.length).toBeGreaterThan(3000);
+  expect(times.every((tMs, i) => i === 0 || tMs > times[i - 1])).toBe(true);
+});
+
+test('5 s of silence starts three attempts, a second apart', async () => {
+  app = await phone.openConnected();
+  const story = [];
+  app.radio.connection.subscribe(({ kind, attempt }) =>
+    story.push([attempt ?? kind, Math.floor((clock.monotonic() - 500) / 1000)]),
+  );
+  trainer.stopFor(10_000);
+  await clock.advance(60_000);
+  expect(story).toEqual([
+    [1, 5],
+    [2, 6],
+    [3, 7],
+    ['failed', 7],
+  ]);
+});
+
+test("a new phone finds her trainer by serial when she asks, and takes no neighbour's frame", async () => {
+  const cancels = jest.spyOn(NativeModules.BlePlx, 'cancelDeviceConnection');
+  const iPhoneId = '5C1B3A52-0000-4000-8000-1234567890AB';
+  neighbour.advertising = true;
+  app = await phone.open();
+  const batteries = new Set();
+  app.radio.onFrame(frame => batteries.add(frame.battery));
+  await app.records.pairDevice({ ...factsOf(trainer), bleId: iPhoneId });
+  await clock.advance(5000);
+  expect([app.radio.connection.get().kind, air.scans]).toEqual(['failed', 0]);
+
+  trainer.advertising = false;
+  app.radio.connect();
+  await clock.advance(21_000);
+  expect(app.radio.connection.get().kind).toBe('failed');
+
+  trainer.advertising = true;
+  app.radio.connect();
+  await clock.advance(2000);
+  expect(app.records.snapshot.get().device.bleId).toBe(trainer.bleId);
+  expect([...batteries]).toEqual([86]);
+  expect(cancels).not.toHaveBeenCalledWith(iPhoneId);
+});
+
+test('it lets go in the background and on Forget', async () => {
+  app = await phone.openConnected();
+  const connectionsAfter = async action => {
+    await action();
+    await clock.advance(500);
+    return air.connections.size;
+  };
+  expect(
+    await connectionsAfter(() => phone.host.presence.set('background')),
+  ).toBe(0);
+  expect(await connectionsAfter(() => phone.host.presence.set('active'))).toBe(
+    1,
+  );
+  expect(await connectionsAfter(app.records.forgetDevice)).toBe(0);
+});
+
+test('damaged frames are dropped and counted', async () => {
+  app = await phone.openConnected();
+  trainer.battery = 200;
+  await clock.advance(150);
+  trainer.battery = 80;
+  await clock.advance(50);
+  expect(app.radio.connection.get()).toEqual({
+    kind: 'connected',
+    battery: 80,
+    damagedFrames: 3,
+  });
+});

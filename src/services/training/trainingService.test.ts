@@ -1,0 +1,158 @@
+import { testPhone } from '../../../testing/testPhone';
+import { latestFeedback } from '../../domain/repFeedback';
+import { decodeSamples } from '../../domain/sampleBlob';
+import { LIFT_SCRIPTS } from '../trainer/standIn/liftScripts';
+
+let phone, clock, app;
+const stage = () => app.training.state.get().stage;
+const sessions = () => app.records.snapshot.get().sessions;
+const cueOfRep = rep => 3050 + (rep - 1) * 15_000;
+
+beforeEach(async () => {
+  phone = testPhone();
+  clock = phone.clock;
+  app = await phone.openConnected();
+});
+
+async function trainFor(ms) {
+  app.training.start('quick');
+  await clock.advance(ms);
+}
+
+async function killAndRelaunch() {
+  phone.disk.cutOff();
+  app.stop();
+  app = await phone.open();
+}
+
+test('a Quick routine is saved whole, with the screen awake until it is put away', async () => {
+  await trainFor(154_000);
+  expect(sessions()).toMatchObject([
+    {
+      id: stage().sessionId,
+      status: 'completed',
+      correctPct: 100,
+      durationSec: 153,
+      bestHoldSec: 5,
+      syncState: 'local',
+    },
+  ]);
+  expect(
+    decodeSamples(await app.records.readSamples(stage().sessionId)).length,
+  ).toBeGreaterThanOrEqual(3060);
+  expect(phone.awake).toBe(true);
+  app.training.dismiss();
+  expect(phone.awake).toBe(false);
+});
+
+test.each([
+  ['good', 'Good lift: 8°, held 5 s'],
+  ['weak', 'Right direction: 3°, held 5 s'],
+  ['short', 'Reached 8°, then eased off. Aim for a steady hold.'],
+  ['still', 'No lift seen'],
+  [
+    'bearingDown',
+    'That went down (a cough does too). Relax, then lift up and in.',
+  ],
+])('the %s script is told "%s", until the next cue', async (script, words) => {
+  phone.trainer.setScript(LIFT_SCRIPTS[script]);
+  await trainFor(10_000);
+  expect(latestFeedback(app.training.state.get()).words).toBe(words);
+  await clock.advance(9000);
+  expect(latestFeedback(app.training.state.get())).toBeNull();
+});
+
+test('frames stop while connected: a grey gauge at 0.5 s, a pause after 5 s, each felt', async () => {
+  await trainFor(10_000);
+  phone.trainer.stopFor(10_000);
+  await clock.advance(450);
+  expect(app.training.signal.get().liftDeg).toBe(0);
+  await clock.advance(50);
+  expect(app.training.signal.get().liftDeg).toBeNull();
+  await clock.advance(4450);
+  expect(stage().kind).toBe('running');
+  await clock.advance(51);
+  expect(stage()).toEqual({ kind: 'paused', reason: 'silence' });
+  expect(phone.felt).toEqual([
+    'Keep still',
+    1,
+    'Lift',
+    'Hold',
+    2,
+    'Relax',
+    'Good lift: 8°, held 5 s',
+    3,
+    'Paused',
+  ]);
+});
+
+test('a call during rep 4 pauses, keeps 3 reps and repeats the fourth', async () => {
+  await trainFor(cueOfRep(4) + 2000);
+  phone.host.presence.set('inactive');
+  phone.host.presence.set('background');
+  await clock.advance(120_000);
+  phone.host.presence.set('active');
+  await clock.advance(1000);
+  expect(stage()).toEqual({ kind: 'paused', reason: 'leftApp' });
+  expect(app.training.state.get().reps).toHaveLength(3);
+  app.training.resume();
+  await clock.advance(cueOfRep(8) + 100);
+  expect(sessions()).toMatchObject([
+    { repsDone: 10, correctPct: 100, durationSec: 158 },
+  ]);
+});
+
+test.each([
+  [7, 'aborted'],
+  [10, 'completed'],
+])(
+  'killed after rep %d, the session is found at launch as %s',
+  async (repsDone, status) => {
+    await trainFor(cueOfRep(repsDone) + 7000);
+    expect(sessions()).toEqual([]);
+    await killAndRelaunch();
+    expect(app.recovered).toHaveLength(1);
+    expect(sessions()).toMatchObject([{ repsDone, status }]);
+  },
+);
+
+test('a session without a rep is not saved', async () => {
+  await trainFor(7000);
+  app.training.end();
+  await clock.advance(0);
+  expect([stage(), sessions()]).toEqual([{ kind: 'empty' }, []]);
+});
+
+test('a discarded session leaves nothing to recover', async () => {
+  await trainFor(30_000);
+  await app.training.discard();
+  expect([...phone.disk.contents('steady-her').keys()]).toEqual([
+    expect.stringMatching(/^devices\//),
+  ]);
+});
+
+test('on a full disk the session waits in memory, and Retry saves it', async () => {
+  phone.disk.full = true;
+  await trainFor(30_000);
+  expect(app.training.state.get()).toMatchObject({
+    stage: { kind: 'running' },
+    storageError: 'The disk is full.',
+  });
+  app.training.end();
+  await clock.advance(0);
+  app.training.dismiss();
+  expect(stage()).toEqual({ kind: 'saveFailed', message: 'The disk is full.' });
+  phone.disk.full = false;
+  app.training.retrySave();
+  await clock.advance(0);
+  expect(sessions()).toMatchObject([{ id: stage().sessionId, repsDone: 2 }]);
+});
+
+test('a flat battery blocks a new session, and not a running one', async () => {
+  await trainFor(1000);
+  phone.trainer.battery = 4;
+  await clock.advance(153_000);
+  expect(stage().kind).toBe('saved');
+  app.training.dismiss();
+  expect(() => app.training.start('test')).toThrow('Charge the trainer');
+});

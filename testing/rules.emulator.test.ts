@@ -1,0 +1,227 @@
+import { readFileSync } from 'node:fs';
+import {
+  assertFails,
+  assertSucceeds,
+  initializeTestEnvironment,
+} from '@firebase/rules-unit-testing';
+import {
+  Bytes,
+  collection,
+  collectionGroup,
+  deleteDoc,
+  doc,
+  getDoc,
+  getDocs,
+  query,
+  serverTimestamp,
+  setDoc,
+  setLogLevel,
+  Timestamp,
+  where,
+} from 'firebase/firestore';
+import { settings } from './emulatorAdmin';
+import { aSession } from './testPhone';
+
+const at = Timestamp.fromMillis;
+const common = {
+  id: 'x',
+  userId: 'her',
+  schema: 1,
+  updatedAt: at(1000),
+  syncedAt: serverTimestamp(),
+};
+const deleted = { ...common, deleted: true };
+const session = {
+  ...aSession('x'),
+  ...common,
+  startedAt: at(0),
+  notes: '',
+  syncState: 'synced',
+  deleted: false,
+  samples: Bytes.fromBase64String('AQ=='),
+};
+const profile = {
+  ...common,
+  nickname: null,
+  reminderTime: null,
+  discreetNotifications: true,
+  createdAt: at(0),
+};
+const device = {
+  ...common,
+  bleId: 'b',
+  name: 'n',
+  serial: 's',
+  firmware: 'f',
+  lastBattery: 50,
+  pairedAt: at(0),
+  state: 'paired',
+};
+const [SESSION, PROFILE, DEVICE] = [
+  'sessions/x',
+  'profile/main',
+  'devices/x',
+].map(path => `users/her/${path}`);
+const valid = { [SESSION]: session, [PROFILE]: profile, [DEVICE]: device };
+const [rep] = session.reps;
+
+let environment, her, stranger, nobody;
+const write = (path, data, client = her) => setDoc(doc(client, path), data);
+
+async function expectOnlySecond(refused, allowed) {
+  await assertFails(refused());
+  await assertSucceeds(allowed());
+}
+
+beforeAll(async () => {
+  setLogLevel('silent');
+  const { host, firestore: port } = settings.emulators;
+  environment = await initializeTestEnvironment({
+    projectId: 'demo-steady-rules',
+    firestore: { host, port, rules: readFileSync('firestore.rules', 'utf8') },
+  });
+  her = environment.authenticatedContext('her').firestore();
+  stranger = environment.authenticatedContext('stranger').firestore();
+  nobody = environment.unauthenticatedContext().firestore();
+});
+beforeEach(() => environment.clearFirestore());
+afterAll(() => environment.cleanup());
+
+describe.each(Object.entries(valid))('%s', (path, data) => {
+  test.each([
+    ['write', client => write(path, data, client)],
+    ['get', client => getDoc(doc(client, path))],
+    ['list', client => getDocs(doc(client, path).parent)],
+  ])('only she can %s', async (_, request) => {
+    await assertFails(request(nobody));
+    await expectOnlySecond(
+      () => request(stranger),
+      () => request(her),
+    );
+  });
+
+  test.each([
+    { userId: 'stranger' },
+    { role: 'admin' },
+    { plan: 'paid' },
+    { extra: 1 },
+    { schema: 2 },
+    { updatedAt: 1000 },
+    { syncedAt: at(0) },
+    { id: 7 },
+  ])('refuses %j', wrong =>
+    expectOnlySecond(
+      () => write(path, { ...data, ...wrong }),
+      () => write(path, data),
+    ),
+  );
+
+  test('needs every field', async () => {
+    for (const missing of Object.keys(data)) {
+      await assertFails(
+        write(
+          path,
+          Object.fromEntries(
+            Object.entries(data).filter(([field]) => field !== missing),
+          ),
+        ),
+      );
+    }
+    await assertSucceeds(write(path, data));
+  });
+
+  test('needs its own id', () =>
+    expectOnlySecond(
+      () => write(`${path}2`, data),
+      () => write(path, data),
+    ));
+
+  test('takes only a later update', async () => {
+    await write(path, data);
+    await assertFails(write(path, { ...data, updatedAt: at(999) }));
+    await expectOnlySecond(
+      () => write(path, data),
+      () => write(path, { ...data, updatedAt: at(1001) }),
+    );
+  });
+
+  test('takes no write once the account is deleted', async () => {
+    await assertSucceeds(write(path, data));
+    await environment.withSecurityRulesDisabled(server =>
+      write('deletedAccounts/her', {}, server.firestore()),
+    );
+    await assertFails(deleteDoc(doc(her, 'deletedAccounts/her')));
+    await assertFails(write(path, { ...data, updatedAt: at(1001) }));
+  });
+});
+
+test.each([
+  [SESSION, 'notes', 'x'.repeat(501), 'x'.repeat(500)],
+  [SESSION, 'notes', `${'🌿'.repeat(250)}x`, '🌿'.repeat(250)],
+  [SESSION, 'status', 'recording', 'aborted'],
+  [SESSION, 'correctPct', 101, 100],
+  [SESSION, 'avgPeakDeg', '8', 8],
+  [SESSION, 'maxPeakDeg', NaN, 0],
+  [SESSION, 'repsDone', 11, 10],
+  [SESSION, 'localDate', '2027-13-01', '2027-12-01'],
+  [SESSION, 'samples', 'AQ==', session.samples],
+  [SESSION, 'reps', Array(21).fill(rep), Array(20).fill(rep)],
+  [SESSION, 'reps', [rep, { ...rep, role: 'admin' }], [rep, rep]],
+  [
+    SESSION,
+    'reps',
+    [{ ...rep, fault: 'other' }],
+    [{ ...rep, fault: 'tooShort' }],
+  ],
+  [SESSION, 'deleted', true, false],
+  [PROFILE, 'nickname', 'x'.repeat(41), 'x'.repeat(40)],
+  [PROFILE, 'reminderTime', '24:00', '23:59'],
+  [PROFILE, 'discreetNotifications', 'no', false],
+  [DEVICE, 'lastBattery', 101, 100],
+  [DEVICE, 'state', 'lost', 'forgotten'],
+])('%s checks its %s', (path, field, wrong, right) =>
+  expectOnlySecond(
+    () => write(path, { ...valid[path], [field]: wrong }),
+    () => write(path, { ...valid[path], [field]: right }),
+  ),
+);
+
+test('a session is marked as deleted, never removed, and on a tie it stays deleted', async () => {
+  await write(SESSION, session);
+  await expectOnlySecond(
+    () => deleteDoc(doc(her, SESSION)),
+    () => write(SESSION, deleted),
+  );
+  await expectOnlySecond(
+    () => write(SESSION, session),
+    () => write(SESSION, { ...session, updatedAt: at(1001) }),
+  );
+});
+
+test('no group query reaches her sessions', () => {
+  const hers = where('userId', '==', 'her');
+  return expectOnlySecond(
+    () => getDocs(query(collectionGroup(stranger, 'sessions'), hers)),
+    () => getDocs(query(collection(her, 'users/her/sessions'), hers)),
+  );
+});
+
+test("a stranger's own userId does not open her folder", () => {
+  const theirs = { ...session, userId: 'stranger' };
+  return expectOnlySecond(
+    () => write(SESSION, theirs, stranger),
+    () => write('users/stranger/sessions/x', theirs, stranger),
+  );
+});
+
+test.each([
+  'users/her',
+  'users/her/roles/main',
+  'deletedAccounts/her',
+  'plans/her',
+])('only the server writes %s', path =>
+  expectOnlySecond(
+    () => write(path, profile),
+    () => write(PROFILE, profile),
+  ),
+);

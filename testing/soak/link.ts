@@ -1,0 +1,142 @@
+import assert from 'node:assert/strict';
+import { ROUTINES } from '../../src/constants/routines';
+import { lifelikeLift } from '../../src/services/trainer/standIn/liftScripts';
+import { dice } from '../dice';
+import { testPhone } from '../testPhone';
+import { roughLink } from './roughLink';
+import { runSoak } from './runSoak';
+
+const TROUBLE_ENDS_MS = 600_000;
+const MUST_END_MS = 1_100_000;
+
+/** Keeps its own account of the holds that she was cued through, and of the verdicts shown. */
+function witness(clock, holdMs) {
+  const seen = { fullHolds: [], verdicts: [], troubles: [] };
+  let [cue, liftAt] = [null, 0];
+  return Object.assign(seen, {
+    watch: app =>
+      app.training.state.subscribe(state => {
+        const next = state?.stage.cue;
+        const now = clock.monotonic();
+        if (cue === 'hold' && next !== 'hold' && now - liftAt >= holdMs) {
+          seen.fullHolds.push(liftAt);
+        }
+        if (next === 'lift' && cue !== 'lift') liftAt = now;
+        cue = next;
+        if (!state) return;
+        assert.deepEqual(
+          state.reps.slice(0, seen.verdicts.length),
+          seen.verdicts,
+          'a verdict changed',
+        );
+        seen.verdicts = state.reps;
+      }),
+    untroubledHolds: () =>
+      seen.fullHolds.filter(at =>
+        seen.troubles.every(
+          ([from, to]) => to < at || from > at + holdMs + 2000,
+        ),
+      ),
+  });
+}
+
+async function soakSession(seed) {
+  const rolls = dice(seed);
+  const { chance, between, oneOf } = rolls;
+  const phone = testPhone({ seed });
+  const { clock, trainer, host } = phone;
+  const link = (host.link = roughLink(host.link, clock, rolls));
+  const routine = oneOf(['quick', 'quick', 'test', 'test', 'standard']);
+  const seen = witness(clock, ROUTINES[routine].holdMs);
+  trainer.setScript(lifelikeLift(between(8, 15)));
+  let app = await phone.openConnected();
+  seen.watch(app);
+  Object.assign(link, {
+    lossRate: between(0, 0.15),
+    damageRate: between(0, 0.02),
+  });
+
+  const awayFor = (ms, source, away) => {
+    const usual = source === host.presence ? 'active' : 'ready';
+    source.set(away);
+    clock.after(ms, () => source.set(usual));
+  };
+  const troubles = [
+    ms => trainer.stopFor(ms),
+    ms => (link.delayedUntil = clock.monotonic() + ms),
+    ms => awayFor(ms, host.presence, oneOf(['inactive', 'background'])),
+    ms => awayFor(ms, phone.radioState, 'radioOff'),
+    ms => {
+      link.hangingUntil = clock.monotonic() + oneOf([0, ms]);
+      link.dropConnection();
+    },
+    () => trainer.restart(),
+  ];
+
+  function actAsSheWould({ kind, canStartAnyway }) {
+    if (host.presence.get() !== 'active') return;
+    if (canStartAnyway) app.training.startAnyway();
+    if (kind !== 'paused') return;
+    if (chance(0.02)) app.training.end();
+    else if (app.radio.connection.get().kind === 'connected') {
+      app.training.resume();
+    } else if (app.radio.connection.get().kind === 'failed')
+      app.radio.connect();
+  }
+
+  app.training.start(routine);
+  const troubleRate = between(0.01, 0.12);
+  while (
+    ['running', 'paused', 'saving'].includes(
+      app.training.state.get()?.stage.kind,
+    )
+  ) {
+    const now = clock.monotonic();
+    assert.ok(
+      now < MUST_END_MS,
+      `no way out of ${JSON.stringify([app.training.state.get().stage, app.radio.connection.get()])}`,
+    );
+    assert.ok(link.connections.size <= 1, 'two connections at once');
+    actAsSheWould(app.training.state.get().stage);
+    if (now < TROUBLE_ENDS_MS && chance(troubleRate)) {
+      const ms = Math.round(between(50, oneOf([700, 4000, 15_000])));
+      seen.troubles.push([now, now + ms + 6000]);
+      if (chance(0.03)) break;
+      oneOf(troubles)(ms);
+    }
+    await clock.advance(Math.round(between(100, 2000)));
+  }
+
+  phone.disk.cutOff();
+  app.stop();
+  app = await phone.open();
+  const { sessions } = app.records.snapshot.get();
+  const reps = sessions.flatMap(session => session.reps);
+  assert.deepEqual(
+    reps,
+    seen.verdicts.map(rep => ({ ...rep, sessionId: sessions[0]?.id })),
+    'the stored reps are not the ones shown',
+  );
+  assert.ok(reps.length <= seen.fullHolds.length, 'a rep was counted twice');
+  assert.ok(
+    reps.length >= seen.untroubledHolds().length,
+    'a finished rep was lost',
+  );
+  assert.deepEqual(
+    reps.filter(rep => !rep.correct),
+    [],
+  );
+
+  app.stop();
+  await clock.advance(15_000);
+  const listeners = [host.presence, host.online, phone.radioState].map(
+    source => source.listeners.size,
+  );
+  assert.deepEqual(
+    [clock.pendingTimers(), link.connections.size, ...listeners],
+    [0, 0, 0, 0, 0],
+    'something was left behind',
+  );
+}
+
+runSoak(1000, soakSession);

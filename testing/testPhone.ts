@@ -1,0 +1,97 @@
+import { encodeSamples } from '../src/domain/sampleBlob';
+import { createStandInLink } from '../src/services/trainer/standIn/standInLink';
+import { StandInTrainer } from '../src/services/trainer/standIn/standInTrainer';
+import { openUserServices } from '../src/services/userServices';
+import { observable } from '../src/utils/observable';
+import { memoryDisk } from './memoryDisk';
+import { simulatedClock } from './simulatedClock';
+import { goodLift, sessionOf, traceOf } from './traces';
+
+const offline = () => Promise.reject(new Error('No network.'));
+export const offlineRemote = {
+  put: offline,
+  update: offline,
+  get: offline,
+  page: offline,
+};
+
+const twoReps = sessionOf(traceOf([goodLift, goodLift]));
+export const someSamples = encodeSamples([{ tMs: 0, angleTenths: 300 }]);
+export const aSession = (id, fields = {}) => ({
+  ...twoReps,
+  id,
+  startedAt: Date.UTC(2027, 0, 4),
+  ...fields,
+});
+
+export const factsOf = ({ bleId, name, serial, firmware, battery }) => ({
+  bleId,
+  name,
+  serial,
+  firmware,
+  lastBattery: battery,
+});
+
+function counting(value) {
+  const source = observable(value);
+  const listeners = new Set();
+  return {
+    ...source,
+    listeners,
+    subscribe(listener) {
+      listeners.add(listener);
+      const unsubscribe = source.subscribe(listener);
+      return () => {
+        listeners.delete(listener);
+        unsubscribe();
+      };
+    },
+  };
+}
+
+/** A Host whose clock, disk, radio and system answers a test controls. */
+export function testPhone({ clock = simulatedClock(), seed = 1 } = {}) {
+  const trainer = new StandInTrainer(clock, seed);
+  const phone = {
+    clock,
+    trainer,
+    trainers: [trainer],
+    disk: memoryDisk(),
+    radioState: counting('ready'),
+    permission: 'granted',
+    notificationsAllowed: true,
+    reminders: null,
+    awake: false,
+    felt: [],
+    open: (uid = 'her') => openUserServices(phone.host, uid, offlineRemote),
+    async openConnected() {
+      const app = await phone.open();
+      await app.records.pairDevice(factsOf(trainer));
+      await clock.advance(500);
+      return app;
+    },
+  };
+  phone.host = {
+    clock,
+    presence: counting('active'),
+    online: counting(true),
+    openStorage: phone.disk.open,
+    link: createStandInLink(clock, phone.trainers, phone.radioState),
+    permissions: {
+      check: async () => phone.permission,
+      request: async () => phone.permission,
+    },
+    notifier: {
+      isAllowed: async () => phone.notificationsAllowed,
+      schedule: async plan => (phone.reminders = plan),
+      cancelAll: async () => (phone.reminders = null),
+    },
+    alerts: {
+      buzz: times => phone.felt.push(times),
+      announce: words => phone.felt.push(words),
+    },
+    keepAwake: awake => (phone.awake = awake),
+    onCue: cue => trainer.followCue(cue),
+  };
+  return phone;
+}
