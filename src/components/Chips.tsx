@@ -1,0 +1,51 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { colors } from '../theme/colors';
+import { radius } from '../theme/radius';
+import { spacing } from '../theme/spacing';
+import { Touchable } from './Touchable';
+import { Words } from './Words';
+
+interface Props<T> {
+  label: string;
+  options: readonly (readonly [value: T, name: string])[];
+  chosen: T;
+  onChoose: (value: T) => void;
+}
+
+export function Chips<T>({
+  label,
+  options,
+  chosen,
+  onChoose,
+}: Props<T>): ReactNode {
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.group}>
+      {options.map(([value, name]) => (
+        <Touchable
+          key={name}
+          role="radio"
+          aria-checked={value === chosen}
+          onPress={() => onChoose(value)}
+          style={[styles.chip, value === chosen && styles.chosen]}
+        >
+          <Words look="tag" color={value === chosen ? 'page' : 'softText'}>
+            {name}
+          </Words>
+        </Touchable>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  group: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  chip: {
+    flexGrow: 1,
+    paddingHorizontal: spacing.sm,
+    borderRadius: radius.round,
+    borderWidth: 1,
+    borderColor: colors.firmLine,
+  },
+  chosen: { backgroundColor: colors.text, borderColor: colors.text },
+});

@@ -1,0 +1,60 @@
+import type { ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { colors } from '../theme/colors';
+import { radius } from '../theme/radius';
+import { spacing } from '../theme/spacing';
+import { type Glyph, Icon } from './Icon';
+import { Words } from './Words';
+
+interface Props {
+  icon: Glyph | 'spinner';
+  title: string;
+  message?: string;
+  /** What she can do next. */
+  children?: ReactNode;
+}
+
+/** A loading, empty or failed state. */
+export function Explainer({
+  icon,
+  title,
+  message,
+  children,
+}: Props): ReactNode {
+  return (
+    <View style={styles.explainer}>
+      <View aria-live="polite" style={styles.words}>
+        <View style={styles.disc}>
+          {icon === 'spinner' ? (
+            <ActivityIndicator aria-hidden color={colors.accent} />
+          ) : (
+            <Icon name={icon} color="accent" size={22} />
+          )}
+        </View>
+        <Words look="heading" role="heading" centred>
+          {title}
+        </Words>
+        {message && (
+          <Words color="softText" centred>
+            {message}
+          </Words>
+        )}
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  explainer: { flexGrow: 1, justifyContent: 'center', gap: spacing.sm },
+  words: { gap: spacing.sm, paddingBottom: spacing.sm },
+  disc: {
+    alignSelf: 'center',
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: spacing.xxl,
+    height: spacing.xxl,
+    borderRadius: radius.round,
+    backgroundColor: colors.raised,
+  },
+});

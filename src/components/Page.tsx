@@ -1,0 +1,94 @@
+import type { ReactNode } from 'react';
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  type StyleProp,
+  StyleSheet,
+  View,
+  type ViewStyle,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors } from '../theme/colors';
+import { sizes, spacing } from '../theme/spacing';
+import { Across } from './Across';
+import { BackButton } from './BackButton';
+import { Words } from './Words';
+
+interface Props {
+  title?: string;
+  kicker?: string;
+  onBack?: () => void;
+  /** Beside the title. */
+  action?: ReactNode;
+  /** Fixed below the content. */
+  dock?: ReactNode;
+  /** Leaves room for the floating tab bar. */
+  inTabs?: boolean;
+  /** A function brings its own scrolling list, and is given the content's style. */
+  children: ReactNode | ((contentStyle: StyleProp<ViewStyle>) => ReactNode);
+}
+
+export function Page({
+  title,
+  kicker,
+  onBack,
+  action,
+  dock,
+  inTabs,
+  children,
+}: Props): ReactNode {
+  const insets = useSafeAreaInsets();
+  const clearance = {
+    paddingBottom:
+      insets.bottom + spacing.md + (inTabs ? sizes.tabBar + spacing.md : 0),
+  };
+  const contentStyle = [styles.content, !dock && clearance];
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[styles.page, { paddingTop: insets.top + spacing.sm }]}
+    >
+      {title && (
+        <Across style={styles.bar}>
+          {onBack && <BackButton onPress={onBack} />}
+          <View style={styles.titles}>
+            {kicker && (
+              <Words look="kicker" color="accent">
+                {kicker}
+              </Words>
+            )}
+            <Words look={onBack ? 'heading' : 'pageTitle'} role="heading">
+              {title}
+            </Words>
+          </View>
+          {action}
+        </Across>
+      )}
+      {typeof children === 'function' ? (
+        children(contentStyle)
+      ) : (
+        <ScrollView
+          tabIndex={0}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={contentStyle}
+        >
+          {children}
+        </ScrollView>
+      )}
+      {dock && <View style={[styles.bar, styles.dock, clearance]}>{dock}</View>}
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1, backgroundColor: colors.page },
+  bar: { paddingHorizontal: sizes.gutter, paddingVertical: spacing.sm },
+  titles: { flex: 1 },
+  content: {
+    flexGrow: 1,
+    gap: spacing.md,
+    paddingHorizontal: sizes.gutter,
+    paddingVertical: spacing.sm,
+  },
+  dock: { gap: spacing.sm },
+});

@@ -1,0 +1,60 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { type ColorName, colors } from '../theme/colors';
+import { spacing } from '../theme/spacing';
+import { Words } from './Words';
+
+interface Props {
+  label: string;
+  /** Each column's name, and its share of the width. */
+  columns: Record<string, number>;
+  rows: { cells: string[]; lastCellColor?: ColorName }[];
+}
+
+export function Table({ label, columns, rows }: Props): ReactNode {
+  const names = Object.keys(columns);
+  const widths = Object.values(columns).map(flex => ({ flex }));
+  return (
+    <View role="table" aria-label={label}>
+      <View role="row" style={styles.row}>
+        {names.map((name, i) => (
+          <Words
+            key={name}
+            role="columnheader"
+            look="small"
+            color="softText"
+            style={widths[i]}
+          >
+            {name}
+          </Words>
+        ))}
+      </View>
+      {rows.map(({ cells, lastCellColor }, rowIndex) => (
+        <View
+          key={rowIndex}
+          role="row"
+          accessible
+          aria-label={cells.map((cell, i) => `${names[i]} ${cell}`).join(', ')}
+          style={[styles.row, styles.ruled]}
+        >
+          {cells.map((cell, i) => (
+            <Words
+              key={names[i]}
+              role="cell"
+              look="tag"
+              color={i === cells.length - 1 ? lastCellColor : undefined}
+              style={widths[i]}
+            >
+              {cell}
+            </Words>
+          ))}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: spacing.xs, paddingVertical: spacing.sm },
+  ruled: { borderTopWidth: 1, borderColor: colors.line },
+});

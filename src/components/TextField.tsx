@@ -1,0 +1,65 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
+import { colors } from '../theme/colors';
+import { radius } from '../theme/radius';
+import { sizes, spacing } from '../theme/spacing';
+import { typography } from '../theme/typography';
+import { Across } from './Across';
+import { Words } from './Words';
+
+interface Props extends TextInputProps {
+  label: string;
+  hint?: string;
+  error?: string | null;
+}
+
+export function TextField({ label, hint, error, ...input }: Props): ReactNode {
+  return (
+    <View style={styles.field}>
+      <Across>
+        <Words look="tag" fill>
+          {label}
+        </Words>
+        {hint && (
+          <Words look="small" color="softText">
+            {hint}
+          </Words>
+        )}
+      </Across>
+      <TextInput
+        aria-label={label}
+        keyboardAppearance="dark"
+        selectionColor={colors.accent}
+        placeholderTextColor={colors.faintText}
+        style={[
+          typography.body,
+          styles.input,
+          input.multiline && styles.tall,
+          !!error && styles.wrong,
+        ]}
+        {...input}
+      />
+      {!!error && (
+        <Words look="small" color="bad" role="alert" aria-live="polite">
+          {error}
+        </Words>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: spacing.sm },
+  input: {
+    minHeight: sizes.button,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm + spacing.xs,
+    borderRadius: radius.control,
+    borderWidth: 1,
+    borderColor: colors.firmLine,
+    backgroundColor: colors.card,
+    color: colors.text,
+  },
+  tall: { minHeight: 120, textAlignVertical: 'top' },
+  wrong: { borderColor: colors.bad },
+});
