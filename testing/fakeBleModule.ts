@@ -44,8 +44,7 @@ export const air = {
     ),
 };
 
-const inReach = () =>
-  air.trainers.filter(trainer => trainer.advertising && !trainer.isStopped);
+const inReach = () => air.trainers.filter(trainer => trainer.isReachable);
 
 async function connection(id, step) {
   const open = air.connections.get(id);

@@ -11,6 +11,12 @@ export interface ReminderPlan {
   times: number[];
 }
 
+export function reminderText(discreet: boolean): string {
+  return discreet
+    ? 'Time for your session'
+    : 'Time for your pelvic floor training';
+}
+
 export function atTimeOfDay(day: Date | number, time: string): Date {
   const [hours, minutes] = time.split(':').map(Number);
   return set(startOfDay(day), { hours, minutes });
@@ -22,9 +28,7 @@ export function planReminders(
 ): ReminderPlan | null {
   if (!reminderTime) return null;
   return {
-    text: discreetNotifications
-      ? 'Time for your session'
-      : 'Time for your pelvic floor training',
+    text: reminderText(discreetNotifications),
     times: Array.from({ length: DAYS_AHEAD + 1 }, (_, day) =>
       atTimeOfDay(addDays(now, day), reminderTime).getTime(),
     )

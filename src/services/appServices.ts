@@ -7,10 +7,11 @@ import { createAccountService } from './account/accountService';
 import type { Backend } from './backend/backend';
 import type { Host } from './host';
 import { firestoreRemote } from './sync/remote';
+import { watchToday } from './system/today';
 import { openUserServices, type UserServices } from './userServices';
 
-export interface AppServices
-  extends Stoppable, Pick<Host, 'clock' | 'presence'> {
+export interface AppServices extends Stoppable {
+  today: Observable<string>;
   account: AccountService;
   user: Observable<UserServices | null>;
   /** Why her storage would not open. */
@@ -29,6 +30,7 @@ export function createAppServices(
   const account = createAccountService(backend, host.openStorage('steady'));
   const user = observable<UserServices | null>(null);
   const openError = observable<string | null>(null);
+  const today = watchToday(host.clock, host.presence);
   const inTurn = serialQueue();
   let openUid: string | null = null;
 
@@ -60,8 +62,7 @@ export function createAppServices(
   const unsubscribe = account.state.subscribe(followAccount);
 
   return {
-    clock: host.clock,
-    presence: host.presence,
+    today,
     account,
     user,
     openError,
@@ -80,6 +81,7 @@ export function createAppServices(
     },
     stop() {
       unsubscribe();
+      today.stop();
       account.stop();
       user.get()?.stop();
     },

@@ -15,7 +15,7 @@ export interface Host {
   permissions: RadioPermissions;
   notifier: Notifier;
   alerts: Alerts;
-  keepAwake: (awake: boolean) => void;
+  keepAwake?: (awake: boolean) => void;
   /** For the stand-in trainer, whose wearer has to see the cues. */
   onCue?: (cue: Cue | null) => void;
 }

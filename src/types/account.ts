@@ -14,6 +14,8 @@ export interface SignedIn {
 export type AccountState =
   { kind: 'starting' } | { kind: 'signedOut' } | SignedIn;
 
+export type AccountTask = 'signIn' | 'signUp' | 'resetPassword';
+
 /** A failed call rejects with an Error whose message is written for her. */
 export interface AccountService extends Stoppable {
   state: Observable<AccountState>;

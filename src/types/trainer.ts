@@ -28,7 +28,7 @@ export type Connection =
   /** Frames are arriving, and `battery` is from the latest. */
   | { kind: 'connected'; battery: number; damagedFrames: number }
   /** Every attempt has failed. */
-  | { kind: 'failed' };
+  | { kind: 'failed'; afterSearch: boolean };
 
 export type Pairing =
   | { kind: 'idle' }

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { ROUTINES } from '../../src/constants/routines';
-import { lifelikeLift } from '../../src/services/trainer/standIn/liftScripts';
+import { LIFT_SCRIPTS } from '../../src/services/trainer/standIn/liftScripts';
 import { dice } from '../dice';
 import { testPhone } from '../testPhone';
 import { roughLink } from './roughLink';
@@ -48,7 +48,7 @@ async function soakSession(seed) {
   const link = (host.link = roughLink(host.link, clock, rolls));
   const routine = oneOf(['quick', 'quick', 'test', 'test', 'standard']);
   const seen = witness(clock, ROUTINES[routine].holdMs);
-  trainer.setScript(lifelikeLift(between(8, 15)));
+  trainer.setScript(LIFT_SCRIPTS.lifelike(between(8, 15)));
   let app = await phone.openConnected();
   seen.watch(app);
   Object.assign(link, {
@@ -80,8 +80,9 @@ async function soakSession(seed) {
     if (chance(0.02)) app.training.end();
     else if (app.radio.connection.get().kind === 'connected') {
       app.training.resume();
-    } else if (app.radio.connection.get().kind === 'failed')
+    } else if (app.radio.connection.get().kind === 'failed') {
       app.radio.connect();
+    }
   }
 
   app.training.start(routine);

@@ -1,6 +1,6 @@
-import { lightFormat } from 'date-fns/lightFormat';
 import { ROUTINES } from '../../constants/routines';
 import type { SessionDraft, SessionFigures } from '../../types/records';
+import { dayOf } from '../progress/calendar';
 import type { SessionEngine } from './sessionEngine';
 
 export type SessionOrigin = Pick<SessionDraft, 'id' | 'deviceId' | 'startedAt'>;
@@ -43,7 +43,7 @@ export function draftSession(
     ...origin,
     type: engine.routine === 'test' ? 'test' : 'training',
     routine: engine.routine,
-    localDate: lightFormat(origin.startedAt, 'yyyy-MM-dd'),
+    localDate: dayOf(origin.startedAt),
     status: engine.status.kind === 'ended' ? finalStatus(figures) : 'recording',
     ...figures,
     reps: engine.reps.map(rep => ({ sessionId: origin.id, ...rep })),

@@ -1,8 +1,8 @@
 import { AppState } from 'react-native';
 import type { Presence } from '../../types/system';
-import { type Observable, observable } from '../../utils/observable';
+import { observable, type Writable } from '../../utils/observable';
 
-export function watchPresence(): Observable<Presence> {
+export function watchPresence(): Writable<Presence> {
   const presence = observable<Presence>('active');
   AppState.addEventListener('change', state =>
     presence.set(

@@ -88,8 +88,9 @@ export class ConnectionKeeper {
   }
 
   private fail(): void {
+    const afterSearch = this.maySearch;
     this.maySearch = false;
-    this.state.set({ kind: 'failed' });
+    this.state.set({ kind: 'failed', afterSearch });
   }
 
   /** A drop mended within the silence limit does not pause her session. */

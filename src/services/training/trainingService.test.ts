@@ -55,7 +55,7 @@ test.each([
     'That went down (a cough does too). Relax, then lift up and in.',
   ],
 ])('the %s script is told "%s", until the next cue', async (script, words) => {
-  phone.trainer.setScript(LIFT_SCRIPTS[script]);
+  phone.trainer.setScript(LIFT_SCRIPTS[script]());
   await trainFor(10_000);
   expect(latestFeedback(app.training.state.get()).words).toBe(words);
   await clock.advance(9000);

@@ -10,7 +10,7 @@ import { LiveSession } from './liveSession';
 interface Parts {
   clock: Clock;
   presence: Observable<Presence>;
-  keepAwake: (awake: boolean) => void;
+  keepAwake?: (awake: boolean) => void;
 }
 
 export function createTrainingService(
@@ -34,7 +34,7 @@ export function createTrainingService(
   ];
 
   function putAway(): void {
-    if (session) keepAwake(false);
+    if (session) keepAwake?.(false);
     session?.close();
     session = null;
     state.set(null);
@@ -60,7 +60,7 @@ export function createTrainingService(
         device.id,
       );
       session.drive((engine, at) => engine.tick(at));
-      keepAwake(true);
+      keepAwake?.(true);
     },
     startAnyway: () => session?.drive((engine, at) => engine.startAnyway(at)),
     pause: () => session?.drive((engine, at) => engine.pause('asked', at)),

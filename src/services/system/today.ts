@@ -1,0 +1,30 @@
+import { dayOf } from '../../domain/progress/calendar';
+import type { Cancel, Clock, Presence, Stoppable } from '../../types/system';
+import { type Observable, observable } from '../../utils/observable';
+
+const MINUTE_MS = 60_000;
+
+/** Her calendar day. Looking each minute catches midnight and a new time zone alike. */
+export function watchToday(
+  clock: Clock,
+  presence: Observable<Presence>,
+): Observable<string> & Stoppable {
+  const today = observable('');
+  let cancel: Cancel | undefined;
+
+  function look(): void {
+    today.set(dayOf(clock.now()));
+    cancel?.();
+    cancel = clock.after(MINUTE_MS - (clock.now() % MINUTE_MS), look);
+  }
+  const unsubscribe = presence.subscribe(look);
+  look();
+
+  return {
+    ...today,
+    stop() {
+      cancel?.();
+      unsubscribe();
+    },
+  };
+}
