@@ -1,0 +1,96 @@
+import { memo, type ReactNode, useEffect, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import Svg from 'react-native-svg';
+import { Card } from '../../components/Card';
+import { Drawing } from '../../components/Drawing';
+import { Notice } from '../../components/Notice';
+import { Words } from '../../components/Words';
+import { BEARING_DOWN_DEG, TARGET_DEG } from '../../constants/limits';
+import { ROUTINES } from '../../constants/routines';
+import { liftPath, liftPoints } from '../../domain/charts/liftCurve';
+import { rangeAround } from '../../domain/charts/liftRange';
+import { useStoreDispatch } from '../../hooks/useStore';
+import { loadSamples } from '../../store/userCommands';
+import type { Session } from '../../types/records';
+import type { Sample } from '../../types/training';
+import { scale, type Size } from '../../utils/scale';
+import {
+  ChartLine,
+  DegreeLabels,
+  HoldBands,
+  LABEL_WIDTH,
+  LiftGuides,
+} from './chartParts';
+
+type Props = Pick<Session, 'id' | 'reps' | 'routine'>;
+
+function Plot({
+  reps,
+  routine,
+  samples,
+  size,
+}: Props & { samples: Sample[]; size: Size }): ReactNode {
+  const width = size.width - LABEL_WIDTH;
+  const range = rangeAround(Math.max(...reps.map(rep => rep.peakDeg)));
+  const x = scale([0, samples[samples.length - 1]?.tMs ?? 0], [0, width]);
+  const y = scale(range, [size.height - 2, 8]);
+  const holds = reps.map(({ cueMs }) => ({
+    fromMs: cueMs,
+    toMs: cueMs + ROUTINES[routine].holdMs,
+  }));
+  return (
+    <Svg {...size}>
+      <HoldBands holds={holds} x={x} height={size.height} />
+      <LiftGuides y={y} width={width} />
+      <DegreeLabels
+        values={[range[1], TARGET_DEG, 0, BEARING_DOWN_DEG]}
+        y={y}
+        right={size.width}
+      />
+      <ChartLine
+        path={liftPath(liftPoints(samples, reps), x, y)}
+        width={1.25}
+      />
+    </Svg>
+  );
+}
+
+export const SessionCurve = memo((session: Props): ReactNode => {
+  const dispatch = useStoreDispatch();
+  const [samples, setSamples] = useState<Sample[] | 'loading' | 'unreadable'>(
+    'loading',
+  );
+
+  useEffect(() => {
+    dispatch(loadSamples(session.id)).then(setSamples, () =>
+      setSamples('unreadable'),
+    );
+  }, [dispatch, session.id]);
+
+  if (samples === 'unreadable') {
+    return (
+      <Notice
+        tone="accent"
+        message="This session’s curve could not be read. Its results are safe."
+      />
+    );
+  }
+  return (
+    <Card title="Lift over time">
+      <Drawing label="Curve of the whole session" style={styles.plot}>
+        {size =>
+          samples !== 'loading' && (
+            <Plot {...session} samples={samples} size={size} />
+          )
+        }
+      </Drawing>
+      <Words look="small" color="softText">
+        Shaded bands are the holds that were scored.
+      </Words>
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  plot: { height: 150 },
+});

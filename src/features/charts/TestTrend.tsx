@@ -1,0 +1,113 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import Svg, { Circle, Line } from 'react-native-svg';
+import { Across } from '../../components/Across';
+import { Card } from '../../components/Card';
+import { Drawing } from '../../components/Drawing';
+import { Words } from '../../components/Words';
+import { peakChangeDeg } from '../../domain/progress/selfTests';
+import { useDayInWords } from '../../hooks/useDayInWords';
+import { colors } from '../../theme/colors';
+import type { Session } from '../../types/records';
+import { degrees, signedDegrees } from '../../utils/figures';
+import { scale, type Size } from '../../utils/scale';
+import { ChartLine, DegreeLabels, LABEL_WIDTH } from './chartParts';
+
+const MARGIN = 8;
+/** More dots than this would hide the line. */
+const MOST_DOTS = 26;
+
+function Plot({
+  tests,
+  size,
+}: {
+  tests: readonly Session[];
+  size: Size;
+}): ReactNode {
+  const halfDeg = Math.ceil(
+    Math.max(1, ...tests.map(test => test.maxPeakDeg)) / 2,
+  );
+  const levels = [0, halfDeg, halfDeg * 2];
+  const right = size.width - LABEL_WIDTH;
+  const x = scale(
+    [tests[tests.length - 1].startedAt, tests[0].startedAt],
+    [MARGIN, right - MARGIN],
+  );
+  const y = scale([0, halfDeg * 2], [size.height - MARGIN, MARGIN]);
+  const spots = tests.map(test => [x(test.startedAt), y(test.maxPeakDeg)]);
+  return (
+    <Svg {...size}>
+      {levels.map(deg => (
+        <Line
+          key={deg}
+          x2={right}
+          y1={y(deg)}
+          y2={y(deg)}
+          stroke={colors.line}
+        />
+      ))}
+      <DegreeLabels values={levels} y={y} right={size.width} />
+      <ChartLine path={`M${spots.join('L')}`} />
+      {spots
+        .slice(0, spots.length > MOST_DOTS ? 1 : MOST_DOTS)
+        .map(([cx, cy], i) => (
+          <Circle
+            key={tests[i].id}
+            cx={cx}
+            cy={cy}
+            r={i === 0 ? 6 : 3.5}
+            fill={i === 0 ? colors.accent : colors.text}
+          />
+        ))}
+    </Svg>
+  );
+}
+
+/** `tests` are completed ones, latest first. */
+export function TestTrend({ tests }: { tests: readonly Session[] }): ReactNode {
+  const inWords = useDayInWords();
+  if (tests.length === 0) {
+    return (
+      <Card title="Self-Test peak">
+        <Words color="softText">No completed Self-Test to show.</Words>
+      </Card>
+    );
+  }
+  const [latest, previous] = tests;
+  const first = tests[tests.length - 1];
+  return (
+    <Card title="Self-Test peak">
+      <Across>
+        <Words look="large">{degrees(latest.maxPeakDeg)}</Words>
+        <Words look="small" color="softText" fill>
+          {previous
+            ? `${signedDegrees(peakChangeDeg(latest, previous))} since the previous test`
+            : `${inWords(latest.localDate)}. A second test starts the trend.`}
+        </Words>
+      </Across>
+      {previous && (
+        <>
+          <Drawing
+            label={`Trend of ${tests.length} tests, from ${degrees(first.maxPeakDeg)} to ${degrees(latest.maxPeakDeg)}`}
+            style={styles.plot}
+          >
+            {size => <Plot tests={tests} size={size} />}
+          </Drawing>
+          <Across style={styles.dates}>
+            <Words look="small" color="softText" fill>
+              {inWords(first.localDate)}
+            </Words>
+            <Words look="small" color="softText">
+              {inWords(latest.localDate)}
+            </Words>
+          </Across>
+        </>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  plot: { height: 110 },
+  dates: { paddingRight: LABEL_WIDTH },
+});

@@ -1,0 +1,100 @@
+import type { ReactNode } from 'react';
+import { Line, Path, Rect, Text } from 'react-native-svg';
+import { BEARING_DOWN_DEG, TARGET_DEG } from '../../constants/limits';
+import { colors } from '../../theme/colors';
+import { typography } from '../../theme/typography';
+import type { Span } from '../../types/training';
+import { degrees } from '../../utils/figures';
+import type { Scale } from '../../utils/scale';
+
+/** The room that `DegreeLabels` needs at a chart's right edge. */
+export const LABEL_WIDTH = 34;
+
+const GUIDES = [
+  [TARGET_DEG, colors.good],
+  [0, colors.softText],
+  [BEARING_DOWN_DEG, colors.bad],
+] as const;
+
+export function ChartLine({
+  path,
+  width = 2.5,
+}: {
+  path: string;
+  width?: number;
+}): ReactNode {
+  return (
+    <Path
+      d={path}
+      fill="none"
+      stroke={colors.text}
+      strokeWidth={width}
+      strokeLinejoin="round"
+      strokeLinecap="round"
+    />
+  );
+}
+
+export function HoldBands({
+  holds,
+  x,
+  height,
+}: {
+  holds: readonly Span[];
+  x: Scale;
+  height: number;
+}): ReactNode {
+  return holds.map(({ fromMs, toMs }) => (
+    <Rect
+      key={fromMs}
+      x={x(fromMs)}
+      width={x(toMs) - x(fromMs)}
+      height={height}
+      fill={colors.holdBand}
+    />
+  ));
+}
+
+export function LiftGuides({
+  y,
+  width,
+}: {
+  y: Scale;
+  width: number;
+}): ReactNode {
+  return GUIDES.map(([deg, color]) => (
+    <Line
+      key={deg}
+      x2={width}
+      y1={y(deg)}
+      y2={y(deg)}
+      stroke={color}
+      strokeOpacity={0.45}
+      strokeDasharray="2 5"
+    />
+  ));
+}
+
+export function DegreeLabels({
+  values,
+  y,
+  right,
+}: {
+  values: number[];
+  y: Scale;
+  right: number;
+}): ReactNode {
+  return values.map(deg => (
+    <Text
+      key={deg}
+      x={right}
+      y={y(deg) + 4}
+      textAnchor="end"
+      fill={colors.softText}
+      fontFamily={typography.small.fontFamily}
+      fontSize={12}
+    >
+      {degrees(deg)}
+    </Text>
+  ));
+}

@@ -1,0 +1,118 @@
+import { type ReactNode, useMemo, useState } from 'react';
+import {
+  FlatList,
+  type StyleProp,
+  StyleSheet,
+  View,
+  type ViewStyle,
+} from 'react-native';
+import { Chips } from '../../components/Chips';
+import { Words } from '../../components/Words';
+import { mondayOf } from '../../domain/progress/calendar';
+import { inCalendarOrder } from '../../domain/progress/periods';
+import { useStoreValue } from '../../hooks/useStore';
+import {
+  selectSessions,
+  selectTests,
+  selectToday,
+} from '../../store/selectors';
+import { spacing } from '../../theme/spacing';
+import type { SessionType } from '../../types/records';
+import { dayInWords } from '../../utils/dateWords';
+import { TestTrend } from '../charts/TestTrend';
+import { DeleteSessionSheet } from './DeleteSessionSheet';
+import { RestoreNotice } from './RestoreNotice';
+import { SessionRow } from './SessionRow';
+
+const FILTERS = [
+  [null, 'All'],
+  ['training', 'Training'],
+  ['test', 'Test'],
+] as const;
+
+interface Props {
+  contentStyle: StyleProp<ViewStyle>;
+  onOpen: (id: string) => void;
+}
+
+export function SessionList({ contentStyle, onOpen }: Props): ReactNode {
+  const sessions = useStoreValue(selectSessions);
+  const tests = useStoreValue(selectTests);
+  const today = useStoreValue(selectToday);
+  const [type, setType] = useState<SessionType | null>(null);
+  const [deletingId, setDeletingId] = useState<string | null>(null);
+  const shown = useMemo(
+    () =>
+      inCalendarOrder(
+        sessions.filter(session => !type || session.type === type),
+      ),
+    [sessions, type],
+  );
+
+  // Worked out for the rows on screen alone, so that a long history opens as fast as a short one.
+  function weekHeading(index: number): ReactNode {
+    const monday = mondayOf(shown[index].localDate);
+    if (index > 0 && mondayOf(shown[index - 1].localDate) === monday) {
+      return null;
+    }
+    return (
+      <Words look="kicker" color="softText" role="heading" style={styles.week}>
+        {monday === mondayOf(today)
+          ? 'This week'
+          : `Week of ${dayInWords(monday, today)}`}
+      </Words>
+    );
+  }
+
+  return (
+    <>
+      <FlatList
+        data={shown}
+        initialNumToRender={4}
+        windowSize={7}
+        contentContainerStyle={[contentStyle, styles.list]}
+        ListHeaderComponent={
+          <View style={styles.top}>
+            <RestoreNotice />
+            <TestTrend tests={tests} />
+            <Chips
+              label="Show"
+              options={FILTERS}
+              chosen={type}
+              onChoose={setType}
+            />
+          </View>
+        }
+        ListEmptyComponent={
+          <Words color="softText" centred style={styles.week}>
+            No sessions of this kind yet. Start one from Home.
+          </Words>
+        }
+        renderItem={({ item, index }) => (
+          <View style={styles.item}>
+            {weekHeading(index)}
+            <SessionRow
+              session={item}
+              onOpen={onOpen}
+              onDelete={setDeletingId}
+            />
+          </View>
+        )}
+      />
+      {deletingId !== null && (
+        <DeleteSessionSheet
+          id={deletingId}
+          onClose={() => setDeletingId(null)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  // A virtual list cannot allow for a gap between rows that it has not drawn.
+  list: { gap: 0 },
+  top: { gap: spacing.md },
+  item: { paddingTop: spacing.sm },
+  week: { paddingTop: spacing.md, paddingBottom: spacing.sm },
+});

@@ -1,0 +1,69 @@
+import { memo, type ReactNode, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Swipeable from 'react-native-gesture-handler/Swipeable';
+import { cardStyle } from '../../components/Card';
+import { Touchable } from '../../components/Touchable';
+import { Words } from '../../components/Words';
+import { colors } from '../../theme/colors';
+import { radius } from '../../theme/radius';
+import { spacing } from '../../theme/spacing';
+import type { Session } from '../../types/records';
+import { SessionSummary } from './SessionSummary';
+import { SessionTitle } from './SessionTitle';
+
+const SCREEN_READER_ACTIONS = [{ name: 'delete', label: 'Delete' }];
+
+interface Props {
+  session: Session;
+  onOpen: (id: string) => void;
+  onDelete: (id: string) => void;
+}
+
+function deleteMark(): ReactNode {
+  return (
+    <View aria-hidden style={styles.mark}>
+      <Words look="strong" color="page">
+        Delete
+      </Words>
+    </View>
+  );
+}
+
+export const SessionRow = memo(
+  ({ session, onOpen, onDelete }: Props): ReactNode => {
+    // With a mouse, the end of a drag is also a click.
+    const dragged = useRef(false);
+    return (
+      <Swipeable
+        renderRightActions={deleteMark}
+        overshootRight={false}
+        onSwipeableOpenStartDrag={() => (dragged.current = true)}
+        onSwipeableOpen={(_, row) => {
+          row.close();
+          onDelete(session.id);
+        }}
+      >
+        <Touchable
+          style={cardStyle}
+          onPressIn={() => (dragged.current = false)}
+          onPress={() => dragged.current || onOpen(session.id)}
+          accessibilityActions={SCREEN_READER_ACTIONS}
+          onAccessibilityAction={() => onDelete(session.id)}
+        >
+          <SessionTitle session={session} />
+          <SessionSummary session={session} />
+        </Touchable>
+      </Swipeable>
+    );
+  },
+);
+
+const styles = StyleSheet.create({
+  mark: {
+    justifyContent: 'center',
+    marginLeft: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    borderRadius: radius.card,
+    backgroundColor: colors.bad,
+  },
+});

@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Across } from '../../components/Across';
+import { type Glyph, Icon } from '../../components/Icon';
+import { Words } from '../../components/Words';
+import { latestFeedback, type RepFeedback } from '../../domain/repFeedback';
+import { type ColorName, colors } from '../../theme/colors';
+import { radius } from '../../theme/radius';
+import { spacing } from '../../theme/spacing';
+import type { TrainingState } from '../../types/training';
+
+const MARKS: Record<RepFeedback['kind'], { name: Glyph; color: ColorName }> = {
+  good: { name: 'check-circle', color: 'good' },
+  partial: { name: 'arrow-up-circle', color: 'accent' },
+  nothing: { name: 'minus-circle', color: 'text' },
+  down: { name: 'arrow-down-circle', color: 'bad' },
+  unmeasured: { name: 'repeat', color: 'info' },
+};
+
+export function RepBadge({ training }: { training: TrainingState }): ReactNode {
+  const feedback = latestFeedback(training);
+  const mark = feedback
+    ? MARKS[feedback.kind]
+    : ({ name: 'wind', color: 'softText' } as const);
+  return (
+    <Across style={styles.badge}>
+      <Icon {...mark} size={26} />
+      <Words look="strong" color={mark.color} fill>
+        {feedback?.words ?? 'Keep breathing'}
+      </Words>
+    </Across>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Tall enough for the longest verdict, so that the gauge above never changes size.
+  badge: {
+    minHeight: 72,
+    paddingHorizontal: spacing.md,
+    borderRadius: radius.card,
+    backgroundColor: colors.card,
+  },
+});

@@ -1,0 +1,86 @@
+import { type ReactNode, useState } from 'react';
+import { Button } from '../../components/Button';
+import { Confirmation } from '../../components/ConfirmSheet';
+import { Explainer } from '../../components/Explainer';
+import { Sheet } from '../../components/Sheet';
+import { useStoreDispatch } from '../../hooks/useStore';
+import {
+  discardSession,
+  dismissSession,
+  retrySave,
+} from '../../store/userCommands';
+import type { TrainingState } from '../../types/training';
+import { counted } from '../../utils/figures';
+import { PauseOptions } from './PauseOptions';
+
+function Content({
+  training: { stage, reps },
+}: {
+  training: TrainingState;
+}): ReactNode {
+  const dispatch = useStoreDispatch();
+  // In the same sheet, because iOS cannot show one over another.
+  const [discarding, setDiscarding] = useState(false);
+
+  if (discarding) {
+    return (
+      <Confirmation
+        question="Discard this session?"
+        consequence={`Its ${counted(reps.length, 'finished rep')} will not be saved.`}
+        confirmLabel="Discard session"
+        onConfirm={() => dispatch(discardSession())}
+        onClose={() => setDiscarding(false)}
+      />
+    );
+  }
+  if (stage.kind === 'paused') {
+    return (
+      <PauseOptions
+        reason={stage.reason}
+        repsDone={reps.length}
+        onDiscard={() => setDiscarding(true)}
+      />
+    );
+  }
+  if (stage.kind === 'saveFailed') {
+    return (
+      <Explainer
+        icon="alert-circle"
+        title="Not saved yet"
+        message={`Free some space on the phone, then retry. (${stage.message})`}
+      >
+        <Button label="Retry" onPress={() => dispatch(retrySave())} />
+        <Button
+          kind="danger"
+          label="Discard"
+          onPress={() => setDiscarding(true)}
+        />
+      </Explainer>
+    );
+  }
+  return (
+    <Explainer
+      icon="info"
+      title="Nothing to save"
+      message="The session ended before its first rep was finished."
+    >
+      <Button label="OK" onPress={() => dispatch(dismissSession())} />
+    </Explainer>
+  );
+}
+
+/** Her choices whenever a session has stopped and needs a decision. */
+export function StoppedSheet({
+  training,
+}: {
+  training: TrainingState;
+}): ReactNode {
+  if (!['paused', 'saveFailed', 'empty'].includes(training.stage.kind)) {
+    return null;
+  }
+  return (
+    <Sheet label="Session stopped">
+      <Content training={training} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,70 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { type Glyph, Icon } from '../components/Icon';
+import { Touchable } from '../components/Touchable';
+import { Words } from '../components/Words';
+import { colors } from '../theme/colors';
+import { radius } from '../theme/radius';
+import { sizes, spacing } from '../theme/spacing';
+import type { TabRoutes } from '../types/routes';
+
+const ICONS: Record<keyof TabRoutes, Glyph> = {
+  Home: 'home',
+  Learn: 'book-open',
+  History: 'bar-chart-2',
+  Settings: 'settings',
+};
+
+export function FloatingTabs({
+  state,
+  navigation,
+  insets,
+}: BottomTabBarProps): ReactNode {
+  return (
+    <View
+      role="tablist"
+      style={[
+        styles.bar,
+        { bottom: Math.max(insets.bottom, spacing.sm + spacing.xs) },
+      ]}
+    >
+      {state.routes.map(({ name }, i) => {
+        const color = i === state.index ? 'accent' : 'softText';
+        return (
+          <Touchable
+            key={name}
+            role="tab"
+            aria-selected={i === state.index}
+            onPress={() => navigation.navigate(name)}
+            style={styles.tab}
+          >
+            <Icon
+              name={ICONS[name as keyof TabRoutes]}
+              color={color}
+              size={22}
+            />
+            <Words look="tag" color={color} maxFontSizeMultiplier={1.2}>
+              {name}
+            </Words>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    position: 'absolute',
+    left: sizes.tabBarInset,
+    right: sizes.tabBarInset,
+    height: sizes.tabBar,
+    flexDirection: 'row',
+    borderRadius: radius.tabBar,
+    borderWidth: 1,
+    borderColor: colors.firmLine,
+    backgroundColor: colors.card,
+  },
+  tab: { flex: 1, flexDirection: 'column', gap: spacing.xs },
+});

@@ -1,0 +1,72 @@
+import {
+  DarkTheme,
+  NavigationContainer,
+  type Theme,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactNode } from 'react';
+import { useStoreValue } from '../hooks/useStore';
+import { LandingScreen } from '../screens/auth/LandingScreen';
+import { OpeningScreen } from '../screens/auth/OpeningScreen';
+import { SignInScreen } from '../screens/auth/SignInScreen';
+import { GetReadyScreen } from '../screens/main/GetReadyScreen';
+import { LiveScreen } from '../screens/main/LiveScreen';
+import { PairDeviceScreen } from '../screens/main/PairDeviceScreen';
+import { SessionDetailScreen } from '../screens/main/SessionDetailScreen';
+import { ShareScreen } from '../screens/main/ShareScreen';
+import { FirstPairingScreen } from '../screens/onboarding/FirstPairingScreen';
+import { SetupScreen } from '../screens/onboarding/SetupScreen';
+import { type Flow, selectFlow } from '../store/selectors';
+import { colors } from '../theme/colors';
+import type { StackRoutes } from '../types/routes';
+import { TabsNavigator } from './TabsNavigator';
+
+const Stack = createNativeStackNavigator<StackRoutes>();
+
+const THEME: Theme = {
+  ...DarkTheme,
+  colors: { ...DarkTheme.colors, background: colors.page },
+};
+
+const SCREENS: Record<Flow, ReactNode> = {
+  opening: <Stack.Screen name="Opening" component={OpeningScreen} />,
+  signIn: (
+    <>
+      <Stack.Screen name="Landing" component={LandingScreen} />
+      <Stack.Screen name="SignIn" component={SignInScreen} />
+    </>
+  ),
+  setup: <Stack.Screen name="Setup" component={SetupScreen} />,
+  firstPairing: (
+    <Stack.Screen name="FirstPairing" component={FirstPairingScreen} />
+  ),
+  main: (
+    <>
+      <Stack.Screen
+        name="Tabs"
+        component={TabsNavigator}
+        options={{ animation: 'none' }}
+      />
+      <Stack.Screen name="PairDevice" component={PairDeviceScreen} />
+      <Stack.Screen name="GetReady" component={GetReadyScreen} />
+      <Stack.Screen name="Live" component={LiveScreen} />
+      <Stack.Screen name="SessionDetail" component={SessionDetailScreen} />
+      <Stack.Screen
+        name="Share"
+        component={ShareScreen}
+        options={{ presentation: 'fullScreenModal' }}
+      />
+    </>
+  ),
+};
+
+export function FlowNavigator(): ReactNode {
+  const flow = useStoreValue(selectFlow);
+  return (
+    <NavigationContainer theme={THEME} documentTitle={{ enabled: false }}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        {SCREENS[flow]}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

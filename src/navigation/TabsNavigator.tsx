@@ -1,0 +1,28 @@
+import {
+  createBottomTabNavigator,
+  type BottomTabBarProps,
+} from '@react-navigation/bottom-tabs';
+import type { ReactNode } from 'react';
+import { HistoryScreen } from '../screens/main/HistoryScreen';
+import { HomeScreen } from '../screens/main/HomeScreen';
+import { LearnScreen } from '../screens/main/LearnScreen';
+import { SettingsScreen } from '../screens/main/SettingsScreen';
+import type { TabRoutes } from '../types/routes';
+import { FloatingTabs } from './FloatingTabs';
+
+const Tabs = createBottomTabNavigator<TabRoutes>();
+
+const tabBar = (props: BottomTabBarProps): ReactNode => (
+  <FloatingTabs {...props} />
+);
+
+export function TabsNavigator(): ReactNode {
+  return (
+    <Tabs.Navigator tabBar={tabBar} screenOptions={{ headerShown: false }}>
+      <Tabs.Screen name="Home" component={HomeScreen} />
+      <Tabs.Screen name="Learn" component={LearnScreen} />
+      <Tabs.Screen name="History" component={HistoryScreen} />
+      <Tabs.Screen name="Settings" component={SettingsScreen} />
+    </Tabs.Navigator>
+  );
+}

@@ -1,0 +1,29 @@
+import { type ReactNode, useState } from 'react';
+import { Button } from '../../components/Button';
+import { Chips } from '../../components/Chips';
+import { Page } from '../../components/Page';
+import { ClinicianReport } from '../../features/history/ClinicianReport';
+import { RestoreNotice } from '../../features/history/RestoreNotice';
+import type { StackProps } from '../../types/routes';
+
+const RANGES = [4, 12, 26].map(weeks => [weeks, `${weeks} weeks`] as const);
+
+export function ShareScreen({ navigation }: StackProps<'Share'>): ReactNode {
+  const [weeks, setWeeks] = useState(12);
+  return (
+    <Page
+      kicker="Read only"
+      title="Progress summary"
+      dock={<Button large label="Done" onPress={navigation.goBack} />}
+    >
+      <Chips
+        label="Date range"
+        options={RANGES}
+        chosen={weeks}
+        onChoose={setWeeks}
+      />
+      <RestoreNotice />
+      <ClinicianReport weeks={weeks} />
+    </Page>
+  );
+}

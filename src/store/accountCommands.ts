@@ -1,0 +1,19 @@
+import { type Credentials, tidyEmail } from '../domain/credentials';
+import type { AccountTask } from '../types/account';
+import type { Thunk } from './appStore';
+
+type Pending = Thunk<Promise<void>>;
+
+export const submitCredentials =
+  (task: AccountTask, { email, password }: Credentials): Pending =>
+  (_dispatch, _getState, services) =>
+    services.account[task](tidyEmail(email), password);
+
+export const signOut = (): Pending => (_dispatch, _getState, services) =>
+  services.signOut();
+
+export const deleteAccount = (): Pending => (_dispatch, _getState, services) =>
+  services.deleteAccount();
+
+export const retryOpen = (): Pending => (_dispatch, _getState, services) =>
+  services.retryOpen();

@@ -1,0 +1,76 @@
+import {
+  configureStore,
+  type Store,
+  type ThunkAction,
+  type ThunkDispatch,
+  type UnknownAction,
+} from '@reduxjs/toolkit';
+import type { AppServices } from '../services/appServices';
+import type { UserServices } from '../services/userServices';
+import type { Observable, Unsubscribe } from '../utils/observable';
+import {
+  type Mirror,
+  mirrors,
+  rootReducer,
+  type StoreState,
+  userClosed,
+} from './slices';
+
+export type Thunk<Result> = ThunkAction<
+  Result,
+  StoreState,
+  AppServices,
+  UnknownAction
+>;
+export type StoreDispatch = ThunkDispatch<
+  StoreState,
+  AppServices,
+  UnknownAction
+>;
+
+export function createAppStore(services: AppServices): Store<StoreState> {
+  const store = configureStore({
+    reducer: rootReducer,
+    // A browser extension must not be handed her data.
+    devTools: false,
+    // Both checks would walk her whole history at every action.
+    middleware: defaults =>
+      defaults({
+        thunk: { extraArgument: services },
+        immutableCheck: false,
+        serializableCheck: false,
+      }),
+  });
+
+  function follow<T>(
+    source: Observable<T>,
+    { changed }: Mirror<T>,
+  ): Unsubscribe {
+    store.dispatch(changed(source.get()));
+    return source.subscribe(value => store.dispatch(changed(value)));
+  }
+
+  let following: Unsubscribe[] = [];
+  function followUser(user: UserServices | null): void {
+    following.splice(0).forEach(unsubscribe => unsubscribe());
+    store.dispatch(userClosed());
+    if (!user) return;
+    store.dispatch(mirrors.recovered.changed(user.recovered));
+    following = [
+      follow(user.records.snapshot, mirrors.records),
+      follow(user.sync.status, mirrors.sync),
+      follow(user.radio.access, mirrors.access),
+      follow(user.radio.connection, mirrors.connection),
+      follow(user.radio.pairing, mirrors.pairing),
+      follow(user.training.state, mirrors.training),
+      follow(user.reminders.status, mirrors.reminders),
+    ];
+  }
+
+  follow(services.today, mirrors.today);
+  follow(services.account.state, mirrors.account);
+  follow(services.openError, mirrors.openError);
+  followUser(services.user.get());
+  services.user.subscribe(followUser);
+  return store;
+}

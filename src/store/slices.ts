@@ -1,0 +1,78 @@
+import {
+  type ActionCreatorWithPayload,
+  combineReducers,
+  createAction,
+  createSlice,
+  type Reducer,
+} from '@reduxjs/toolkit';
+import type { AccountState } from '../types/account';
+import type { RecordSnapshot, Session } from '../types/records';
+import type { ReminderStatus } from '../types/reminders';
+import type { SyncStatus } from '../types/sync';
+import type { Connection, Pairing, RadioAccess } from '../types/trainer';
+import type { TrainingState } from '../types/training';
+
+/** A slice that holds the latest value of something that a service owns. */
+export interface Mirror<T> {
+  changed: ActionCreatorWithPayload<T>;
+  reducer: Reducer<T>;
+}
+
+export const userClosed = createAction('user/closed');
+
+function mirror<T>(
+  name: string,
+  initial: T,
+  lifetime: 'app' | 'user' = 'user',
+): Mirror<T> {
+  const changed = createAction<T>(
+    `${name}/changed`,
+  ) as ActionCreatorWithPayload<T>;
+  return {
+    changed,
+    reducer(state = initial, action) {
+      if (changed.match(action)) return action.payload;
+      return lifetime === 'user' && userClosed.match(action) ? initial : state;
+    },
+  };
+}
+
+export const mirrors = {
+  today: mirror('today', '', 'app'),
+  account: mirror<AccountState>('account', { kind: 'starting' }, 'app'),
+  openError: mirror<string | null>('openError', null, 'app'),
+  /** Null until her storage is open. */
+  records: mirror<RecordSnapshot | null>('records', null),
+  recovered: mirror<readonly Session[]>('recovered', []),
+  sync: mirror<SyncStatus>('sync', {
+    activity: 'idle',
+    lastSyncedAt: null,
+    profileChecked: false,
+    skippedCount: 0,
+  }),
+  access: mirror<RadioAccess>('access', 'checking'),
+  connection: mirror<Connection>('connection', { kind: 'idle' }),
+  pairing: mirror<Pairing>('pairing', { kind: 'idle' }),
+  training: mirror<TrainingState | null>('training', null),
+  reminders: mirror<ReminderStatus>('reminders', 'off'),
+};
+
+export const firstPairing = createSlice({
+  name: 'firstPairing',
+  initialState: false,
+  reducers: { due: () => true, passed: () => false },
+  extraReducers: builder => builder.addCase(userClosed, () => false),
+});
+
+type MirrorReducers = {
+  [Name in keyof typeof mirrors]: (typeof mirrors)[Name]['reducer'];
+};
+
+export const rootReducer = combineReducers({
+  ...(Object.fromEntries(
+    Object.entries(mirrors).map(([name, { reducer }]) => [name, reducer]),
+  ) as MirrorReducers),
+  firstPairing: firstPairing.reducer,
+});
+
+export type StoreState = ReturnType<typeof rootReducer>;

@@ -1,0 +1,67 @@
+import { decodeSamples } from '../domain/sampleBlob';
+import type { UserServices } from '../services/userServices';
+import type { Preferences } from '../types/records';
+import type { Thunk } from './appStore';
+import { firstPairing, mirrors } from './slices';
+
+/** Makes a thunk of one of the signed-in user's operations. */
+function command<Args extends unknown[], Result>(
+  pick: (user: UserServices) => (...args: Args) => Result,
+): (...args: Args) => Thunk<Result> {
+  return (...args) =>
+    (_dispatch, _getState, services) => {
+      const user = services.user.get();
+      if (!user) throw new Error('Sign in first.');
+      return pick(user)(...args);
+    };
+}
+
+/** For tidying up as a screen closes, which may be because she has signed out. */
+function tidyUp(run: (user: UserServices) => void): () => Thunk<void> {
+  return () => (_dispatch, _getState, services) => {
+    const user = services.user.get();
+    if (user) run(user);
+  };
+}
+
+export const savePreferences = command(user => user.records.saveProfile);
+export const editNote = command(user => user.records.editNote);
+export const deleteSession = command(user => user.records.deleteSession);
+export const forgetDevice = command(user => user.records.forgetDevice);
+export const loadSamples = command(
+  user => async (id: string) =>
+    decodeSamples((await user.records.readSamples(id)) ?? new Uint8Array()),
+);
+export const syncNow = command(user => user.sync.syncNow);
+export const openNotificationSettings = command(
+  user => user.reminders.openSettings,
+);
+
+export const requestAccess = command(user => user.radio.requestAccess);
+export const recheckAccess = command(user => user.radio.recheckAccess);
+export const openRadioSettings = command(user => user.radio.openSettings);
+export const startScan = command(user => user.radio.startScan);
+export const pairWith = command(user => user.radio.pair);
+export const leavePairing = tidyUp(user => user.radio.leavePairing());
+export const connectTrainer = command(user => user.radio.connect);
+
+export const startSession = command(user => user.training.start);
+export const startAnyway = command(user => user.training.startAnyway);
+export const pauseSession = command(user => user.training.pause);
+export const resumeSession = command(user => user.training.resume);
+export const endSession = command(user => user.training.end);
+export const retrySave = command(user => user.training.retrySave);
+export const discardSession = command(user => user.training.discard);
+export const dismissSession = tidyUp(user => user.training.dismiss());
+/** Hands over the source itself, so that frames never pass through the store. */
+export const liveSignalSource = command(user => () => user.training.signal);
+
+export const acknowledgeRecovery = (): Thunk<unknown> => dispatch =>
+  dispatch(mirrors.recovered.changed([]));
+
+export const finishSetup =
+  (preferences: Preferences): Thunk<Promise<void>> =>
+  dispatch => {
+    dispatch(firstPairing.actions.due());
+    return dispatch(savePreferences(preferences));
+  };
