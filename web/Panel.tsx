@@ -1,0 +1,102 @@
+import type { ReactNode } from 'react';
+import { useTask } from '../src/components/useTask';
+import type { UserServices } from '../src/services/userServices';
+import type { Observable } from '../src/utils/observable';
+import {
+  Checkbox,
+  Slider,
+  useArrowKeysToLift,
+  useObserved,
+} from './panelControls';
+import { lastAnnouncement, scheduledReminders } from './previewHost';
+import { connectionsRefused, scansStarted, trainer } from './previewTrainer';
+import { loadSampleHistory } from './sampleHistory';
+import { flip, type Switches, switches } from './switches';
+
+const SCRIPTS: [Switches['script'], string][] = [
+  ['good', 'Good'],
+  ['lifelike', 'Lifelike'],
+  ['bearingDown', 'Bearing down'],
+  ['weak', 'Weak'],
+  ['short', 'Short'],
+  ['still', 'Still'],
+];
+
+function Announcement(): ReactNode {
+  return <p aria-live="assertive">{useObserved(lastAnnouncement)}</p>;
+}
+
+export function Panel({
+  user,
+  warning,
+}: {
+  user: Observable<UserServices | null>;
+  warning?: string;
+}): ReactNode {
+  const chosen = useObserved(switches).script;
+  const reminders = useObserved(scheduledReminders);
+  const records = useObserved(user)?.records;
+  const { busy, error, run } = useTask();
+  useArrowKeysToLift();
+  return (
+    <>
+      <fieldset>
+        <legend>Stand-in script</legend>
+        {SCRIPTS.map(([script, name]) => (
+          <label key={script}>
+            <input
+              type="radio"
+              name="script"
+              checked={script === chosen}
+              onChange={() => flip({ script })}
+            />
+            {name}
+          </label>
+        ))}
+        <Slider name="strengthDeg" label="Strength" max={20} unit="°" />
+        <p>
+          To move it yourself, choose Still, then hold ↑ to lift or ↓ to bear
+          down.
+        </p>
+      </fieldset>
+      <fieldset>
+        <legend>Stand-in device</legend>
+        <Slider name="battery" label="Battery" max={100} unit="%" />
+        <Checkbox name="advertising" label="Advertising" />
+        <button onClick={() => trainer.stopFor(10_000)}>Stop for 10 s</button>
+        <p>
+          Scans started: {useObserved(scansStarted)}. Connections refused:{' '}
+          {useObserved(connectionsRefused)}.
+        </p>
+      </fieldset>
+      <fieldset>
+        <legend>Phone</legend>
+        <Checkbox name="radioOn" label="Bluetooth on" />
+        <Checkbox name="airplane" label="Airplane mode" />
+        <Checkbox name="bluetoothDenied" label="Deny Bluetooth" />
+        <Checkbox name="notificationsDenied" label="Deny notifications" />
+        {reminders && (
+          <p>
+            Next reminder: “{reminders.text}”,{' '}
+            {new Date(reminders.times[0]).toLocaleString()}
+          </p>
+        )}
+      </fieldset>
+      <fieldset>
+        <legend>Account</legend>
+        <button
+          disabled={!records || busy}
+          onClick={() => records && run(() => loadSampleHistory(records))}
+        >
+          Load 12 weeks of sample history
+        </button>
+        <p>
+          {error ??
+            warning ??
+            'Any made-up email will do: accounts live in the local emulator.'}
+        </p>
+      </fieldset>
+      <Announcement />
+    </>
+  );
+}

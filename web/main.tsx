@@ -1,0 +1,28 @@
+import { browserLocalPersistence } from 'firebase/auth';
+import { createRoot } from 'react-dom/client';
+import { enableScreens } from 'react-native-screens';
+import { App } from '../App';
+import { createAppServices } from '../src/services/appServices';
+import { connectBackend } from '../src/services/backend/backend';
+import type { BackendSettings } from '../src/services/backend/backendSettings';
+import { createAppStore } from '../src/store/appStore';
+import { Panel } from './Panel';
+import { previewHost } from './previewHost';
+
+/** Filled in by the build. */
+declare const PREVIEW: { backend: BackendSettings; warning?: string };
+
+// As on a phone, a screen that is covered is taken out of the page.
+enableScreens();
+
+const services = createAppServices(
+  previewHost,
+  connectBackend(PREVIEW.backend, browserLocalPersistence),
+);
+
+createRoot(document.getElementById('phone')!).render(
+  <App store={createAppStore(services)} />,
+);
+createRoot(document.getElementById('panel')!).render(
+  <Panel user={services.user} warning={PREVIEW.warning} />,
+);

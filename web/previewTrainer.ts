@@ -1,0 +1,44 @@
+import { systemClock } from '../src/services/system/systemClock';
+import { LIFT_SCRIPTS } from '../src/services/trainer/standIn/liftScripts';
+import { createStandInLink } from '../src/services/trainer/standIn/standInLink';
+import { StandInTrainer } from '../src/services/trainer/standIn/standInTrainer';
+import type { TrainerLink } from '../src/services/trainer/trainerLink';
+import { observable } from '../src/utils/observable';
+import { switched, type Switches, switches } from './switches';
+
+export const trainer = new StandInTrainer(systemClock);
+export const scansStarted = observable(0);
+export const connectionsRefused = observable(0);
+
+function setUpTrainer({
+  script,
+  strengthDeg,
+  battery,
+  advertising,
+}: Switches): void {
+  trainer.setScript(LIFT_SCRIPTS[script](strengthDeg));
+  Object.assign(trainer, { battery, advertising });
+}
+setUpTrainer(switches.get());
+switches.subscribe(setUpTrainer);
+
+const link = createStandInLink(
+  systemClock,
+  [trainer],
+  switched(({ radioOn }) => (radioOn ? 'ready' : 'radioOff')),
+);
+
+/** The stand-in's link, with counts for the panel. */
+export const previewLink: TrainerLink = {
+  ...link,
+  scan(...listeners) {
+    scansStarted.set(scansStarted.get() + 1);
+    return link.scan(...listeners);
+  },
+  connect(bleId, listener) {
+    if (!trainer.isReachable) {
+      connectionsRefused.set(connectionsRefused.get() + 1);
+    }
+    return link.connect(bleId, listener);
+  },
+};
