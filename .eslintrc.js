@@ -57,7 +57,7 @@ module.exports = {
     },
     {
       files: ['*.ts', '*.tsx'],
-      excludedFiles: ['*.test.*', '**/e2e/**', '**/testing/**'],
+      excludedFiles: ['*.test.*', '**/e2e/**', '**/bench/**', '**/testing/**'],
       rules: {
         '@typescript-eslint/explicit-module-boundary-types': 'error',
         '@typescript-eslint/no-explicit-any': 'error',

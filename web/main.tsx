@@ -23,6 +23,13 @@ const services = createAppServices(
 createRoot(document.getElementById('phone')!).render(
   <App store={createAppStore(services)} />,
 );
-createRoot(document.getElementById('panel')!).render(
+const panel = document.getElementById('panel')!;
+// An open sheet traps the focus, but the panel is outside the phone.
+window.addEventListener(
+  'focus',
+  event => event.composedPath().includes(panel) && event.stopPropagation(),
+  true,
+);
+createRoot(panel).render(
   <Panel user={services.user} warning={PREVIEW.warning} />,
 );

@@ -25,5 +25,5 @@ export function Figures({
 
 const styles = StyleSheet.create({
   figures: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  figure: { flexGrow: 1 },
+  figure: { flexGrow: 1, flexShrink: 1 },
 });

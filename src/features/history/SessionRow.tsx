@@ -38,6 +38,7 @@ export const SessionRow = memo(
         renderRightActions={deleteMark}
         overshootRight={false}
         onSwipeableOpenStartDrag={() => (dragged.current = true)}
+        onSwipeableClose={() => (dragged.current = false)}
         onSwipeableOpen={(_, row) => {
           row.close();
           onDelete(session.id);
@@ -45,7 +46,7 @@ export const SessionRow = memo(
       >
         <Touchable
           style={cardStyle}
-          onPressIn={() => (dragged.current = false)}
+
           onPress={() => dragged.current || onOpen(session.id)}
           accessibilityActions={SCREEN_READER_ACTIONS}
           onAccessibilityAction={() => onDelete(session.id)}

@@ -1,0 +1,109 @@
+import { test as base, expect } from '@playwright/test';
+import {
+  newEmail,
+  PASSWORD,
+  serverDocuments,
+  uidOf,
+} from '../testing/emulatorAdmin';
+
+/** A Wednesday morning. */
+export const FIRST_DAY = new Date(2027, 0, 6, 9);
+const ROUTINE_SECONDS = { 'Start Training': 154, 'Self-Test': 43 };
+
+/** Uses the app as she would, and the panel as the world around her. */
+export function patientAt(page, email = newEmail()) {
+  const app = page.locator('#phone, [aria-modal]');
+  const panel = page.locator('#panel');
+  const text = words => app.getByText(words).filter({ visible: true });
+  const button = name => app.getByRole('button', { name, exact: true });
+
+  const she = {
+    page,
+    app,
+    panel,
+    email,
+    text,
+    button,
+    field: label => app.getByLabel(label, { exact: true }),
+    async sees(...phrases) {
+      for (const words of phrases) {
+        await expect(text(words).first()).toBeVisible();
+      }
+    },
+    async taps(...names) {
+      for (const name of names) await button(name).first().click();
+    },
+    /** A figure or a row, such as "Correct" with "100%". */
+    reads: (label, value) =>
+      expect(
+        text(new RegExp(`^${label}$`))
+          .first()
+          .locator('xpath=ancestor::*[count(*) > 1][1]')
+          .getByText(value, { exact: true }),
+      ).toBeVisible(),
+    opens: name => app.getByRole('tab', { name }).click(),
+    chooses: name => app.getByRole('radio', { name, exact: true }).click(),
+    waits: seconds => page.clock.runFor(seconds * 1000),
+    sets: (label, value) =>
+      typeof value === 'boolean'
+        ? panel.getByLabel(label).setChecked(value)
+        : panel.getByLabel(label).fill(String(value)),
+    onServer: async collection =>
+      serverDocuments(await uidOf(email), collection),
+
+    async signsUp() {
+      await she.taps('Create account');
+      await she.field('Email').fill(email);
+      await she.field('Confirm email').fill(email);
+      await she.field('Password').fill(PASSWORD);
+      await she.taps('Create account');
+    },
+    async signsIn(typed = email, password = PASSWORD) {
+      await she.taps('Sign in');
+      await she.field('Email').fill(typed);
+      await she.field('Password').fill(password);
+      await she.taps('Sign in');
+    },
+    async joins({ pairs = true } = {}) {
+      await she.signsUp();
+      await she.taps(
+        'Continue',
+        ...(pairs ? ['Allow Bluetooth', /Stand-in trainer/] : ['Pair later']),
+      );
+      await she.sees(pairs ? 'Connected' : 'No trainer paired');
+    },
+    async starts(kind = 'Start Training') {
+      await she.taps(kind, 'Ready');
+      await she.sees('Rep 1 of');
+    },
+    async completes(kind = 'Start Training') {
+      await she.starts(kind);
+      await she.waits(ROUTINE_SECONDS[kind]);
+      await she.sees('Each rep');
+    },
+    async comesBackAfter(days) {
+      await page.clock.setSystemTime(
+        (await page.evaluate(() => Date.now())) + days * 86_400_000,
+      );
+      await page.reload();
+      await she.sees('Connected');
+    },
+    async loadsSampleHistory() {
+      const load = panel.getByRole('button', { name: 'sample history' });
+      await load.click();
+      await expect(load).toBeEnabled();
+    },
+  };
+  return she;
+}
+
+export const test = base.extend({
+  async she({ page }, provide) {
+    const errors = [];
+    page.on('pageerror', error => errors.push(error));
+    await page.clock.install({ time: FIRST_DAY });
+    await page.goto('/');
+    await provide(patientAt(page));
+    expect(errors).toEqual([]);
+  },
+});
