@@ -25,15 +25,16 @@ async function asServer(port, path, body) {
 
 const DOCUMENTS = `projects/${projectId}/databases/(default)/documents`;
 
-export const manageAccounts = (verb, body) =>
+export const manageAccounts = (method, body) =>
   asServer(
     emulators.auth,
-    `identitytoolkit.googleapis.com/v1/projects/${projectId}/accounts:${verb}`,
+    `identitytoolkit.googleapis.com/v1/projects/${projectId}/${method}`,
     body,
   );
 
 export const uidOf = async email =>
-  (await manageAccounts('lookup', { email: [email] })).users?.[0].localId;
+  (await manageAccounts('accounts:lookup', { email: [email] })).users?.[0]
+    .localId;
 
 /** What the server holds, read past the rules and without any of the app's code. */
 export async function serverDocuments(uid, collectionId) {

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import Svg, { Path } from 'react-native-svg';
-import { EMBLEM } from '../assets/emblem';
+import { EMBLEM } from '../theme/emblem';
 import { colors } from '../theme/colors';
 
 export function Emblem(): ReactNode {

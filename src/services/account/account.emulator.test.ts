@@ -22,12 +22,12 @@ beforeEach(async () => {
 afterEach(() => Promise.all([a.close(), b.close()]));
 
 async function expireToken(phone) {
-  await manageAccounts('update', { localId: uid, disableUser: true });
+  await manageAccounts('accounts:update', { localId: uid, disableUser: true });
   await expect(
     phone.backend.auth.currentUser.getIdToken(true),
   ).rejects.toThrow();
   await until(phone.app.account.state, state => state.expired);
-  await manageAccounts('update', { localId: uid, disableUser: false });
+  await manageAccounts('accounts:update', { localId: uid, disableUser: false });
 }
 
 test('refusals are explained, without telling who has an account', async () => {

@@ -31,7 +31,7 @@ export const phoneNotifier: Notifier = {
           android: {
             channelId,
             visibility,
-            smallIcon: 'ic_notification',
+            smallIcon: 'emblem',
             pressAction: { id: 'default' },
           },
         },

@@ -1,0 +1,92 @@
+import { execSync } from 'node:child_process';
+import { existsSync, readdirSync, readFileSync } from 'node:fs';
+import { dependencies } from '../package.json';
+import { backendSettings } from '../src/services/backend/backendSettings';
+import { typography } from '../src/theme/typography';
+
+const read = path => readFileSync(path, 'utf8');
+const ask = command => JSON.parse(execSync(`npx ${command}`));
+const manifest = read('android/app/src/main/AndroidManifest.xml');
+const gradle = read('android/app/build.gradle');
+const plist = read('ios/Steady/Info.plist');
+
+test('autolinking finds every library that has native code', () => {
+  const native = Object.keys(dependencies).filter(name =>
+    existsSync(`node_modules/${name}/android`),
+  );
+  const linked = Object.values(ask('react-native config').dependencies)
+    .filter(({ platforms }) => platforms.ios && platforms.android)
+    .map(({ name }) => name);
+  for (const platform of ['apple', 'android']) {
+    const byExpo = ask(
+      `expo-modules-autolinking resolve --json -p ${platform}`,
+    ).modules.map(module => module.packageName);
+    expect([...linked, ...byExpo]).toEqual(
+      expect.arrayContaining(['expo-keep-awake', ...native]),
+    );
+    expect(byExpo).not.toContain('expo-file-system');
+  }
+});
+
+test('the app asks for the fewest permissions, in discreet words', () => {
+  const onNewPhones = [
+    ...manifest.matchAll(/android\.permission\.(\w+)"([^>]*)>/g),
+  ].filter(([, , rest]) => !/maxSdkVersion="30"|"remove"/.test(rest));
+  expect(onNewPhones.map(([, name]) => name)).toEqual([
+    'INTERNET',
+    'VIBRATE',
+    'POST_NOTIFICATIONS',
+    'BLUETOOTH_SCAN',
+    'BLUETOOTH_CONNECT',
+  ]);
+  expect(manifest).toMatch(/BLUETOOTH_SCAN"[^>]*neverForLocation/);
+  expect(plist.match(/NS\w+UsageDescription/g)).toEqual([
+    'NSBluetoothAlwaysUsageDescription',
+    'NSBluetoothPeripheralUsageDescription',
+  ]);
+  expect(plist).not.toMatch(/pelvic|train|UIBackgroundModes/i);
+  expect(read('ios/Podfile')).toContain("setup_permissions(['Bluetooth'])");
+});
+
+test('Android neither backs up her data nor transfers it', () => {
+  expect(manifest).toMatch(
+    /allowBackup="false"\s+android:dataExtractionRules="@xml\/data_extraction_rules"/,
+  );
+  expect(
+    read('android/app/src/main/res/xml/data_extraction_rules.xml').match(
+      /exclude domain="database"/g,
+    ),
+  ).toHaveLength(2);
+});
+
+test('a release has no cleartext traffic and no debug key', () => {
+  // React Native's Gradle plugin fills this in: true for debug, false for release.
+  expect(manifest).toContain('usesCleartextTraffic="${usesCleartextTraffic}"');
+  expect(plist).not.toMatch(/NSAllows\w+<\/key>\s*<true/);
+  expect(gradle).toContain('System.getenv("STEADY_KEYSTORE")');
+  expect(gradle).not.toContain('signingConfigs.debug');
+});
+
+test('a release never falls back to the emulators, nor does a half-filled .env', () => {
+  expect(backendSettings({ EMULATOR_HOST: '127.0.0.1' }, false)).toBeNull();
+  expect(backendSettings({ FIREBASE_PROJECT_ID: 'real' }, true)).toBeNull();
+  expect(backendSettings({}, true).emulators.host).toBe('127.0.0.1');
+  expect(
+    backendSettings(
+      { FIREBASE_API_KEY: 'key\r', FIREBASE_PROJECT_ID: ' real' },
+      false,
+    ),
+  ).toEqual({ apiKey: 'key', projectId: 'real', emulators: null });
+});
+
+test('both projects bundle every font of the theme', () => {
+  for (const { fontFamily } of Object.values(typography)) {
+    expect(readdirSync('src/assets/fonts')).toContain(`${fontFamily}.ttf`);
+    expect(plist).toContain(`<string>${fontFamily}.ttf</string>`);
+    expect(read('ios/Steady.xcodeproj/project.pbxproj')).toContain(
+      `/* ${fontFamily}.ttf in Resources */,`,
+    );
+  }
+  expect(plist).toContain('<string>Feather.ttf</string>');
+  expect(gradle).toContain('assets.srcDirs += "../../src/assets"');
+});
