@@ -38,6 +38,8 @@ body {
 }
 
 #panel {
+  content-visibility: auto;
+  contain-intrinsic-height: 700px;
   position: absolute;
   top: 100%;
   box-sizing: border-box;

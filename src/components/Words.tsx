@@ -34,7 +34,7 @@ export function Words({
       maxFontSizeMultiplier={MOST_GROWTH[look] ?? 2}
       style={[
         typography[look],
-        { color: colors[color] },
+        tints[color],
         centred && styles.centred,
         fill && styles.fill,
         style,
@@ -43,6 +43,12 @@ export function Words({
     />
   );
 }
+
+const tints = StyleSheet.create(
+  Object.fromEntries(
+    Object.entries(colors).map(([name, color]) => [name, { color }]),
+  ),
+);
 
 const styles = StyleSheet.create({
   centred: { textAlign: 'center' },

@@ -48,9 +48,9 @@ export class LiveWindow {
         liftDeg: (angleTenths - baselineTenths) / 10,
       }));
     this.samplesSeen = samples.length;
-    this.points = this.points
-      .filter(point => point.tMs >= oldestMs)
-      .concat(added);
+    const points = this.points.concat(added);
+    while (points[0]?.tMs < oldestMs) points.shift();
+    this.points = points;
   }
 
   private followHolds(oldestMs: number): void {

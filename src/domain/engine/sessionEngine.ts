@@ -68,7 +68,9 @@ export class SessionEngine {
   }
 
   hasSignal(at: number): boolean {
-    return !this.halted && at - this.timeline.heardAt < GAP_MS;
+    const { halted } = this;
+    if (halted) return halted.kind === 'ended' || halted.reason !== 'silence';
+    return at - this.timeline.heardAt < GAP_MS;
   }
 
   /** How long the caller may wait before `tick`, if no frame comes. */

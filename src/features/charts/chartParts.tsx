@@ -69,8 +69,7 @@ export function LiftGuides({
       y1={y(deg)}
       y2={y(deg)}
       stroke={color}
-      strokeOpacity={0.45}
-      strokeDasharray="2 5"
+      strokeOpacity={0.3}
     />
   ));
 }

@@ -1,55 +1,71 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Sliding } from '../../components/Sliding';
 import { Words } from '../../components/Words';
 import { BEARING_DOWN_DEG, TARGET_DEG } from '../../constants/limits';
 import { type ColorName, colors } from '../../theme/colors';
 import type { LiveSignal } from '../../types/training';
 import { degrees } from '../../utils/figures';
 import type { Scale } from '../../utils/scale';
-import { useLiveSignal } from './useLiveSignal';
+import { useLiveSignal, useLiveValue } from './useLiveSignal';
+
+const SURFACE_HEIGHT = 10;
 
 function colorOf({ liftDeg }: LiveSignal): ColorName {
-  if (liftDeg === null) return 'faintText';
+  if (liftDeg === null) return 'firmLine';
   if (liftDeg < BEARING_DOWN_DEG) return 'bad';
-  return liftDeg >= TARGET_DEG ? 'good' : 'text';
+  return liftDeg >= TARGET_DEG ? 'good' : 'info';
 }
+
+const Column = memo(
+  ({ y, color }: { y: Scale; color: ColorName }): ReactNode => {
+    const offset = useLiveValue(({ liftDeg }) => y(liftDeg ?? 0));
+    const paint = { backgroundColor: colors[color] };
+    return (
+      <Sliding
+        testID="gauge-level"
+        axis="Y"
+        offset={offset}
+        style={styles.column}
+      >
+        <View style={[styles.surface, paint]} />
+        <View style={[styles.depth, paint]} />
+      </Sliding>
+    );
+  },
+);
 
 export function GaugeLevel({ y }: { y: Scale }): ReactNode {
-  const liftDeg = useLiveSignal(signal => signal.liftDeg);
-  const backgroundColor = colors[useLiveSignal(colorOf)];
-  if (liftDeg === null) {
-    return <View style={[StyleSheet.absoluteFill, styles.noSignal]} />;
-  }
-  const [rest, level] = [y(0), y(liftDeg)];
-  return (
-    <View
-      testID="gauge-level"
-      style={[
-        styles.level,
-        {
-          backgroundColor,
-          top: Math.min(rest, level) - 3,
-          height: Math.abs(rest - level) + 6,
-        },
-      ]}
-    />
-  );
+  return <Column y={y} color={colorOf(useLiveSignal(colorOf))} />;
 }
 
+const Reading = memo(Words);
+
 export function GaugeReading(): ReactNode {
+  const signal = useLiveSignal(colorOf);
+  if (signal.liftDeg === null) {
+    return (
+      <Reading look="heading" color="softText" centred>
+        No signal
+      </Reading>
+    );
+  }
   // Whole degrees, because tenths flicker; cut, so that 4.9° never reads as the target.
-  const wholeDeg = useLiveSignal(({ liftDeg }) =>
-    liftDeg === null ? null : degrees(Math.trunc(liftDeg)),
-  );
-  const color = useLiveSignal(colorOf);
   return (
-    <Words look={wholeDeg ? 'large' : 'heading'} color={color} centred>
-      {wholeDeg ?? 'No signal'}
-    </Words>
+    <Reading look="large" color={colorOf(signal)} centred>
+      {degrees(Math.trunc(signal.liftDeg))}
+    </Reading>
   );
 }
 
 const styles = StyleSheet.create({
-  level: { position: 'absolute', left: 0, right: 0 },
-  noSignal: { backgroundColor: colors.firmLine },
+  column: {
+    position: 'absolute',
+    top: -SURFACE_HEIGHT / 2,
+    bottom: 0,
+    left: 0,
+    right: 0,
+  },
+  surface: { height: SURFACE_HEIGHT },
+  depth: { flex: 1, opacity: 0.3 },
 });

@@ -1,11 +1,46 @@
-import { useState, useSyncExternalStore } from 'react';
+import { useRef, useState, useSyncExternalStore } from 'react';
 import { useStoreDispatch } from '../../hooks/useStore';
 import { liveSignalSource } from '../../store/userCommands';
 import type { LiveSignal } from '../../types/training';
+import type { Observable } from '../../utils/observable';
 
-/** Renders the caller whenever the picked value changes, up to once a frame. */
-export function useLiveSignal<T>(pick: (signal: LiveSignal) => T): T {
+/** Moving a picture is cheap and follows every frame. Repainting one is not. */
+const REPAINT_MS = 250;
+
+/** A value that follows the signal without rendering anything. */
+export function useLiveValue<T>(
+  pick: (signal: LiveSignal) => T,
+): Observable<T> {
+  const source = useSource();
+  return {
+    get: () => pick(source.get()),
+    subscribe: listener => source.subscribe(signal => listener(pick(signal))),
+  };
+}
+
+/** Renders the caller four times a second, and at once if what `urgent` picks changes. */
+export function useLiveSignal(
+  urgent: (signal: LiveSignal) => unknown,
+): LiveSignal {
+  const source = useSource();
+  const shown = useRef(source.get());
+  return useSyncExternalStore(source.subscribe, () => {
+    const latest = source.get();
+    if (
+      beatOf(latest) !== beatOf(shown.current) ||
+      urgent(latest) !== urgent(shown.current)
+    ) {
+      shown.current = latest;
+    }
+    return shown.current;
+  });
+}
+
+function beatOf({ nowMs }: LiveSignal): number {
+  return Math.floor(nowMs / REPAINT_MS);
+}
+
+function useSource(): Observable<LiveSignal> {
   const dispatch = useStoreDispatch();
-  const [source] = useState(() => dispatch(liveSignalSource()));
-  return useSyncExternalStore(source.subscribe, () => pick(source.get()));
+  return useState(() => dispatch(liveSignalSource()))[0];
 }

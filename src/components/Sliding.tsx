@@ -1,0 +1,26 @@
+import { type ReactNode, useLayoutEffect } from 'react';
+import { Animated, useAnimatedValue, type ViewProps } from 'react-native';
+import type { Observable } from '../utils/observable';
+
+export interface SlidingProps extends ViewProps {
+  axis: 'X' | 'Y';
+  offset: Observable<number>;
+}
+
+/** A view that the native animation driver moves, with no render and no layout. */
+export function Sliding({
+  axis,
+  offset,
+  style,
+  ...view
+}: SlidingProps): ReactNode {
+  const value = useAnimatedValue(offset.get(), { useNativeDriver: true });
+  useLayoutEffect(() => {
+    value.setValue(offset.get());
+    return offset.subscribe(points => value.setValue(points));
+  }, [offset, value]);
+  const transform = [
+    axis === 'X' ? { translateX: value } : { translateY: value },
+  ];
+  return <Animated.View style={[style, { transform }]} {...view} />;
+}

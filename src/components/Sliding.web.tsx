@@ -1,0 +1,18 @@
+import { type ReactNode, useLayoutEffect, useRef } from 'react';
+import { View } from 'react-native';
+import type { SlidingProps } from './Sliding';
+
+/** A browser has no native animation driver; its compositor does the same job. */
+export function Sliding({ axis, offset, ...view }: SlidingProps): ReactNode {
+  const ref = useRef<View & HTMLElement>(null);
+  useLayoutEffect(() => {
+    const { style } = ref.current!;
+    const move = (points: number): unknown =>
+      (style.transform = `translate${axis}(${points}px)`);
+    style.willChange = 'transform';
+    style.contain = 'layout size';
+    move(offset.get());
+    return offset.subscribe(move);
+  }, [axis, offset]);
+  return <View ref={ref} {...view} />;
+}
