@@ -4,7 +4,7 @@ const common = {
   transform: { ...preset.transform, '\\.mjs$': 'babel-jest' },
   // These packages ship only ES modules or Flow, which Jest has to compile.
   transformIgnorePatterns: [
-    'node_modules/(?!(react-native|@react-native|@react-navigation|@notifee|expo|react-redux|immer|@reduxjs|d3-))',
+    'node_modules/(?!(react-native|@react-native|@react-navigation|@notifee|expo|react-redux|immer|@reduxjs|d3-|@?firebase|standard-navigation))',
   ],
   modulePathIgnorePatterns: ['<rootDir>/build/', '<rootDir>/functions/'],
 };
@@ -24,5 +24,13 @@ module.exports = {
       displayName: 'emulator',
       testMatch: ['**/*.emulator.test.ts'],
     },
+    ...['ios', 'android'].map(platform => ({
+      ...common,
+      displayName: platform,
+      preset: '@react-native/jest-preset',
+      haste: { ...preset.haste, defaultPlatform: platform },
+      globals: { PLATFORM_UNDER_TEST: platform },
+      testMatch: ['**/*.phone.test.tsx'],
+    })),
   ],
 };

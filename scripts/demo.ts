@@ -1,8 +1,5 @@
 import { existsSync } from 'node:fs';
-import {
-  DEMO_PROJECT,
-  EMULATOR_PORTS,
-} from '../src/services/backend/backendSettings';
+import { EMULATORS } from '../src/services/backend/backendSettings';
 import { hasJava, JAVA_REMEDY, startEmulators } from './lib/emulators';
 import { claimPorts } from './lib/ports';
 import { servePreview } from './lib/previewServer';
@@ -16,14 +13,14 @@ main(async () => {
   if (!Number.isInteger(offset)) {
     throw new Error('PORT_OFFSET must be a whole number, such as 100.');
   }
-  const { auth, firestore, functions } = EMULATOR_PORTS;
+  const { auth, firestore, functions } = EMULATORS.ports;
   const { app } = await claimPorts({ app: APP_PORT + offset });
 
   const authOnly = !hasJava();
   // An export replaces the whole folder, so Auth alone must not save over Firestore's data.
   const maySave = !authOnly || !existsSync(`${DATA}/firestore_export`);
   const backend = await startEmulators({
-    projectId: DEMO_PROJECT,
+    projectId: EMULATORS.projectId,
     ports: {
       auth: auth + offset,
       firestore: firestore + offset,

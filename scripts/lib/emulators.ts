@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import { readFileSync, rmSync, writeFileSync } from 'node:fs';
 import type {
   BackendSettings,
-  EMULATOR_PORTS,
+  EMULATORS,
 } from '../../src/services/backend/backendSettings';
 import { claimPorts, LOOPBACK } from './ports';
 import { beforeExit, run, succeeds } from './processes';
@@ -15,7 +15,7 @@ export const hasJava = (): boolean => succeeds('java -version');
 
 interface Options {
   projectId?: string;
-  ports?: typeof EMULATOR_PORTS;
+  ports?: typeof EMULATORS.ports;
   authOnly?: boolean;
   flags?: string[];
 }

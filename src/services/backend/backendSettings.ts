@@ -9,8 +9,11 @@ export interface BackendSettings {
   } | null;
 }
 
-export const DEMO_PROJECT = 'demo-steady';
-export const EMULATOR_PORTS = { auth: 9099, firestore: 8080, functions: 5001 };
+/** Where `npm run demo` starts them. */
+export const EMULATORS = {
+  projectId: 'demo-steady',
+  ports: { auth: 9099, firestore: 8080, functions: 5001 },
+};
 
 /** Null for a release that names no project: it never falls back to the emulators. */
 export function backendSettings(
@@ -23,10 +26,10 @@ export function backendSettings(
   if (apiKey || projectId || !mayUseEmulators) return null;
   return {
     apiKey: 'demo',
-    projectId: DEMO_PROJECT,
+    projectId: EMULATORS.projectId,
     emulators: {
       host: env.EMULATOR_HOST?.trim() || '127.0.0.1',
-      ...EMULATOR_PORTS,
+      ...EMULATORS.ports,
     },
   };
 }

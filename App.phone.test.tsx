@@ -1,0 +1,147 @@
+import './testing/nativeModules';
+import { air } from './testing/fakeBleModule';
+import { setTimeout as realSleep } from 'node:timers/promises';
+import notifee from '@notifee/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { Animated, AppRegistry, Platform, Vibration } from 'react-native';
+import { items as keychain } from 'react-native-keychain';
+import DateTimePicker from 'react-native-modal-datetime-picker';
+import { EMULATORS } from './src/services/backend/backendSettings';
+import { systemClock } from './src/services/system/systemClock';
+import { LIFT_SCRIPTS } from './src/services/trainer/standIn/liftScripts';
+import { StandInTrainer } from './src/services/trainer/standIn/standInTrainer';
+import {
+  newEmail,
+  PASSWORD,
+  serverDocuments,
+  settings,
+  uidOf,
+} from './testing/emulatorAdmin';
+
+const pass = ms => act(() => jest.advanceTimersByTimeAsync(ms));
+
+/** Lets both simulated time and real requests move on until the words show. */
+async function find(words) {
+  for (
+    let tries = 0;
+    tries < 400 && screen.queryAllByText(words).length === 0;
+    tries++
+  ) {
+    await act(() => realSleep(40));
+    await pass(50);
+  }
+  return screen.getAllByText(words).at(-1);
+}
+
+async function tap(...labels) {
+  for (const label of labels) {
+    const target = await find(label);
+    await act(async () => fireEvent.press(target));
+  }
+}
+
+/** The names of the components that React renders meanwhile. */
+async function rendersDuring(ms) {
+  const jsx = ['jsx', 'jsxs'].map(name =>
+    jest.spyOn(require('react/jsx-runtime'), name),
+  );
+  for (let frame = 0; frame < ms / 50; frame++) await pass(50);
+  const names = jsx.flatMap(spy =>
+    spy.mock.calls.map(([type]) => type.name ?? type.type?.name),
+  );
+  jsx.forEach(spy => spy.mockRestore());
+  return names;
+}
+
+test(`the whole app starts, pairs over ble-plx, trains and syncs as ${Platform.OS}`, async () => {
+  expect(Platform.OS).toBe(global.PLATFORM_UNDER_TEST);
+  jest.useFakeTimers({
+    doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'],
+  });
+  const { auth, firestore, functions } = settings.emulators;
+  Object.assign(EMULATORS, {
+    projectId: settings.projectId,
+    ports: { auth, firestore, functions },
+  });
+  const trainer = new StandInTrainer(systemClock);
+  trainer.setScript(LIFT_SCRIPTS.lifelike(9));
+  air.reset(systemClock, [trainer]);
+  // She follows the vibrations alone: one buzz is Lift.
+  const oneBuzz = Platform.select({ ios: '0', android: '0,400' });
+  Vibration.vibrate.mockImplementation(pattern =>
+    trainer.followCue(String(pattern) === oneBuzz ? 'lift' : 'relax'),
+  );
+
+  const registered = jest.spyOn(AppRegistry, 'registerComponent');
+  require('./index');
+  const Root = registered.mock.lastCall[1]();
+  render(<Root />);
+
+  const email = newEmail();
+  await tap('Create account');
+  for (const [label, text] of Object.entries({
+    Email: email,
+    'Confirm email': email,
+    Password: PASSWORD,
+  })) {
+    fireEvent.changeText(screen.getByLabelText(label), text);
+  }
+  await tap('Create account', 'Daily reminder', 'Reminder time');
+  fireEvent(
+    screen.UNSAFE_getByType(DateTimePicker.type ?? DateTimePicker),
+    'confirm',
+    new Date(2027, 0, 1, 20, 15),
+  );
+  await tap('Continue', 'Stand-in trainer', 'Self-Test', 'Ready');
+  expect([...keychain.values()]).toMatchObject([
+    {
+      password: expect.stringContaining('refreshToken'),
+      accessible: 'AccessibleAfterFirstUnlockThisDeviceOnly',
+    },
+  ]);
+  expect(
+    notifee.createTriggerNotification.mock.calls.map(
+      ([{ body }, { timestamp }]) => [body, new Date(timestamp).getHours()],
+    ),
+  ).toEqual(Array(30).fill(['Time for your session', 20]));
+  expect(activateKeepAwakeAsync).toHaveBeenCalled();
+
+  for (const picture of screen.getAllByRole('img')) {
+    fireEvent(picture, 'layout', {
+      nativeEvent: { layout: { width: 350, height: 200 } },
+    });
+  }
+  await find('Hold');
+  const moves = jest.spyOn(Animated.Value.prototype, 'setValue');
+  const rendered = await rendersDuring(900);
+  // 18 frames: each moves the gauge, the paper and the pen, and three repaint the line.
+  expect(moves).toHaveBeenCalledTimes(18 * 3);
+  expect(rendered.filter(name => name === 'ChartLine')).toHaveLength(3);
+  const restOfScreen = [
+    'Page',
+    'RepCounter',
+    'CueBanner',
+    'RepBadge',
+    'Across',
+    'Button',
+    'Drawing',
+  ];
+  expect(rendered.filter(name => restOfScreen.includes(name))).toEqual([]);
+  expect(await rendersDuring(200)).toContain('CueBanner');
+
+  await pass(40_000);
+  await find('Synced');
+  expect(await serverDocuments(await uidOf(email), 'sessions')).toMatchObject([
+    { repsDone: 3, correctPct: 100 },
+  ]);
+  expect(deactivateKeepAwake).toHaveBeenCalled();
+
+  fireEvent.press(screen.getByLabelText('Back'));
+  await tap('Learn', 'Settings', 'History');
+  fireEvent(await find('3 of 3'), 'accessibilityAction', {
+    nativeEvent: { actionName: 'delete' },
+  });
+  await tap('Delete session');
+  expect(await find('Your sessions will appear here')).toBeOnTheScreen();
+}, 240_000);

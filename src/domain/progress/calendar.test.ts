@@ -1,0 +1,94 @@
+import { withRealTimeZones } from '../../../testing/realTimeZones';
+
+const MODULES = [
+  'domain/progress/calendar',
+  'domain/progress/periods',
+  'domain/progress/selfTests',
+  'domain/reminderPlan',
+];
+
+test('weeks, adherence and the due date turn at her midnight, across both clock changes', () => {
+  const results = withRealTimeZones(MODULES, steady =>
+    [
+      {
+        zone: 'Europe/London',
+        tested: '2027-03-22T23:59Z',
+        sunday2359: '2027-03-28T22:59Z',
+      },
+      {
+        zone: 'Europe/London',
+        tested: '2027-10-24T23:00Z',
+        sunday2359: '2027-10-31T23:59Z',
+      },
+      {
+        zone: 'America/Santiago',
+        tested: '2027-08-31T03:59Z',
+        sunday2359: '2027-09-06T02:59Z',
+      },
+      {
+        zone: 'Pacific/Auckland',
+        tested: '2027-03-28T11:00Z',
+        sunday2359: '2027-04-04T11:59Z',
+      },
+    ].map(week => {
+      process.env.TZ = week.zone;
+      const tests = [
+        {
+          localDate: steady.dayOf(Date.parse(week.tested)),
+          status: 'completed',
+        },
+      ];
+      return [0, 60000].map(ms => {
+        const today = steady.dayOf(Date.parse(week.sunday2359) + ms);
+        const report = steady.reportOn(tests, 12, today);
+        return [
+          steady.countThisWeek(tests, today),
+          steady.daysUntilTest(tests, today),
+          report.adherence.days,
+          report.sinceFirstSession.days,
+        ];
+      });
+    }),
+  );
+  expect(results).toEqual(
+    Array(4).fill([
+      [1, 1, 84, 7],
+      [0, 0, 84, 8],
+    ]),
+  );
+});
+
+test('reminders keep her time of day across clock changes and time zones', () => {
+  const firstTwo = withRealTimeZones(MODULES, steady =>
+    [
+      {
+        zone: 'Europe/London',
+        reminderTime: '09:00',
+        now: '2027-03-26T23:59Z',
+      },
+      {
+        zone: 'Europe/London',
+        reminderTime: '23:59',
+        now: '2027-10-30T22:58Z',
+      },
+      {
+        zone: 'Europe/London',
+        reminderTime: '01:30',
+        now: '2027-03-27T12:00Z',
+      },
+      { zone: 'Asia/Tokyo', reminderTime: '09:00', now: '2027-03-26T23:59Z' },
+    ].map(wish => {
+      process.env.TZ = wish.zone;
+      return steady
+        .planReminders(wish, Date.parse(wish.now))
+        .times.slice(0, 2)
+        .map(time => new Date(time).toISOString().slice(5, 16));
+    }),
+  );
+  expect(firstTwo).toEqual([
+    ['03-27T09:00', '03-28T08:00'],
+    ['10-30T22:59', '10-31T23:59'],
+    ['03-28T01:30', '03-29T00:30'],
+    ['03-27T00:00', '03-28T00:00'],
+  ]);
+});

@@ -1,0 +1,46 @@
+import { testPhone } from '../../../testing/testPhone';
+
+let phone, app;
+
+async function prefer(changes) {
+  await app.records.saveProfile(changes);
+  await phone.clock.advance(0);
+}
+
+async function returnAfter(ms) {
+  phone.host.presence.set('background');
+  await phone.clock.advance(ms);
+  phone.host.presence.set('active');
+  await phone.clock.advance(0);
+}
+
+beforeEach(async () => {
+  phone = testPhone();
+  app = await phone.open();
+});
+
+test('reminders are discreet until she says otherwise, and stop when turned off', async () => {
+  await prefer({ reminderTime: '08:00' });
+  expect(phone.reminders.text).toBe('Time for your session');
+  await prefer({ discreetNotifications: false });
+  expect(phone.reminders.text).toBe('Time for your pelvic floor training');
+  await prefer({ reminderTime: null });
+  expect([phone.reminders, app.reminders.status.get()]).toEqual([null, 'off']);
+});
+
+test('each return to the app renews 30 days of them', async () => {
+  await prefer({ reminderTime: '08:00' });
+  await returnAfter(20 * 86_400_000);
+  expect(
+    phone.reminders.times.filter(time => time > phone.clock.now()),
+  ).toHaveLength(30);
+});
+
+test('she is told of a refusal, until she allows them in Settings', async () => {
+  phone.notificationsAllowed = false;
+  await prefer({ reminderTime: '08:00' });
+  expect(app.reminders.status.get()).toBe('denied');
+  phone.notificationsAllowed = true;
+  await returnAfter(5000);
+  expect(app.reminders.status.get()).toBe('scheduled');
+});

@@ -1,0 +1,36 @@
+// The native halves that Jest lacks. None of the app's own modules is replaced.
+import 'react-native-gesture-handler/jestSetup';
+
+jest.mock('@notifee/react-native', () => ({
+  __esModule: true,
+  ...require('@notifee/react-native/jest-mock'),
+}));
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest'),
+);
+jest.mock('@react-native-community/netinfo', () =>
+  require('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+jest.mock('react-native-permissions', () =>
+  require('react-native-permissions/mock'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('expo-keep-awake', () => ({
+  activateKeepAwakeAsync: jest.fn(),
+  deactivateKeepAwake: jest.fn(),
+}));
+jest.mock('react-native-config', () => ({}));
+jest.mock('react-native-keychain', () => {
+  const items = new Map();
+  return {
+    items,
+    ACCESSIBLE: jest.requireActual('react-native-keychain').ACCESSIBLE,
+    getGenericPassword: async ({ service }) => items.get(service) ?? false,
+    setGenericPassword: async (_, password, options) =>
+      items.set(options.service, { password, ...options }),
+    resetGenericPassword: async ({ service }) => items.delete(service),
+  };
+});
