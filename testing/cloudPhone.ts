@@ -31,7 +31,10 @@ export function cloudPhone() {
     inMemoryPersistence,
     crypto.randomUUID(),
   );
-  const phone = testPhone();
+  const phone = Object.assign(testPhone(), {
+    network: networks.good,
+    clockErrorMs: 0,
+  });
   const { clock } = phone;
   phone.host.clock = { ...clock, now: () => clock.now() + phone.clockErrorMs };
 
@@ -52,8 +55,6 @@ export function cloudPhone() {
 
   return Object.assign(phone, {
     backend,
-    network: networks.good,
-    clockErrorMs: 0,
     sessions: () => phone.records.snapshot.get().sessions,
     rested: () =>
       until(phone.sync.status, status => status.activity !== 'syncing'),

@@ -1,5 +1,22 @@
 // The native halves that Jest lacks. None of the app's own modules is replaced.
+import { NativeModules } from 'react-native';
 import 'react-native-gesture-handler/jestSetup';
+
+// Android's pickers are system dialogs. In this one she picks 20:15.
+for (const name of [
+  'RNCDatePicker',
+  'RNCTimePicker',
+  'RNCMaterialDatePicker',
+  'RNCMaterialTimePicker',
+]) {
+  NativeModules[name] = {
+    open: async () => ({
+      action: 'timeSetAction',
+      timestamp: new Date(2027, 0, 1, 20, 15).getTime(),
+    }),
+    dismiss: async () => true,
+  };
+}
 
 jest.mock('@notifee/react-native', () => ({
   __esModule: true,

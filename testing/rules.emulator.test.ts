@@ -198,6 +198,12 @@ test('a session is marked as deleted, never removed, and on a tie it stays delet
   );
 });
 
+test("a Standard session's update stays within the rules' limit on expressions", async () => {
+  const longest = { ...session, reps: Array(20).fill(rep) };
+  await write(SESSION, longest);
+  await assertSucceeds(write(SESSION, { ...longest, updatedAt: at(1001) }));
+});
+
 test('no group query reaches her sessions', () => {
   const hers = where('userId', '==', 'her');
   return expectOnlySecond(

@@ -1,4 +1,3 @@
-import { GAP_MS } from '../../src/constants/limits';
 import { SessionEngine } from '../../src/domain/engine/sessionEngine';
 import {
   decodeFrame,
@@ -9,6 +8,8 @@ import type { Frame } from '../../src/types/trainer';
 import type { Trace } from './traceFile';
 
 const LOOK_AHEAD = 5;
+/** Up to this, a frame has merely changed places with its neighbours. */
+const SWAP_MS = 250;
 
 /** How long after `previous` a frame arrives: 0 if it is out of sequence. */
 function arrivalStep(
@@ -20,7 +21,7 @@ function arrivalStep(
     trainerElapsed(previous.tMs, next.tMs);
   const step = stepTo(frame);
   const traceGoesBack = following.some(
-    next => stepTo(next) > 0 && stepTo(next) < step - GAP_MS,
+    next => stepTo(next) > 0 && stepTo(next) < step - SWAP_MS,
   );
   return step <= 0 || traceGoesBack ? 0 : step;
 }

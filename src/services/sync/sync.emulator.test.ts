@@ -96,6 +96,20 @@ test('a note and a delete go as updates, without the samples', async () => {
   expect(writes).toEqual(['update', 'update']);
 });
 
+test('an edit is sent if she leaves the app straight after it', async () => {
+  await save(a, 's');
+  a.host.presence.set('background');
+  await a.rested();
+  expect(await serverDocuments(uid, 'sessions')).toHaveLength(1);
+});
+
+test('a note that ends in half an emoji still syncs', async () => {
+  await shared();
+  await a.records.editNote('s', 'cut 🌿'.slice(0, -1));
+  await syncInTurn(a, b);
+  await expectEverywhere([{ notes: expect.stringMatching(/^cut /) }]);
+});
+
 test('an edit during an upload is not marked as sent', async () => {
   await save(a, 's');
   a.network = async send => {

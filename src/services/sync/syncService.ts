@@ -109,7 +109,10 @@ export function createSyncService({
 
   const subscriptions = [
     journal.subscribe(() => status.set(describe(status.get().activity))),
-    presence.subscribe(now => now === 'active' && syncNow()),
+    // On leaving too, because Android stops the timer that would send her last edit.
+    presence.subscribe(
+      now => (now === 'active' || table.index.unsent.size > 0) && syncNow(),
+    ),
     online.subscribe(isOnline => isOnline && syncNow()),
     table.edits.subscribe(() => {
       failures = 0;

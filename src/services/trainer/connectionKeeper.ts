@@ -37,6 +37,7 @@ export class ConnectionKeeper {
     if (target?.serial === this.target?.serial) return;
     this.release();
     this.target = target;
+    this.maySearch = false;
     if (target) this.attempt(1);
     else this.state.set({ kind: 'idle' });
   }

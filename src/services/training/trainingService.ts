@@ -70,9 +70,8 @@ export function createTrainingService(
       if (state.get()?.storageError) session?.store();
     },
     async discard() {
-      const id = session?.origin.id;
+      if (session) await records.discardRecording(session.origin.id);
       putAway();
-      if (id) await records.discardRecording(id);
     },
     dismiss() {
       const kind = state.get()?.stage.kind;
