@@ -16,7 +16,6 @@ export const colors = {
   info: '#91bdf8',
 
   holdBand: 'rgba(240, 206, 120, 0.13)',
-  downZone: 'rgba(255, 129, 140, 0.18)',
 };
 
 export type ColorName = keyof typeof colors;

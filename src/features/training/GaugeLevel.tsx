@@ -67,5 +67,5 @@ const styles = StyleSheet.create({
     right: 0,
   },
   surface: { height: SURFACE_HEIGHT },
-  depth: { flex: 1, opacity: 0.3 },
+  depth: { flex: 1, opacity: 0.24 },
 });

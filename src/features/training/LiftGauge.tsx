@@ -1,6 +1,6 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Line, Rect } from 'react-native-svg';
+import Svg, { Line, Path } from 'react-native-svg';
 import { Drawing } from '../../components/Drawing';
 import { Words } from '../../components/Words';
 import { BEARING_DOWN_DEG, TARGET_DEG } from '../../constants/limits';
@@ -12,70 +12,79 @@ import { degrees } from '../../utils/figures';
 import { scale } from '../../utils/scale';
 import { GaugeLevel, GaugeReading } from './GaugeLevel';
 
-const TRACK_WIDTH = 92;
+const TRACK_WIDTH = 112;
+const HATCH_GAP = 14;
 
 const MARKS: [deg: number, words: string, color: ColorName][] = [
   [TARGET_DEG, `Target ${degrees(TARGET_DEG)}`, 'good'],
   [0, 'Rest', 'softText'],
+  [BEARING_DOWN_DEG, 'Down', 'bad'],
 ];
 
-export const LiftGauge = memo(({ range }: { range: LiftRange }): ReactNode => {
+function hatching(top: number, depth: number): string {
+  const count = Math.ceil((TRACK_WIDTH + depth) / HATCH_GAP);
+  return Array.from(
+    { length: count },
+    (_, i) => `M${i * HATCH_GAP} ${top}l${-depth} ${depth}`,
+  ).join('');
+}
+
+function Dial({
+  range,
+  height,
+}: {
+  range: LiftRange;
+  height: number;
+}): ReactNode {
+  const y = scale(range, [height - spacing.sm, spacing.sm]);
+  const zoneTop = y(BEARING_DOWN_DEG);
   return (
-    <Drawing label="Lift gauge" style={styles.gauge}>
-      {({ height }) => {
-        const y = scale(range, [height, 0]);
-        const zoneTop = y(BEARING_DOWN_DEG);
-        const label = (
-          top: number,
-          words: string,
-          color: ColorName,
-        ): ReactNode => (
+    <View style={styles.columns}>
+      <View style={styles.side}>
+        {MARKS.map(([deg, words, color]) => (
           <Words
-            key={words}
+            key={deg}
             look="tag"
             color={color}
             maxFontSizeMultiplier={1}
-            style={[styles.label, { top }]}
+            style={[styles.label, { top: y(deg) }]}
           >
             {words}
           </Words>
-        );
-        return (
-          <View style={styles.columns}>
-            <View style={styles.side}>
-              {MARKS.map(([deg, words, color]) => label(y(deg), words, color))}
-              {label((zoneTop + height) / 2, 'Down', 'bad')}
-            </View>
-            <View style={styles.track}>
-              <Svg width={TRACK_WIDTH} height={height}>
-                <Rect
-                  y={zoneTop}
-                  width={TRACK_WIDTH}
-                  height={height}
-                  fill={colors.downZone}
-                />
-                {MARKS.map(([deg, , color]) => (
-                  <Line
-                    key={deg}
-                    x2={TRACK_WIDTH}
-                    y1={y(deg)}
-                    y2={y(deg)}
-                    stroke={colors[color]}
-                    strokeWidth={2}
-                  />
-                ))}
-              </Svg>
-              <GaugeLevel y={y} />
-            </View>
-            <View style={styles.side}>
-              <GaugeReading />
-            </View>
-          </View>
-        );
-      }}
-    </Drawing>
+        ))}
+      </View>
+      <View style={styles.track}>
+        <Svg width={TRACK_WIDTH} height={height}>
+          <Path
+            d={hatching(zoneTop, height - zoneTop)}
+            stroke={colors.bad}
+            strokeOpacity={0.55}
+          />
+          {MARKS.map(([deg, , color]) => (
+            <Line
+              key={deg}
+              x2={TRACK_WIDTH}
+              y1={y(deg)}
+              y2={y(deg)}
+              stroke={colors[color]}
+              strokeWidth={2}
+            />
+          ))}
+        </Svg>
+        <GaugeLevel y={y} />
+      </View>
+      <View style={styles.side}>
+        <GaugeReading />
+      </View>
+    </View>
   );
-});
+}
+
+export const LiftGauge = memo(({ range }: { range: LiftRange }): ReactNode => (
+  <Drawing label="Lift gauge" style={styles.gauge}>
+    {({ height }) => <Dial range={range} height={height} />}
+  </Drawing>
+));
 
 const styles = StyleSheet.create({
   gauge: { flexGrow: 5, minHeight: 150 },

@@ -9,6 +9,8 @@ import { radius } from '../../theme/radius';
 import { spacing } from '../../theme/spacing';
 import type { TrainingState } from '../../types/training';
 
+const LONGEST_LARGE_VERDICT = 34;
+
 const MARKS: Record<RepFeedback['kind'], { name: Glyph; color: ColorName }> = {
   good: { name: 'check-circle', color: 'good' },
   partial: { name: 'arrow-up-circle', color: 'accent' },
@@ -25,7 +27,15 @@ export function RepBadge({ training }: { training: TrainingState }): ReactNode {
   return (
     <Across style={styles.badge}>
       <Icon {...mark} size={26} />
-      <Words look="strong" color={mark.color} fill>
+      <Words
+        look={
+          feedback && feedback.words.length <= LONGEST_LARGE_VERDICT
+            ? 'heading'
+            : 'strong'
+        }
+        color={mark.color}
+        fill
+      >
         {feedback?.words ?? 'Keep breathing'}
       </Words>
     </Across>
