@@ -6,11 +6,13 @@ import { createAppServices } from '../src/services/appServices';
 import { connectBackend } from '../src/services/backend/backend';
 import type { BackendSettings } from '../src/services/backend/backendSettings';
 import { createAppStore } from '../src/store/appStore';
-import { Panel } from './Panel';
+
 import { previewHost } from './previewHost';
 
 /** Filled in by the build. */
 declare const PREVIEW: { backend: BackendSettings; warning?: string };
+
+const PANEL_DELAY_MS = 600;
 
 // As on a phone, a screen that is covered is taken out of the page.
 enableScreens();
@@ -30,6 +32,10 @@ window.addEventListener(
   event => event.composedPath().includes(panel) && event.stopPropagation(),
   true,
 );
-createRoot(panel).render(
-  <Panel user={services.user} warning={PREVIEW.warning} />,
-);
+// A phone has no panel, so the app's launch does not wait for it.
+setTimeout(async () => {
+  const { Panel } = await import('./Panel');
+  createRoot(panel).render(
+    <Panel user={services.user} warning={PREVIEW.warning} />,
+  );
+}, PANEL_DELAY_MS);

@@ -5,6 +5,7 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useStoreValue } from '../hooks/useStore';
 import { LandingScreen } from '../screens/auth/LandingScreen';
 import { OpeningScreen } from '../screens/auth/OpeningScreen';
@@ -28,7 +29,7 @@ const THEME: Theme = {
   colors: { ...DarkTheme.colors, background: colors.page },
 };
 
-const SCREENS: Record<Flow, ReactNode> = {
+const SCREENS: Record<Exclude<Flow, 'loading'>, ReactNode> = {
   opening: <Stack.Screen name="Opening" component={OpeningScreen} />,
   signIn: (
     <>
@@ -62,6 +63,16 @@ const SCREENS: Record<Flow, ReactNode> = {
 
 export function FlowNavigator(): ReactNode {
   const flow = useStoreValue(selectFlow);
+  // Building a screen here would only hold up the reading of her records.
+  if (flow === 'loading') {
+    return (
+      <ActivityIndicator
+        aria-label="Opening Steady"
+        color={colors.accent}
+        style={styles.loading}
+      />
+    );
+  }
   return (
     <NavigationContainer theme={THEME} documentTitle={{ enabled: false }}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
@@ -70,3 +81,7 @@ export function FlowNavigator(): ReactNode {
     </NavigationContainer>
   );
 }
+
+const styles = StyleSheet.create({
+  loading: { flex: 1, backgroundColor: colors.page },
+});

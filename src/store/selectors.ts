@@ -49,7 +49,8 @@ export const selectDaysUntilTest = createSelector(
   daysUntilTest,
 );
 
-export type Flow = 'signIn' | 'opening' | 'setup' | 'firstPairing' | 'main';
+export type Flow =
+  'loading' | 'signIn' | 'opening' | 'setup' | 'firstPairing' | 'main';
 
 export function selectFlow({
   account,
@@ -57,13 +58,13 @@ export function selectFlow({
   sync,
   training,
   firstPairing,
+  openError,
 }: StoreState): Flow {
-  if (account.kind === 'starting') return 'opening';
+  if (account.kind === 'starting') return 'loading';
   if (account.kind === 'signedOut' || (account.expired && !training)) {
     return 'signIn';
   }
-  if (records?.profile) return firstPairing ? 'firstPairing' : 'main';
-  return records && (account.isNew || sync.profileChecked)
-    ? 'setup'
-    : 'opening';
+  if (!records) return openError === null ? 'loading' : 'opening';
+  if (records.profile) return firstPairing ? 'firstPairing' : 'main';
+  return account.isNew || sync.profileChecked ? 'setup' : 'opening';
 }
