@@ -40,8 +40,7 @@ export function latestFeedback({
   return (
     lastHold && {
       kind: 'unmeasured',
-      words:
-        'Not measured: the signal was interrupted. That rep will be repeated.',
+      words: 'Not measured: the signal broke up. That rep will repeat.',
     }
   );
 }
