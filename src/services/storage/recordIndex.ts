@@ -19,7 +19,7 @@ const isRecording = (entry: Entry): boolean =>
 const listed = (entry: Entry | null | undefined): Session | null =>
   entry && isSession(entry.record) && !isRecording(entry) ? entry.record : null;
 
-/** The records in memory, arranged so that a change never walks the history. */
+/** The records in memory, arranged so that a change never sorts the history again. */
 export class RecordIndex {
   readonly entries = new Map<RecordPath, Entry>();
   /** The sync queue. */

@@ -2,6 +2,7 @@ import { isDeleted, isSession } from '../../domain/records/conflict';
 import type { AnyRecord, RecordPath } from '../../types/records';
 import type { Change, RecordTable } from '../storage/recordTable';
 import { adoptWinners, type Pass } from './pass';
+import type { Remote } from './remote';
 
 export async function pushUnsent(pass: Pass): Promise<void> {
   for (const path of [...pass.table.index.unsent.keys()]) {
@@ -40,18 +41,30 @@ async function send(
   path: RecordPath,
   part: 'changes' | 'whole',
 ): Promise<boolean> {
-  const [entry, samples] = await table.exclusively(
-    async () =>
-      [table.index.unsent.get(path), await table.readSamples(path)] as const,
-  );
-  if (!entry) return true;
-  const { record, onServer } = entry;
-  const accepted = await ask(remote =>
-    part === 'changes' && onServer && (isSession(record) || isDeleted(record))
-      ? remote.update(path, record)
-      : remote.put(path, record, samples),
-  );
-  if (accepted) await markSent(table, path, record);
+  // In one turn, so that a delete cannot come between a record and its samples.
+  const outgoing = await table.exclusively(async () => {
+    const entry = table.index.unsent.get(path);
+    if (!entry) return null;
+    const { record, onServer } = entry;
+    if (
+      part === 'changes' &&
+      onServer &&
+      (isSession(record) || isDeleted(record))
+    ) {
+      return {
+        record,
+        request: (remote: Remote) => remote.update(path, record),
+      };
+    }
+    const samples = isSession(record) ? await table.readSamples(path) : null;
+    return {
+      record,
+      request: (remote: Remote) => remote.put(path, record, samples),
+    };
+  });
+  if (!outgoing) return true;
+  const accepted = await ask(outgoing.request);
+  if (accepted) await markSent(table, path, outgoing.record);
   return accepted;
 }
 
