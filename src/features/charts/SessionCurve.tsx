@@ -5,7 +5,6 @@ import { Card } from '../../components/Card';
 import { Drawing } from '../../components/Drawing';
 import { Notice } from '../../components/Notice';
 import { Words } from '../../components/Words';
-import { BEARING_DOWN_DEG, TARGET_DEG } from '../../constants/limits';
 import { ROUTINES } from '../../constants/routines';
 import { liftPath, liftPoints } from '../../domain/charts/liftCurve';
 import { rangeAround } from '../../domain/charts/liftRange';
@@ -21,6 +20,7 @@ import {
   LABEL_WIDTH,
   LiftGuides,
 } from './chartParts';
+import { LIFT_MARKS } from './liftMarks';
 
 type Props = Pick<Session, 'id' | 'reps' | 'routine'>;
 
@@ -43,7 +43,7 @@ function Plot({
       <HoldBands holds={holds} x={x} height={size.height} />
       <LiftGuides y={y} width={width} />
       <DegreeLabels
-        values={[range[1], TARGET_DEG, 0, BEARING_DOWN_DEG]}
+        values={[range[1], ...LIFT_MARKS.map(([deg]) => deg)]}
         y={y}
         right={size.width}
       />

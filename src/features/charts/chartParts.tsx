@@ -1,20 +1,14 @@
 import type { ReactNode } from 'react';
 import { Line, Path, Rect, Text } from 'react-native-svg';
-import { BEARING_DOWN_DEG, TARGET_DEG } from '../../constants/limits';
 import { colors } from '../../theme/colors';
 import { typography } from '../../theme/typography';
 import type { Span } from '../../types/training';
 import { degrees } from '../../utils/figures';
 import type { Scale } from '../../utils/scale';
+import { LIFT_MARKS } from './liftMarks';
 
 /** The room that `DegreeLabels` needs at a chart's right edge. */
 export const LABEL_WIDTH = 34;
-
-const GUIDES = [
-  [TARGET_DEG, colors.good],
-  [0, colors.softText],
-  [BEARING_DOWN_DEG, colors.bad],
-] as const;
 
 export function ChartLine({
   path,
@@ -62,13 +56,13 @@ export function LiftGuides({
   y: Scale;
   width: number;
 }): ReactNode {
-  return GUIDES.map(([deg, color]) => (
+  return LIFT_MARKS.map(([deg, , color]) => (
     <Line
       key={deg}
       x2={width}
       y1={y(deg)}
       y2={y(deg)}
-      stroke={color}
+      stroke={colors[color]}
       strokeOpacity={0.3}
     />
   ));

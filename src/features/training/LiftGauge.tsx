@@ -3,23 +3,17 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Line, Path } from 'react-native-svg';
 import { Drawing } from '../../components/Drawing';
 import { Words } from '../../components/Words';
-import { BEARING_DOWN_DEG, TARGET_DEG } from '../../constants/limits';
+import { BEARING_DOWN_DEG } from '../../constants/limits';
 import type { LiftRange } from '../../domain/charts/liftRange';
-import { type ColorName, colors } from '../../theme/colors';
+import { colors } from '../../theme/colors';
 import { radius } from '../../theme/radius';
 import { spacing } from '../../theme/spacing';
-import { degrees } from '../../utils/figures';
 import { scale } from '../../utils/scale';
+import { LIFT_MARKS } from '../charts/liftMarks';
 import { GaugeLevel, GaugeReading } from './GaugeLevel';
 
 const TRACK_WIDTH = 112;
 const HATCH_GAP = 14;
-
-const MARKS: [deg: number, words: string, color: ColorName][] = [
-  [TARGET_DEG, `Target ${degrees(TARGET_DEG)}`, 'good'],
-  [0, 'Rest', 'softText'],
-  [BEARING_DOWN_DEG, 'Down', 'bad'],
-];
 
 function hatching(top: number, depth: number): string {
   const count = Math.ceil((TRACK_WIDTH + depth) / HATCH_GAP);
@@ -41,7 +35,7 @@ function Dial({
   return (
     <View style={styles.columns}>
       <View style={styles.side}>
-        {MARKS.map(([deg, words, color]) => (
+        {LIFT_MARKS.map(([deg, words, color]) => (
           <Words
             key={deg}
             look="tag"
@@ -60,7 +54,7 @@ function Dial({
             stroke={colors.bad}
             strokeOpacity={0.55}
           />
-          {MARKS.map(([deg, , color]) => (
+          {LIFT_MARKS.map(([deg, , color]) => (
             <Line
               key={deg}
               x2={TRACK_WIDTH}

@@ -21,7 +21,8 @@ import type { StackProps } from '../../types/routes';
 export function LiveScreen({ navigation }: StackProps<'Live'>): ReactNode {
   const dispatch = useStoreDispatch();
   const training = useStoreValue(state => state.training);
-  const [range] = useState(gaugeRange(useStoreValue(selectSessions)));
+  const sessions = useStoreValue(selectSessions);
+  const [range] = useState(() => gaugeRange(sessions));
   const savedId =
     training?.stage.kind === 'saved' ? training.stage.sessionId : null;
   const gone = training === null;
