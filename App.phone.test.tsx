@@ -122,13 +122,13 @@ test(`the whole app starts, pairs over ble-plx, trains and syncs as ${Platform.O
   expect(moves).toHaveBeenCalledTimes(18 * 3);
   expect(rendered.filter(name => name === 'ChartLine')).toHaveLength(3);
   const restOfScreen = [
-    'Page',
+    'Screen',
     'RepCounter',
     'CueBanner',
     'RepBadge',
-    'Across',
+    'HStack',
     'Button',
-    'Drawing',
+    'MeasuredView',
   ];
   expect(rendered.filter(name => restOfScreen.includes(name))).toEqual([]);
   expect(await rendersDuring(200)).toContain('CueBanner');

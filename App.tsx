@@ -7,7 +7,7 @@ import {
   SafeAreaProvider,
 } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
-import { FlowNavigator } from './src/navigation/FlowNavigator';
+import { AppNavigator } from './src/navigation/AppNavigator';
 import { UnconfiguredScreen } from './src/screens/auth/UnconfiguredScreen';
 
 /** The store carries the services. It is null in a build that names no server. */
@@ -18,7 +18,7 @@ export function App({ store }: { store: Store | null }): ReactNode {
         <StatusBar barStyle="light-content" />
         {store ? (
           <Provider store={store}>
-            <FlowNavigator />
+            <AppNavigator />
           </Provider>
         ) : (
           <UnconfiguredScreen />

@@ -21,7 +21,7 @@ function startServices() {
 
 let store;
 
-// Android also runs this file, with no screen, to deliver a reminder. The radio
+// Android also runs this file, with no screen, to deliver a reminder. Bluetooth
 // and sync must stay off then, so they start with the first screen.
 AppRegistry.registerComponent(name, () => {
   store ??= startServices();

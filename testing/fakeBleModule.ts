@@ -137,7 +137,7 @@ NativeModules.BlePlx = {
       air.monitors.set(transaction, {
         id,
         end,
-        straggle: () => notify(open.trainer.packetAt(0)),
+        straggle: () => notify(open.trainer.packetFor(0)),
       });
     }),
   async cancelTransaction(transaction) {

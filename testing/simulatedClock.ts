@@ -5,7 +5,7 @@ export function simulatedClock(startAt = Date.UTC(2027, 0, 4, 9)) {
   const timers = createClock(startAt, Infinity);
   return {
     now: () => timers.now,
-    monotonic: () => timers.now - startAt,
+    uptime: () => timers.now - startAt,
     after(ms, run) {
       const timer = timers.setTimeout(run, ms);
       return () => timers.clearTimeout(timer);

@@ -24,7 +24,7 @@ export const aSession = (id, fields = {}) => ({
   ...fields,
 });
 
-export const factsOf = ({ bleId, name, serial, firmware, battery }) => ({
+export const infoOf = ({ bleId, name, serial, firmware, battery }) => ({
   bleId,
   name,
   serial,
@@ -49,7 +49,7 @@ function counting(value) {
   };
 }
 
-/** A Host whose clock, disk, radio and system answers a test controls. */
+/** A Host whose clock, disk, Bluetooth and system answers a test controls. */
 export function testPhone({ clock = simulatedClock(), seed = 1 } = {}) {
   const trainer = new StandInTrainer(clock, seed);
   const phone = {
@@ -57,7 +57,7 @@ export function testPhone({ clock = simulatedClock(), seed = 1 } = {}) {
     trainer,
     trainers: [trainer],
     disk: memoryDisk(),
-    radioState: counting('ready'),
+    bluetoothState: counting('ready'),
     permission: 'granted',
     notificationsAllowed: true,
     reminders: null,
@@ -66,17 +66,17 @@ export function testPhone({ clock = simulatedClock(), seed = 1 } = {}) {
     open: (uid = 'her') => openUserServices(phone.host, uid, offlineRemote),
     async openConnected() {
       const app = await phone.open();
-      await app.records.pairDevice(factsOf(trainer));
+      await app.records.pairDevice(infoOf(trainer));
       await clock.advance(500);
       return app;
     },
   };
   phone.host = {
     clock,
-    presence: counting('active'),
+    appState: counting('active'),
     online: counting(true),
     openStorage: phone.disk.open,
-    link: createStandInLink(clock, phone.trainers, phone.radioState),
+    link: createStandInLink(clock, phone.trainers, phone.bluetoothState),
     permissions: {
       check: async () => phone.permission,
       request: async () => phone.permission,

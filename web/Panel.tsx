@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useTask } from '../src/components/useTask';
+import { useAsyncAction } from '../src/components/useAsyncAction';
 import type { UserServices } from '../src/services/userServices';
 import type { Observable } from '../src/utils/observable';
 import {
@@ -36,7 +36,7 @@ export function Panel({
   const chosen = useObserved(switches).script;
   const reminders = useObserved(scheduledReminders);
   const records = useObserved(user)?.records;
-  const { busy, error, run } = useTask();
+  const { busy, error, run } = useAsyncAction();
   useArrowKeysToLift();
   return (
     <>
@@ -71,7 +71,7 @@ export function Panel({
       </fieldset>
       <fieldset>
         <legend>Phone</legend>
-        <Checkbox name="radioOn" label="Bluetooth on" />
+        <Checkbox name="bluetoothOn" label="Bluetooth on" />
         <Checkbox name="airplane" label="Airplane mode" />
         <Checkbox name="bluetoothDenied" label="Deny Bluetooth" />
         <Checkbox name="notificationsDenied" label="Deny notifications" />

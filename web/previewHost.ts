@@ -1,7 +1,7 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import type { ReminderPlan } from '../src/domain/reminderPlan';
 import type { Host } from '../src/services/host';
-import { watchPresence } from '../src/services/system/appPresence';
+import { watchAppState } from '../src/services/system/appState';
 import { systemClock } from '../src/services/system/systemClock';
 import type { Permission } from '../src/services/trainer/trainerLink';
 import { observable } from '../src/utils/observable';
@@ -21,12 +21,12 @@ window.fetch = (input: RequestInfo | URL, init?: RequestInit) =>
     ? Promise.reject(new TypeError('Failed to fetch'))
     : realFetch(input, init);
 
-const presence = watchPresence();
+const appState = watchAppState();
 // On a phone she changes a permission in Settings, and so leaves the app and returns.
 switched(now => `${now.bluetoothDenied} ${now.notificationsDenied}`).subscribe(
   () => {
-    presence.set('background');
-    presence.set('active');
+    appState.set('background');
+    appState.set('active');
   },
 );
 
@@ -44,7 +44,7 @@ async function openSettings(): Promise<void> {
 
 export const previewHost: Host = {
   clock: systemClock,
-  presence,
+  appState,
   online,
   openStorage: createAsyncStorage,
   link: previewLink,

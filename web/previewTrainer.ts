@@ -25,7 +25,7 @@ switches.subscribe(setUpTrainer);
 const link = createStandInLink(
   systemClock,
   [trainer],
-  switched(({ radioOn }) => (radioOn ? 'ready' : 'radioOff')),
+  switched(({ bluetoothOn }) => (bluetoothOn ? 'ready' : 'bluetoothOff')),
 );
 
 /** The stand-in's link, with counts for the panel. */

@@ -31,9 +31,9 @@ export function rehearse({
   startedAt,
   endAfterMs = Infinity,
 }: Rehearsal): [SessionDraft, Uint8Array] {
-  let at = 0;
+  let uptime = 0;
   const trainer = new StandInTrainer(
-    { ...systemClock, monotonic: () => at },
+    { ...systemClock, uptime: () => uptime },
     seed,
   );
   // The weaker she is, the more often she pushes by mistake.
@@ -43,16 +43,16 @@ export function rehearse({
       reps,
     ),
   );
-  const engine = new SessionEngine(routine, at);
+  const engine = new SessionEngine(routine, uptime);
   for (
     ;
-    engine.status.kind === 'running' && at < endAfterMs;
-    at += FRAME_INTERVAL_MS
+    engine.status.kind === 'running' && uptime < endAfterMs;
+    uptime += FRAME_INTERVAL_MS
   ) {
     trainer.followCue(engine.status.cue);
-    engine.frame(decodeFrame(trainer.packetAt(at))!, at);
+    engine.frame(decodeFrame(trainer.packetFor(uptime))!, uptime);
   }
-  engine.end(at);
+  engine.end(uptime);
   return [
     draftSession(engine, {
       id: `sample-${startedAt}`,

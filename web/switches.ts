@@ -8,7 +8,7 @@ const DEFAULTS = {
   strengthDeg: 8,
   battery: 86,
   advertising: true,
-  radioOn: true,
+  bluetoothOn: true,
   bluetoothAsked: false,
   bluetoothDenied: false,
   notificationsDenied: false,

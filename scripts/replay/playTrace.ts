@@ -34,7 +34,7 @@ export function playTrace(trace: Trace): SessionEngine {
     .filter(frame => frame !== null);
   const engine = new SessionEngine(trace.routine, 0);
   const is = (kind: string): boolean => engine.status.kind === kind;
-  let at = 0;
+  let uptime = 0;
   let previous = frames[0];
 
   frames.forEach((frame, i) => {
@@ -43,16 +43,19 @@ export function playTrace(trace: Trace): SessionEngine {
       frame,
       frames.slice(i + 1, i + 1 + LOOK_AHEAD),
     );
-    const arrivesAt = at + step;
-    while (is('running') && at + engine.msUntilDue(at) < arrivesAt) {
-      at += engine.msUntilDue(at);
-      engine.tick(at);
+    const arrivalUptime = uptime + step;
+    while (
+      is('running') &&
+      uptime + engine.msUntilDue(uptime) < arrivalUptime
+    ) {
+      uptime += engine.msUntilDue(uptime);
+      engine.tick(uptime);
     }
-    at = arrivesAt;
+    uptime = arrivalUptime;
     if (step > 0 || is('paused')) previous = frame;
-    engine.resume(at);
-    engine.frame(frame, at);
+    engine.resume(uptime);
+    engine.frame(frame, uptime);
   });
-  engine.end(at);
+  engine.end(uptime);
   return engine;
 }

@@ -3,13 +3,13 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 import { type ColorName, colors } from '../theme/colors';
 import { radius } from '../theme/radius';
 import { sizes, spacing } from '../theme/spacing';
-import { type Glyph, Icon } from './Icon';
+import { type IconGlyph, Icon } from './Icon';
 import { Touchable } from './Touchable';
-import { Words } from './Words';
+import { AppText } from './AppText';
 
 const LABEL_COLORS = {
-  main: 'page',
-  plain: 'text',
+  primary: 'page',
+  secondary: 'text',
   danger: 'bad',
   link: 'accent',
 } satisfies Record<string, ColorName>;
@@ -17,8 +17,8 @@ const LABEL_COLORS = {
 interface Props {
   label: string;
   onPress: () => void;
-  kind?: keyof typeof LABEL_COLORS;
-  icon?: Glyph;
+  variant?: keyof typeof LABEL_COLORS;
+  icon?: IconGlyph;
   busy?: boolean;
   disabled?: boolean;
   large?: boolean;
@@ -29,14 +29,14 @@ interface Props {
 export function Button({
   label,
   onPress,
-  kind = 'main',
+  variant = 'primary',
   icon,
   busy,
   disabled,
   large,
   fill,
 }: Props): ReactNode {
-  const color = LABEL_COLORS[kind];
+  const color = LABEL_COLORS[variant];
   return (
     <Touchable
       aria-busy={busy}
@@ -44,8 +44,8 @@ export function Button({
       onPress={() => onPress()}
       style={[
         styles.button,
-        kind !== 'link' && styles.boxed,
-        kind === 'main' && styles.main,
+        variant !== 'link' && styles.boxed,
+        variant === 'primary' && styles.primary,
         large && styles.large,
         fill && styles.fill,
       ]}
@@ -55,14 +55,14 @@ export function Button({
       ) : (
         icon && <Icon name={icon} color={color} size={18} />
       )}
-      <Words
-        look={large ? 'heading' : 'strong'}
+      <AppText
+        variant={large ? 'heading' : 'strong'}
         color={color}
-        centred
+        centered
         style={styles.label}
       >
         {label}
-      </Words>
+      </AppText>
     </Touchable>
   );
 }
@@ -80,7 +80,7 @@ const styles = StyleSheet.create({
     borderColor: colors.firmLine,
     backgroundColor: colors.raised,
   },
-  main: { backgroundColor: colors.text, borderColor: colors.text },
+  primary: { backgroundColor: colors.text, borderColor: colors.text },
   large: { minHeight: 64 },
   fill: { flex: 1 },
   label: { flexShrink: 1 },

@@ -4,7 +4,7 @@ import { colors } from '../theme/colors';
 import { radius } from '../theme/radius';
 import { sizes, spacing } from '../theme/spacing';
 import { Touchable } from './Touchable';
-import { Words } from './Words';
+import { AppText } from './AppText';
 
 interface Props {
   title?: string;
@@ -16,9 +16,9 @@ export function Card({ title, onPress, children }: Props): ReactNode {
   const content = (
     <>
       {title && (
-        <Words look="kicker" color="softText" role="heading">
+        <AppText variant="kicker" color="softText" role="heading">
           {title}
-        </Words>
+        </AppText>
       )}
       {children}
     </>

@@ -4,7 +4,7 @@ import { colors } from '../theme/colors';
 import { radius } from '../theme/radius';
 import { spacing } from '../theme/spacing';
 import { Touchable } from './Touchable';
-import { Words } from './Words';
+import { AppText } from './AppText';
 
 interface Props<T> {
   label: string;
@@ -29,9 +29,9 @@ export function Chips<T>({
           onPress={() => onChoose(value)}
           style={[styles.chip, value === chosen && styles.chosen]}
         >
-          <Words look="tag" color={value === chosen ? 'page' : 'softText'}>
+          <AppText variant="tag" color={value === chosen ? 'page' : 'softText'}>
             {name}
-          </Words>
+          </AppText>
         </Touchable>
       ))}
     </View>

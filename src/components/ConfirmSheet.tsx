@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { Button } from './Button';
-import { Explainer } from './Explainer';
+import { StatusMessage } from './StatusMessage';
 import { Sheet } from './Sheet';
-import { TaskButton } from './TaskButton';
+import { AsyncButton } from './AsyncButton';
 
 interface Props {
   question: string;
@@ -21,14 +21,14 @@ export function Confirmation({
   onClose,
 }: Props): ReactNode {
   return (
-    <Explainer icon="alert-triangle" title={question} message={consequence}>
-      <TaskButton
-        kind="danger"
+    <StatusMessage icon="alert-triangle" title={question} message={consequence}>
+      <AsyncButton
+        variant="danger"
         label={confirmLabel}
-        task={() => onConfirm().then(onClose)}
+        onPress={() => onConfirm().then(onClose)}
       />
-      <Button kind="plain" label="Cancel" onPress={onClose} />
-    </Explainer>
+      <Button variant="secondary" label="Cancel" onPress={onClose} />
+    </StatusMessage>
   );
 }
 

@@ -5,10 +5,10 @@ import {
 import type { ReactNode } from 'react';
 import { type ColorName, colors } from '../theme/colors';
 
-export type Glyph = FeatherIconName;
+export type IconGlyph = FeatherIconName;
 
 interface Props {
-  name: Glyph;
+  name: IconGlyph;
   color?: ColorName;
   size?: number;
 }

@@ -3,15 +3,15 @@ import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { colors } from '../theme/colors';
 import { radius } from '../theme/radius';
 import { spacing } from '../theme/spacing';
-import { Across } from './Across';
-import { type Glyph, Icon } from './Icon';
-import { Words } from './Words';
+import { HStack } from './HStack';
+import { type IconGlyph, Icon } from './Icon';
+import { AppText } from './AppText';
 
 interface Props {
   /** Null shows nothing. */
   message: string | null;
   tone?: 'bad' | 'accent' | 'info';
-  icon?: Glyph;
+  icon?: IconGlyph;
   /** What she can do about it. */
   children?: ReactNode;
 }
@@ -30,15 +30,15 @@ export function Notice({
   if (!message) return null;
   return (
     <View style={styles.notice}>
-      <Across>
+      <HStack>
         <Icon
           name={icon ?? (tone === 'info' ? 'info' : 'alert-circle')}
           color={tone}
         />
-        <Words role="alert" fill>
+        <AppText role="alert" fill>
           {message}
-        </Words>
-      </Across>
+        </AppText>
+      </HStack>
       {children}
     </View>
   );

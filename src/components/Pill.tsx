@@ -3,11 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import { type ColorName, colors } from '../theme/colors';
 import { radius } from '../theme/radius';
 import { spacing } from '../theme/spacing';
-import { type Glyph, Icon } from './Icon';
-import { Words } from './Words';
+import { type IconGlyph, Icon } from './Icon';
+import { AppText } from './AppText';
 
 export interface PillProps {
-  icon: Glyph;
+  icon: IconGlyph;
   label: string;
   color?: ColorName;
 }
@@ -20,9 +20,9 @@ export function Pill({
   return (
     <View style={styles.pill}>
       <Icon name={icon} color={color} size={14} />
-      <Words look="tag" color={color}>
+      <AppText variant="tag" color={color}>
         {label}
-      </Words>
+      </AppText>
     </View>
   );
 }

@@ -3,7 +3,7 @@ import { type PressableProps, StyleSheet, View } from 'react-native';
 import { spacing } from '../theme/spacing';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
-import { Words } from './Words';
+import { AppText } from './AppText';
 
 interface Props extends Pick<
   PressableProps,
@@ -26,17 +26,17 @@ export function Row({
   const content = (
     <>
       <View style={styles.label}>
-        <Words look="strong">{label}</Words>
+        <AppText variant="strong">{label}</AppText>
         {hint && (
-          <Words look="small" color="softText">
+          <AppText variant="small" color="softText">
             {hint}
-          </Words>
+          </AppText>
         )}
       </View>
       {value !== undefined && (
-        <Words color="softText" style={styles.value}>
+        <AppText color="softText" style={styles.value}>
           {value}
-        </Words>
+        </AppText>
       )}
     </>
   );

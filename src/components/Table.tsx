@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { type ColorName, colors } from '../theme/colors';
 import { spacing } from '../theme/spacing';
-import { Words } from './Words';
+import { AppText } from './AppText';
 
 interface Props {
   label: string;
@@ -18,15 +18,15 @@ export function Table({ label, columns, rows }: Props): ReactNode {
     <View role="table" aria-label={label}>
       <View role="row" style={styles.row}>
         {names.map((name, i) => (
-          <Words
+          <AppText
             key={name}
             role="columnheader"
-            look="small"
+            variant="small"
             color="softText"
             style={widths[i]}
           >
             {name}
-          </Words>
+          </AppText>
         ))}
       </View>
       {rows.map(({ cells, lastCellColor }, rowIndex) => (
@@ -38,15 +38,15 @@ export function Table({ label, columns, rows }: Props): ReactNode {
           style={[styles.row, styles.ruled]}
         >
           {cells.map((cell, i) => (
-            <Words
+            <AppText
               key={names[i]}
               role="cell"
-              look="tag"
+              variant="tag"
               color={i === cells.length - 1 ? lastCellColor : undefined}
               style={widths[i]}
             >
               {cell}
-            </Words>
+            </AppText>
           ))}
         </View>
       ))}

@@ -4,8 +4,8 @@ import { colors } from '../theme/colors';
 import { radius } from '../theme/radius';
 import { sizes, spacing } from '../theme/spacing';
 import { typography } from '../theme/typography';
-import { Across } from './Across';
-import { Words } from './Words';
+import { HStack } from './HStack';
+import { AppText } from './AppText';
 
 interface Props extends TextInputProps {
   label: string;
@@ -16,16 +16,16 @@ interface Props extends TextInputProps {
 export function TextField({ label, hint, error, ...input }: Props): ReactNode {
   return (
     <View style={styles.field}>
-      <Across>
-        <Words look="tag" fill>
+      <HStack>
+        <AppText variant="tag" fill>
           {label}
-        </Words>
+        </AppText>
         {hint && (
-          <Words look="small" color="softText">
+          <AppText variant="small" color="softText">
             {hint}
-          </Words>
+          </AppText>
         )}
-      </Across>
+      </HStack>
       <TextInput
         aria-label={label}
         keyboardAppearance="dark"
@@ -40,9 +40,9 @@ export function TextField({ label, hint, error, ...input }: Props): ReactNode {
         {...input}
       />
       {!!error && (
-        <Words look="small" color="bad" role="alert" aria-live="polite">
+        <AppText variant="small" color="bad" role="alert" aria-live="polite">
           {error}
-        </Words>
+        </AppText>
       )}
     </View>
   );

@@ -22,7 +22,7 @@ export function TimePicker({
         style={inputStyle}
       />
       <Button label="Confirm" disabled={!typed} onPress={() => onPick(typed)} />
-      <Button kind="plain" label="Cancel" onPress={onCancel} />
+      <Button variant="secondary" label="Cancel" onPress={onCancel} />
     </Sheet>
   );
 }

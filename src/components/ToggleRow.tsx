@@ -12,7 +12,7 @@ interface Props {
 }
 
 /** The whole row is the switch, which makes a larger target than the system's. */
-export function ToggleRow({ on, onChange, ...words }: Props): ReactNode {
+export function ToggleRow({ on, onChange, ...text }: Props): ReactNode {
   const mark = (
     <View style={[styles.track, on && styles.trackOn]}>
       <View style={[styles.knob, on && styles.knobOn]} />
@@ -20,7 +20,7 @@ export function ToggleRow({ on, onChange, ...words }: Props): ReactNode {
   );
   return (
     <Row
-      {...words}
+      {...text}
       role="switch"
       aria-checked={on}
       onPress={() => onChange(!on)}

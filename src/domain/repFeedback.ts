@@ -1,7 +1,7 @@
 import { MIN_LIFT_DEG, TARGET_DEG } from '../constants/limits';
 import type { ScoredRep } from '../types/records';
 import type { TrainingState } from '../types/training';
-import { degrees, seconds } from '../utils/figures';
+import { formatDegrees, formatSeconds } from '../utils/format';
 
 export interface RepFeedback {
   kind: 'good' | 'partial' | 'nothing' | 'down' | 'unmeasured';
@@ -14,7 +14,7 @@ export function feedbackFor({
   peakDeg,
   holdSec,
 }: ScoredRep): RepFeedback {
-  const figures = `${degrees(peakDeg)}, held ${seconds(holdSec)}`;
+  const figures = `${formatDegrees(peakDeg)}, held ${formatSeconds(holdSec)}`;
   if (fault === 'none') return { kind: 'good', words: `Good lift: ${figures}` };
   if (fault === 'bearingDown') {
     return {
@@ -28,7 +28,7 @@ export function feedbackFor({
   }
   return {
     kind: 'partial',
-    words: `Reached ${degrees(peakDeg)}, then eased off. Aim for a steady hold.`,
+    words: `Reached ${formatDegrees(peakDeg)}, then eased off. Aim for a steady hold.`,
   };
 }
 

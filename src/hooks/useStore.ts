@@ -1,6 +1,6 @@
 import { useDispatch, useSelector } from 'react-redux';
-import type { StoreDispatch } from '../store/appStore';
-import type { StoreState } from '../store/slices';
+import type { AppDispatch } from '../store/appStore';
+import type { RootState } from '../store/slices';
 
-export const useStoreDispatch = useDispatch.withTypes<StoreDispatch>();
-export const useStoreValue = useSelector.withTypes<StoreState>();
+export const useAppDispatch = useDispatch.withTypes<AppDispatch>();
+export const useAppSelector = useSelector.withTypes<RootState>();

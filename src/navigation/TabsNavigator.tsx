@@ -7,13 +7,13 @@ import { HistoryScreen } from '../screens/main/HistoryScreen';
 import { HomeScreen } from '../screens/main/HomeScreen';
 import { LearnScreen } from '../screens/main/LearnScreen';
 import { SettingsScreen } from '../screens/main/SettingsScreen';
-import type { TabRoutes } from '../types/routes';
-import { FloatingTabs } from './FloatingTabs';
+import type { TabParamList } from '../types/routes';
+import { FloatingTabBar } from './FloatingTabBar';
 
-const Tabs = createBottomTabNavigator<TabRoutes>();
+const Tabs = createBottomTabNavigator<TabParamList>();
 
 const tabBar = (props: BottomTabBarProps): ReactNode => (
-  <FloatingTabs {...props} />
+  <FloatingTabBar {...props} />
 );
 
 export function TabsNavigator(): ReactNode {

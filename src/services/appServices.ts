@@ -30,7 +30,7 @@ export function createAppServices(
   const account = createAccountService(backend, host.openStorage('steady'));
   const user = observable<UserServices | null>(null);
   const openError = observable<string | null>(null);
-  const today = watchToday(host.clock, host.presence);
+  const today = watchToday(host.clock, host.appState);
   const inTurn = serialQueue();
   let openUid: string | null = null;
 

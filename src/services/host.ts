@@ -1,18 +1,18 @@
-import type { Clock, KeyValueStorage, Presence } from '../types/system';
+import type { Clock, KeyValueStorage, AppStatus } from '../types/system';
 import type { Cue } from '../types/training';
 import type { Observable } from '../utils/observable';
 import type { Notifier } from './reminders/reminderService';
-import type { RadioPermissions, TrainerLink } from './trainer/trainerLink';
+import type { BluetoothPermissions, TrainerLink } from './trainer/trainerLink';
 import type { Alerts } from './training/cueAlerts';
 
 /** All that the services need from the phone, the browser preview or a test. */
 export interface Host {
   clock: Clock;
-  presence: Observable<Presence>;
+  appState: Observable<AppStatus>;
   online: Observable<boolean>;
   openStorage: (name: string) => KeyValueStorage;
   link: TrainerLink;
-  permissions: RadioPermissions;
+  permissions: BluetoothPermissions;
   notifier: Notifier;
   alerts: Alerts;
   keepAwake?: (awake: boolean) => void;

@@ -2,7 +2,7 @@ import type { RecordService, Session } from '../types/records';
 import type { ReminderService } from '../types/reminders';
 import type { SyncService } from '../types/sync';
 import type { Stoppable } from '../types/system';
-import type { RadioService } from '../types/trainer';
+import type { TrainerManager } from '../types/trainer';
 import type { TrainingService } from '../types/training';
 import type { Host } from './host';
 import { createReminderService } from './reminders/reminderService';
@@ -11,7 +11,7 @@ import { RecordTable } from './storage/recordTable';
 import type { Remote } from './sync/remote';
 import { openJournal } from './sync/syncJournal';
 import { createSyncService } from './sync/syncService';
-import { createRadioService } from './trainer/radioService';
+import { createTrainerManager } from './trainer/trainerManager';
 import { alertOnCues, cueOf } from './training/cueAlerts';
 import { createTrainingService } from './training/trainingService';
 
@@ -19,7 +19,7 @@ import { createTrainingService } from './training/trainingService';
 export interface UserServices extends Stoppable {
   records: RecordService;
   sync: SyncService;
-  radio: RadioService;
+  trainer: TrainerManager;
   training: TrainingService;
   reminders: ReminderService;
   /** Sessions that were running when the app was last killed. */
@@ -40,8 +40,8 @@ export async function openUserServices(
   ]);
 
   const sync = createSyncService({ ...host, table, records, journal, remote });
-  const radio = createRadioService(host, records);
-  const training = createTrainingService(host, records, radio);
+  const trainer = createTrainerManager(host, records);
+  const training = createTrainingService(host, records, trainer);
   const reminders = createReminderService(host, records);
   const subscriptions = [
     alertOnCues(training.state, host.alerts),
@@ -51,13 +51,13 @@ export async function openUserServices(
   return {
     records,
     sync,
-    radio,
+    trainer,
     training,
     reminders,
     recovered,
     erase: () => table.erase(),
     stop() {
-      [sync, training, radio, reminders].forEach(service => service.stop());
+      [sync, training, trainer, reminders].forEach(service => service.stop());
       subscriptions.forEach(unsubscribe => unsubscribe());
     },
   };

@@ -12,23 +12,19 @@ import {
   type Mirror,
   mirrors,
   rootReducer,
-  type StoreState,
+  type RootState,
   userClosed,
 } from './slices';
 
-export type Thunk<Result> = ThunkAction<
+export type AppThunk<Result> = ThunkAction<
   Result,
-  StoreState,
+  RootState,
   AppServices,
   UnknownAction
 >;
-export type StoreDispatch = ThunkDispatch<
-  StoreState,
-  AppServices,
-  UnknownAction
->;
+export type AppDispatch = ThunkDispatch<RootState, AppServices, UnknownAction>;
 
-export function createAppStore(services: AppServices): Store<StoreState> {
+export function createAppStore(services: AppServices): Store<RootState> {
   const store = configureStore({
     reducer: rootReducer,
     // A browser extension must not be handed her data.
@@ -59,9 +55,9 @@ export function createAppStore(services: AppServices): Store<StoreState> {
     following = [
       follow(user.records.snapshot, mirrors.records),
       follow(user.sync.status, mirrors.sync),
-      follow(user.radio.access, mirrors.access),
-      follow(user.radio.connection, mirrors.connection),
-      follow(user.radio.pairing, mirrors.pairing),
+      follow(user.trainer.access, mirrors.access),
+      follow(user.trainer.connection, mirrors.connection),
+      follow(user.trainer.pairing, mirrors.pairing),
       follow(user.training.state, mirrors.training),
       follow(user.reminders.status, mirrors.reminders),
     ];

@@ -3,38 +3,38 @@ import { batteryVerdict } from '../domain/battery';
 import { countThisWeek } from '../domain/progress/periods';
 import { completedTests, daysUntilTest } from '../domain/progress/selfTests';
 import type { Device, Profile, Routine, Session } from '../types/records';
-import type { StoreState } from './slices';
+import type { RootState } from './slices';
 
 const NO_SESSIONS: readonly Session[] = [];
 
-export const selectToday = (state: StoreState): string => state.today;
-export const selectProfile = (state: StoreState): Profile | null =>
+export const selectToday = (state: RootState): string => state.today;
+export const selectProfile = (state: RootState): Profile | null =>
   state.records?.profile ?? null;
-export const selectDevice = (state: StoreState): Device | null =>
+export const selectDevice = (state: RootState): Device | null =>
   state.records?.device ?? null;
-export const selectSessions = (state: StoreState): readonly Session[] =>
+export const selectSessions = (state: RootState): readonly Session[] =>
   state.records?.sessions ?? NO_SESSIONS;
-export const selectEmail = ({ account }: StoreState): string =>
+export const selectEmail = ({ account }: RootState): string =>
   account.kind === 'signedIn' ? account.email : '';
 
 /** Null unless the trainer is connected. */
-export const selectBattery = ({ connection }: StoreState): number | null =>
+export const selectBattery = ({ connection }: RootState): number | null =>
   connection.kind === 'connected' ? connection.battery : null;
 
-export function selectCanStart(state: StoreState): boolean {
+export function selectCanStart(state: RootState): boolean {
   const battery = selectBattery(state);
   return battery !== null && batteryVerdict(battery) !== 'block';
 }
 
-export const selectUsualRoutine = (state: StoreState): Routine =>
+export const selectUsualRoutine = (state: RootState): Routine =>
   selectSessions(state).find(session => session.type === 'training')?.routine ??
   'quick';
 
-export const selectIsUnreachable = ({ sync }: StoreState): boolean =>
+export const selectIsUnreachable = ({ sync }: RootState): boolean =>
   sync.activity === 'retrying' || sync.activity === 'failed';
 
 /** The server may hold sessions that this phone has not seen yet. */
-export const selectIsRestoring = ({ account, sync }: StoreState): boolean =>
+export const selectIsRestoring = ({ account, sync }: RootState): boolean =>
   account.kind === 'signedIn' && !account.isNew && sync.lastSyncedAt === null;
 
 export const selectTests = createSelector(selectSessions, completedTests);
@@ -59,7 +59,7 @@ export function selectFlow({
   training,
   firstPairing,
   openError,
-}: StoreState): Flow {
+}: RootState): Flow {
   if (account.kind === 'starting') return 'loading';
   if (account.kind === 'signedOut' || (account.expired && !training)) {
     return 'signIn';

@@ -9,7 +9,7 @@ import type { AccountState } from '../types/account';
 import type { RecordSnapshot, Session } from '../types/records';
 import type { ReminderStatus } from '../types/reminders';
 import type { SyncStatus } from '../types/sync';
-import type { Connection, Pairing, RadioAccess } from '../types/trainer';
+import type { Connection, Pairing, BluetoothAccess } from '../types/trainer';
 import type { TrainingState } from '../types/training';
 
 /** A slice that holds the latest value of something that a service owns. */
@@ -50,7 +50,7 @@ export const mirrors = {
     profileChecked: false,
     skippedCount: 0,
   }),
-  access: mirror<RadioAccess>('access', 'checking'),
+  access: mirror<BluetoothAccess>('access', 'checking'),
   connection: mirror<Connection>('connection', { kind: 'idle' }),
   pairing: mirror<Pairing>('pairing', { kind: 'idle' }),
   training: mirror<TrainingState | null>('training', null),
@@ -75,4 +75,4 @@ export const rootReducer = combineReducers({
   firstPairing: firstPairing.reducer,
 });
 
-export type StoreState = ReturnType<typeof rootReducer>;
+export type RootState = ReturnType<typeof rootReducer>;

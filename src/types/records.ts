@@ -24,7 +24,7 @@ export interface Profile extends OwnedRecord, Preferences {
   createdAt: number;
 }
 
-export interface DeviceFacts {
+export interface TrainerInfo {
   bleId: string;
   name: string;
   serial: string;
@@ -32,7 +32,7 @@ export interface DeviceFacts {
   lastBattery: number;
 }
 
-export interface Device extends OwnedRecord, DeviceFacts {
+export interface Device extends OwnedRecord, TrainerInfo {
   pairedAt: number;
   state: 'paired' | 'forgotten';
 }
@@ -112,8 +112,8 @@ export interface RecordService {
   /** Creates the profile if there is none, discreet and without a reminder. */
   saveProfile: (changes: Partial<Preferences>) => Promise<void>;
   /** Forgets the trainer that was paired before. */
-  pairDevice: (facts: DeviceFacts) => Promise<void>;
-  updateDevice: (changes: Partial<DeviceFacts>) => Promise<void>;
+  pairDevice: (info: TrainerInfo) => Promise<void>;
+  updateDevice: (changes: Partial<TrainerInfo>) => Promise<void>;
   forgetDevice: () => Promise<void>;
   /** Two phones may each have paired one. The later pairing stays. */
   forgetRivalDevices: () => Promise<void>;

@@ -3,34 +3,32 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { AccountTask } from './account';
 import type { SessionType } from './records';
 
-export type TabRoutes = {
+export type TabParamList = {
   Home: undefined;
   Learn: undefined;
   History: undefined;
   Settings: undefined;
 };
 
-export type StackRoutes = {
+export type AppStackParamList = {
   Landing: undefined;
   SignIn: { task: AccountTask };
   Opening: undefined;
   Setup: undefined;
   FirstPairing: undefined;
-  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
-  PairDevice: undefined;
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  PairTrainer: undefined;
   GetReady: { type: SessionType };
   Live: undefined;
   SessionDetail: { id: string };
   Share: undefined;
 };
 
-export type StackProps<Name extends keyof StackRoutes> = NativeStackScreenProps<
-  StackRoutes,
-  Name
->;
+export type AppScreenProps<Name extends keyof AppStackParamList> =
+  NativeStackScreenProps<AppStackParamList, Name>;
 
 declare global {
   namespace ReactNavigation {
-    interface RootParamList extends StackRoutes {}
+    interface RootParamList extends AppStackParamList {}
   }
 }

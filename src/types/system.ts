@@ -3,7 +3,7 @@ import type { AsyncStorage } from '@react-native-async-storage/async-storage';
 export type Cancel = () => void;
 
 /** `inactive` is iOS with a call or a system prompt over the app. */
-export type Presence = 'active' | 'inactive' | 'background';
+export type AppStatus = 'active' | 'inactive' | 'background';
 
 export type KeyValueStorage = Pick<
   AsyncStorage,
@@ -11,10 +11,10 @@ export type KeyValueStorage = Pick<
 >;
 
 export interface Clock {
-  /** Milliseconds since 1970. She or the network can move it. */
+  /** Milliseconds since 1970. She or the network can move it. Such times are named `…At`. */
   now: () => number;
-  /** Milliseconds that only go forward, for measuring. */
-  monotonic: () => number;
+  /** Milliseconds that only go forward, for measuring. Such times are named `…Uptime`. */
+  uptime: () => number;
   after: (ms: number, run: () => void) => Cancel;
 }
 

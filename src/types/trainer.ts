@@ -8,11 +8,12 @@ export interface Frame {
   battery: number;
 }
 
-export type RadioProblem =
-  'denied' | 'radioOff' | 'locationOff' | 'unsupported';
+export type BluetoothProblem =
+  'denied' | 'bluetoothOff' | 'locationOff' | 'unsupported';
 
 /** `unasked` means that she reads the explanation before the system's prompt. */
-export type RadioAccess = 'checking' | 'unasked' | 'ready' | RadioProblem;
+export type BluetoothAccess =
+  'checking' | 'unasked' | 'ready' | BluetoothProblem;
 
 export interface NearbyTrainer {
   bleId: string;
@@ -38,8 +39,8 @@ export type Pairing =
   | { kind: 'pairing' | 'paired'; trainer: NearbyTrainer }
   | { kind: 'pairFailed'; trainer: NearbyTrainer; message: string };
 
-export interface RadioService extends Stoppable {
-  access: Observable<RadioAccess>;
+export interface TrainerManager extends Stoppable {
+  access: Observable<BluetoothAccess>;
   connection: Observable<Connection>;
   pairing: Observable<Pairing>;
   /** Raises the system's prompt. */

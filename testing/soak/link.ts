@@ -12,16 +12,16 @@ const MUST_END_MS = 1_100_000;
 /** Keeps its own account of the holds that she was cued through, and of the verdicts shown. */
 function witness(clock, holdMs) {
   const seen = { fullHolds: [], verdicts: [], troubles: [] };
-  let [cue, liftAt] = [null, 0];
+  let [cue, liftUptime] = [null, 0];
   return Object.assign(seen, {
     watch: app =>
       app.training.state.subscribe(state => {
         const next = state?.stage.cue;
-        const now = clock.monotonic();
-        if (cue === 'hold' && next !== 'hold' && now - liftAt >= holdMs) {
-          seen.fullHolds.push(liftAt);
+        const now = clock.uptime();
+        if (cue === 'hold' && next !== 'hold' && now - liftUptime >= holdMs) {
+          seen.fullHolds.push(liftUptime);
         }
-        if (next === 'lift' && cue !== 'lift') liftAt = now;
+        if (next === 'lift' && cue !== 'lift') liftUptime = now;
         cue = next;
         if (!state) return;
         assert.deepEqual(
@@ -32,9 +32,9 @@ function witness(clock, holdMs) {
         seen.verdicts = state.reps;
       }),
     untroubledHolds: () =>
-      seen.fullHolds.filter(at =>
+      seen.fullHolds.filter(uptime =>
         seen.troubles.every(
-          ([from, to]) => to < at || from > at + holdMs + 2000,
+          ([from, to]) => to < uptime || from > uptime + holdMs + 2000,
         ),
       ),
   });
@@ -57,31 +57,31 @@ async function soakSession(seed) {
   });
 
   const awayFor = (ms, source, away) => {
-    const usual = source === host.presence ? 'active' : 'ready';
+    const usual = source === host.appState ? 'active' : 'ready';
     source.set(away);
     clock.after(ms, () => source.set(usual));
   };
   const troubles = [
     ms => trainer.stopFor(ms),
-    ms => (link.delayedUntil = clock.monotonic() + ms),
-    ms => awayFor(ms, host.presence, oneOf(['inactive', 'background'])),
-    ms => awayFor(ms, phone.radioState, 'radioOff'),
+    ms => (link.delayedUntil = clock.uptime() + ms),
+    ms => awayFor(ms, host.appState, oneOf(['inactive', 'background'])),
+    ms => awayFor(ms, phone.bluetoothState, 'bluetoothOff'),
     ms => {
-      link.hangingUntil = clock.monotonic() + oneOf([0, ms]);
+      link.hangingUntil = clock.uptime() + oneOf([0, ms]);
       link.dropConnection();
     },
     () => trainer.restart(),
   ];
 
   function actAsSheWould({ kind, canStartAnyway }) {
-    if (host.presence.get() !== 'active') return;
+    if (host.appState.get() !== 'active') return;
     if (canStartAnyway) app.training.startAnyway();
     if (kind !== 'paused') return;
     if (chance(0.02)) app.training.end();
-    else if (app.radio.connection.get().kind === 'connected') {
+    else if (app.trainer.connection.get().kind === 'connected') {
       app.training.resume();
-    } else if (app.radio.connection.get().kind === 'failed') {
-      app.radio.connect();
+    } else if (app.trainer.connection.get().kind === 'failed') {
+      app.trainer.connect();
     }
   }
 
@@ -92,10 +92,10 @@ async function soakSession(seed) {
       app.training.state.get()?.stage.kind,
     )
   ) {
-    const now = clock.monotonic();
+    const now = clock.uptime();
     assert.ok(
       now < MUST_END_MS,
-      `no way out of ${JSON.stringify([app.training.state.get().stage, app.radio.connection.get()])}`,
+      `no way out of ${JSON.stringify([app.training.state.get().stage, app.trainer.connection.get()])}`,
     );
     assert.ok(link.connections.size <= 1, 'two connections at once');
     actAsSheWould(app.training.state.get().stage);
@@ -130,7 +130,7 @@ async function soakSession(seed) {
 
   app.stop();
   await clock.advance(15_000);
-  const listeners = [host.presence, host.online, phone.radioState].map(
+  const listeners = [host.appState, host.online, phone.bluetoothState].map(
     source => source.listeners.size,
   );
   assert.deepEqual(

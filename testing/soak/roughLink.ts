@@ -30,12 +30,12 @@ export function roughLink(link, clock, { chance, between, oneOf }) {
           held.push(chance(rough.damageRate) ? oneOf(damages)(bytes) : bytes);
         }
         if (chance(rough.damageRate)) held.push(bytes);
-        if (clock.monotonic() >= rough.delayedUntil) {
+        if (clock.uptime() >= rough.delayedUntil) {
           held.splice(0).forEach(listener.onPacket);
         }
       };
       const cancel =
-        clock.monotonic() < rough.hangingUntil
+        clock.uptime() < rough.hangingUntil
           ? null
           : link.connect(bleId, { ...listener, onPacket });
       rough.connections.add(listener);

@@ -1,4 +1,4 @@
-import { degrees, seconds } from '../../utils/figures';
+import { formatDegrees, formatSeconds } from '../../utils/format';
 import { liftPath, liftPoints } from './liftCurve';
 import { gaugeRange } from './liftRange';
 
@@ -55,10 +55,10 @@ test('the gauge fits her usual lift, whatever one wild session did', () => {
 });
 
 test('figures never round across a threshold, or show a minus zero', () => {
-  expect([seconds(3.95), seconds(2.3), degrees(-0.04), degrees(-4)]).toEqual([
-    '3.9 s',
-    '2.3 s',
-    '0°',
-    '−4°',
-  ]);
+  expect([
+    formatSeconds(3.95),
+    formatSeconds(2.3),
+    formatDegrees(-0.04),
+    formatDegrees(-4),
+  ]).toEqual(['3.9 s', '2.3 s', '0°', '−4°']);
 });

@@ -7,13 +7,10 @@ const STRAY_MS = 5000;
 const STRAYS_IN_A_RESTART = 5;
 const TRUSTED_LEAD_MS = 250;
 
-/**
- * Puts the frames between two pauses on the session's timeline. Names that end
- * in `At` are on the phone's monotonic clock; those in `Ms` are on the timeline.
- */
+/** Puts the frames between two pauses on the session's timeline. */
 export class FrameTimeline {
   readonly samples: Sample[] = [];
-  heardAt: number;
+  heardUptime: number;
   private readonly originMs: number;
   private latest: { tMs: number; trainerMs: number } | null = null;
   /** Timeline minus phone clock, from the least delayed frame so far. */
@@ -22,9 +19,9 @@ export class FrameTimeline {
   private early: Frame | null = null;
   private readonly late: Sample[] = [];
 
-  constructor(originMs: number, openedAt: number) {
+  constructor(originMs: number, openedUptime: number) {
     this.originMs = originMs;
-    this.heardAt = openedAt;
+    this.heardUptime = openedUptime;
   }
 
   get trainerRestarted(): boolean {
@@ -32,15 +29,15 @@ export class FrameTimeline {
   }
 
   /** Time stands still until the first frame. */
-  timeAt(at: number): number {
-    return Math.max(this.originMs, Math.round(at + this.offset));
+  msFor(uptime: number): number {
+    return Math.max(this.originMs, Math.round(uptime + this.offset));
   }
 
-  add(frame: Frame, at: number): void {
-    if (!this.latest) return this.accept(frame, at);
+  add(frame: Frame, uptime: number): void {
+    if (!this.latest) return this.accept(frame, uptime);
 
     const tMs = this.place(frame);
-    const lead = tMs - this.timeAt(at);
+    const lead = tMs - this.msFor(uptime);
     const stray = lead > STRAY_MS || tMs < this.latest.tMs - STRAY_MS;
     this.strays = stray ? this.strays + 1 : 0;
     if (stray || tMs <= this.latest.tMs) return;
@@ -50,9 +47,9 @@ export class FrameTimeline {
       const earlier = this.early;
       this.early = frame;
       if (!earlier || this.place(earlier) >= tMs) return;
-      this.accept(earlier, at);
+      this.accept(earlier, uptime);
     }
-    this.accept(frame, at);
+    this.accept(frame, uptime);
   }
 
   private place(frame: Frame): number {
@@ -62,16 +59,16 @@ export class FrameTimeline {
       : this.originMs;
   }
 
-  private accept(frame: Frame, at: number): void {
+  private accept(frame: Frame, uptime: number): void {
     const tMs = this.place(frame);
     this.latest = { tMs, trainerMs: frame.tMs };
-    this.offset = Math.max(this.offset, tMs - at);
+    this.offset = Math.max(this.offset, tMs - uptime);
     this.early = null;
     // A delayed frame and a clock that has slipped look alike, and a slip would put
     // her lift beside its cue. A frame on time proves that it was only a delay.
     this.late.push({ tMs, angleTenths: frame.angleTenths });
-    if (this.timeAt(at) - tMs > GAP_MS) return;
+    if (this.msFor(uptime) - tMs > GAP_MS) return;
     this.samples.push(...this.late.splice(0));
-    this.heardAt = at;
+    this.heardUptime = uptime;
   }
 }

@@ -81,11 +81,11 @@ test('repeated frames change no score', () => {
 test('bursty arrival changes no score', () => {
   expectSameScores(fc.integer({ min: 2, max: 28 }), (frames, burst) => {
     const engine = new SessionEngine('quick', 0);
-    frames.forEach(([, at], i) => {
-      if (i % burst) return engine.tick(at);
+    frames.forEach(([, uptime], i) => {
+      if (i % burst) return engine.tick(uptime);
       frames
         .slice(Math.max(0, i + 1 - burst), i + 1)
-        .forEach(frame => engine.frame(asFrame(frame), at));
+        .forEach(frame => engine.frame(asFrame(frame), uptime));
     });
     return engine;
   });
@@ -126,27 +126,27 @@ test('no order of frames and commands throws or yields NaN', () => {
         const engine = new SessionEngine('test', 0);
         const live = new LiveWindow(engine);
         const seen = [];
-        let [at, tMs] = [0, 0];
+        let [uptime, tMs] = [0, 0];
         for (const step of steps) {
-          if (step === 'pause') engine.pause('asked', at);
-          else if (typeof step === 'string') engine[step](at);
+          if (step === 'pause') engine.pause('asked', uptime);
+          else if (typeof step === 'string') engine[step](uptime);
           else {
-            at += step.waitMs;
+            uptime += step.waitMs;
             tMs += step.waitMs + step.jumpMs;
             for (let i = 0; i < step.count; i++) {
               engine.frame(
                 asFrame([i, (tMs += 50), step.angle, 9]),
-                (at += step.spacingMs),
+                (uptime += step.spacingMs),
               );
             }
           }
           seen.push(
             engine.status,
-            live.read(at).liftDeg,
-            engine.msUntilDue(at),
+            live.read(uptime).liftDeg,
+            engine.msUntilDue(uptime),
           );
         }
-        engine.end(at);
+        engine.end(uptime);
         repsSeen += engine.reps.length;
         JSON.stringify(
           [seen, draftSession(engine, { startedAt: 0 })],

@@ -22,13 +22,13 @@ export class LiveWindow {
     this.engine = engine;
   }
 
-  read(at: number): LiveSignal {
+  read(uptime: number): LiveSignal {
     const { nowMs } = this.engine;
     this.followSamples(nowMs - LIVE_WINDOW_MS);
     this.followHolds(nowMs - LIVE_WINDOW_MS);
     const latestDeg = this.points[this.points.length - 1]?.liftDeg ?? 0;
     const { points, holds, shown } = this;
-    const liftDeg = this.engine.hasSignal(at) ? latestDeg : null;
+    const liftDeg = this.engine.hasSignal(uptime) ? latestDeg : null;
     // Frames move the line. The clock moves it only while there are none.
     const moved =
       points !== shown.points || (liftDeg === null && nowMs !== shown.nowMs);

@@ -26,7 +26,7 @@ export type EngineStatus =
   | { kind: 'paused'; reason: PauseReason }
   | { kind: 'ended' };
 
-/** One session. Every `at` is the phone's monotonic clock, which the caller reads. */
+/** One session. The caller reads the phone's `uptime` and hands it in. */
 export class SessionEngine {
   readonly routine: Routine;
   /** Replaced, never changed, so that a new verdict shows in its identity. */
@@ -40,9 +40,9 @@ export class SessionEngine {
   private outcome: HoldOutcome = null;
   private unmeasuredCount = 0;
 
-  constructor(routine: Routine, at: number) {
+  constructor(routine: Routine, uptime: number) {
     this.routine = routine;
-    this.run(at);
+    this.run(uptime);
   }
 
   get status(): EngineStatus {
@@ -67,15 +67,15 @@ export class SessionEngine {
     return this.openHold ? null : this.outcome;
   }
 
-  hasSignal(at: number): boolean {
+  hasSignal(uptime: number): boolean {
     const { halted } = this;
     if (halted) return halted.kind === 'ended' || halted.reason !== 'silence';
-    return at - this.timeline.heardAt < GAP_MS;
+    return uptime - this.timeline.heardUptime < GAP_MS;
   }
 
   /** How long the caller may wait before `tick`, if no frame comes. */
-  msUntilDue(at: number): number {
-    const quietMs = at - this.timeline.heardAt;
+  msUntilDue(uptime: number): number {
+    const quietMs = uptime - this.timeline.heardUptime;
     const nextLimitMs = quietMs < GAP_MS ? GAP_MS : SILENCE_MS + 1;
     return Math.max(
       1,
@@ -83,22 +83,22 @@ export class SessionEngine {
     );
   }
 
-  frame(frame: Frame, at: number): void {
-    this.noticeSilence(at);
+  frame(frame: Frame, uptime: number): void {
+    this.noticeSilence(uptime);
     if (this.halted) return;
     const known = this.timeline.samples.length;
-    const assumedMs = this.timeline.timeAt(at);
-    this.timeline.add(frame, at);
+    const assumedMs = this.timeline.msFor(uptime);
+    this.timeline.add(frame, uptime);
     this.samples.push(...this.timeline.samples.slice(known));
-    this.schedule.delayOpenHold(this.timeline.timeAt(at) - assumedMs);
-    this.tick(at);
-    if (this.timeline.trainerRestarted) this.pause('trainerRestarted', at);
+    this.schedule.delayOpenHold(this.timeline.msFor(uptime) - assumedMs);
+    this.tick(uptime);
+    if (this.timeline.trainerRestarted) this.pause('trainerRestarted', uptime);
   }
 
-  tick(at: number): void {
-    this.noticeSilence(at);
+  tick(uptime: number): void {
+    this.noticeSilence(uptime);
     if (this.halted) return;
-    this.nowMs = this.timeline.timeAt(at);
+    this.nowMs = this.timeline.msFor(uptime);
 
     const hold = this.openHold;
     if (hold && canMeasureUntil(this.timeline.samples, windowEndMs(hold))) {
@@ -115,22 +115,22 @@ export class SessionEngine {
     else if (this.schedule.isRestOver(this.nowMs)) this.halt(null);
   }
 
-  startAnyway(at: number): void {
-    this.tick(at);
+  startAnyway(uptime: number): void {
+    this.tick(uptime);
     if (!this.halted) this.schedule.startAnyway(this.nowMs);
   }
 
-  pause(reason: PauseReason, at: number): void {
-    this.tick(at);
+  pause(reason: PauseReason, uptime: number): void {
+    this.tick(uptime);
     if (!this.halted) this.halt(reason);
   }
 
-  resume(at: number): void {
-    if (this.halted?.kind === 'paused') this.run(at);
+  resume(uptime: number): void {
+    if (this.halted?.kind === 'paused') this.run(uptime);
   }
 
-  end(at: number): void {
-    this.pause('asked', at);
+  end(uptime: number): void {
+    this.pause('asked', uptime);
     this.halted = { kind: 'ended' };
   }
 
@@ -138,10 +138,10 @@ export class SessionEngine {
     return this.reps.length === ROUTINES[this.routine].reps;
   }
 
-  private run(at: number): void {
+  private run(uptime: number): void {
     const last = this.samples[this.samples.length - 1];
     if (last) this.nowMs = Math.max(this.nowMs, last.tMs + FRAME_INTERVAL_MS);
-    this.timeline = new FrameTimeline(this.nowMs, at);
+    this.timeline = new FrameTimeline(this.nowMs, uptime);
     this.schedule = new CueSchedule(
       this.timeline.samples,
       ROUTINES[this.routine].holdMs,
@@ -150,10 +150,10 @@ export class SessionEngine {
     this.halted = null;
   }
 
-  private noticeSilence(at: number): void {
-    const silentAt = this.timeline.heardAt + SILENCE_MS;
-    if (this.halted || at <= silentAt) return;
-    this.nowMs = this.timeline.timeAt(silentAt);
+  private noticeSilence(uptime: number): void {
+    const silentUptime = this.timeline.heardUptime + SILENCE_MS;
+    if (this.halted || uptime <= silentUptime) return;
+    this.nowMs = this.timeline.msFor(silentUptime);
     this.halt('silence');
   }
 

@@ -3,14 +3,14 @@ import type { TextInputProps } from 'react-native';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { TextField } from '../../components/TextField';
-import { useTask } from '../../components/useTask';
+import { useAsyncAction } from '../../components/useAsyncAction';
 import {
   credentialErrors,
   type Credentials,
   PASSWORD_MIN_LENGTH,
 } from '../../domain/credentials';
-import { useStoreDispatch } from '../../hooks/useStore';
-import { submitCredentials } from '../../store/accountCommands';
+import { useAppDispatch } from '../../hooks/useStore';
+import { submitCredentials } from '../../store/accountThunks';
 import type { AccountTask } from '../../types/account';
 
 const SUBMIT_LABELS: Record<AccountTask, string> = {
@@ -26,8 +26,8 @@ interface Props {
 }
 
 export function CredentialsForm({ task, typed, onType }: Props): ReactNode {
-  const dispatch = useStoreDispatch();
-  const { busy, error, run } = useTask();
+  const dispatch = useAppDispatch();
+  const { busy, error, run } = useAsyncAction();
   const [tried, setTried] = useState(false);
   const [linkSent, setLinkSent] = useState(false);
   const errors = credentialErrors(task, typed);

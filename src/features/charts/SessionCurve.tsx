@@ -2,14 +2,14 @@ import { memo, type ReactNode, useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg from 'react-native-svg';
 import { Card } from '../../components/Card';
-import { Drawing } from '../../components/Drawing';
+import { MeasuredView } from '../../components/MeasuredView';
 import { Notice } from '../../components/Notice';
-import { Words } from '../../components/Words';
+import { AppText } from '../../components/AppText';
 import { ROUTINES } from '../../constants/routines';
 import { liftPath, liftPoints } from '../../domain/charts/liftCurve';
 import { rangeAround } from '../../domain/charts/liftRange';
-import { useStoreDispatch } from '../../hooks/useStore';
-import { loadSamples } from '../../store/userCommands';
+import { useAppDispatch } from '../../hooks/useStore';
+import { loadSamples } from '../../store/userThunks';
 import type { Session } from '../../types/records';
 import type { Sample } from '../../types/training';
 import { scale, type Size } from '../../utils/scale';
@@ -56,7 +56,7 @@ function Plot({
 }
 
 export const SessionCurve = memo((session: Props): ReactNode => {
-  const dispatch = useStoreDispatch();
+  const dispatch = useAppDispatch();
   const [samples, setSamples] = useState<Sample[] | 'loading' | 'unreadable'>(
     'loading',
   );
@@ -77,16 +77,16 @@ export const SessionCurve = memo((session: Props): ReactNode => {
   }
   return (
     <Card title="Lift over time">
-      <Drawing label="Curve of the whole session" style={styles.plot}>
+      <MeasuredView label="Curve of the whole session" style={styles.plot}>
         {size =>
           samples !== 'loading' && (
             <Plot {...session} samples={samples} size={size} />
           )
         }
-      </Drawing>
-      <Words look="small" color="softText">
+      </MeasuredView>
+      <AppText variant="small" color="softText">
         Shaded bands are the holds that were scored.
-      </Words>
+      </AppText>
     </Card>
   );
 });

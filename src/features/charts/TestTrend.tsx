@@ -1,15 +1,15 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { Circle, Line } from 'react-native-svg';
-import { Across } from '../../components/Across';
+import { HStack } from '../../components/HStack';
 import { Card } from '../../components/Card';
-import { Drawing } from '../../components/Drawing';
-import { Words } from '../../components/Words';
+import { MeasuredView } from '../../components/MeasuredView';
+import { AppText } from '../../components/AppText';
 import { peakChangeDeg } from '../../domain/progress/selfTests';
-import { useDayInWords } from '../../hooks/useDayInWords';
+import { useFormatDay } from '../../hooks/useFormatDay';
 import { colors } from '../../theme/colors';
 import type { Session } from '../../types/records';
-import { degrees, signedDegrees } from '../../utils/figures';
+import { formatDegrees, formatSignedDegrees } from '../../utils/format';
 import { scale, type Size } from '../../utils/scale';
 import { ChartLine, DegreeLabels, LABEL_WIDTH } from './chartParts';
 
@@ -65,11 +65,11 @@ function Plot({
 
 /** `tests` are completed ones, latest first. */
 export function TestTrend({ tests }: { tests: readonly Session[] }): ReactNode {
-  const inWords = useDayInWords();
+  const formatDay = useFormatDay();
   if (tests.length === 0) {
     return (
       <Card title="Self-Test peak">
-        <Words color="softText">No completed Self-Test to show.</Words>
+        <AppText color="softText">No completed Self-Test to show.</AppText>
       </Card>
     );
   }
@@ -77,30 +77,30 @@ export function TestTrend({ tests }: { tests: readonly Session[] }): ReactNode {
   const first = tests[tests.length - 1];
   return (
     <Card title="Self-Test peak">
-      <Across>
-        <Words look="large">{degrees(latest.maxPeakDeg)}</Words>
-        <Words look="small" color="softText" fill>
+      <HStack>
+        <AppText variant="large">{formatDegrees(latest.maxPeakDeg)}</AppText>
+        <AppText variant="small" color="softText" fill>
           {previous
-            ? `${signedDegrees(peakChangeDeg(latest, previous))} since the previous test`
-            : `${inWords(latest.localDate)}. A second test starts the trend.`}
-        </Words>
-      </Across>
+            ? `${formatSignedDegrees(peakChangeDeg(latest, previous))} since the previous test`
+            : `${formatDay(latest.localDate)}. A second test starts the trend.`}
+        </AppText>
+      </HStack>
       {previous && (
         <>
-          <Drawing
-            label={`Trend of ${tests.length} tests, from ${degrees(first.maxPeakDeg)} to ${degrees(latest.maxPeakDeg)}`}
+          <MeasuredView
+            label={`Trend of ${tests.length} tests, from ${formatDegrees(first.maxPeakDeg)} to ${formatDegrees(latest.maxPeakDeg)}`}
             style={styles.plot}
           >
             {size => <Plot tests={tests} size={size} />}
-          </Drawing>
-          <Across style={styles.dates}>
-            <Words look="small" color="softText" fill>
-              {inWords(first.localDate)}
-            </Words>
-            <Words look="small" color="softText">
-              {inWords(latest.localDate)}
-            </Words>
-          </Across>
+          </MeasuredView>
+          <HStack style={styles.dates}>
+            <AppText variant="small" color="softText" fill>
+              {formatDay(first.localDate)}
+            </AppText>
+            <AppText variant="small" color="softText">
+              {formatDay(latest.localDate)}
+            </AppText>
+          </HStack>
         </>
       )}
     </Card>

@@ -3,7 +3,7 @@ import { Line, Path, Rect, Text } from 'react-native-svg';
 import { colors } from '../../theme/colors';
 import { typography } from '../../theme/typography';
 import type { Span } from '../../types/training';
-import { degrees } from '../../utils/figures';
+import { formatDegrees } from '../../utils/format';
 import type { Scale } from '../../utils/scale';
 import { LIFT_MARKS } from './liftMarks';
 
@@ -87,7 +87,7 @@ export function DegreeLabels({
       fontFamily={typography.small.fontFamily}
       fontSize={12}
     >
-      {degrees(deg)}
+      {formatDegrees(deg)}
     </Text>
   ));
 }

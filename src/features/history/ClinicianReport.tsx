@@ -1,24 +1,24 @@
 import { type ReactNode, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card';
-import { Figures } from '../../components/Figures';
-import { Words } from '../../components/Words';
+import { StatRow } from '../../components/StatRow';
+import { AppText } from '../../components/AppText';
 import { type Adherence, reportOn } from '../../domain/progress/periods';
 import { completedTests } from '../../domain/progress/selfTests';
-import { useStoreValue } from '../../hooks/useStore';
+import { useAppSelector } from '../../hooks/useStore';
 import { selectSessions, selectToday } from '../../store/selectors';
 import { colors } from '../../theme/colors';
 import { spacing } from '../../theme/spacing';
 import type { Session } from '../../types/records';
-import { dayInWords } from '../../utils/dateWords';
-import { counted, degrees, seconds } from '../../utils/figures';
+import { formatDegrees, formatSeconds, pluralize } from '../../utils/format';
+import { formatDay } from '../../utils/formatDate';
 import { TestTrend } from '../charts/TestTrend';
 import { SessionTitle } from './SessionTitle';
 
 const SESSIONS_LISTED = 10;
 
-const adherenceInWords = ({ daysTrained, days, percent }: Adherence): string =>
-  `${daysTrained} of ${counted(days, 'day')}, ${percent}%`;
+const formatAdherence = ({ daysTrained, days, percent }: Adherence): string =>
+  `${daysTrained} of ${pluralize(days, 'day')}, ${percent}%`;
 
 function ReportedSession({ session }: { session: Session }): ReactNode {
   const boreDown = session.reps.filter(
@@ -27,15 +27,15 @@ function ReportedSession({ session }: { session: Session }): ReactNode {
   return (
     <View accessible style={styles.session}>
       <SessionTitle session={session} />
-      <Words>{`${session.repsDone} of ${session.repsPlanned} reps · ${session.correctPct}% correct · ${boreDown} bore down`}</Words>
-      <Words color="softText">{`Avg peak ${degrees(session.avgPeakDeg)} · best hold ${seconds(session.bestHoldSec)}`}</Words>
+      <AppText>{`${session.repsDone} of ${session.repsPlanned} reps · ${session.correctPct}% correct · ${boreDown} bore down`}</AppText>
+      <AppText color="softText">{`Avg peak ${formatDegrees(session.avgPeakDeg)} · best hold ${formatSeconds(session.bestHoldSec)}`}</AppText>
     </View>
   );
 }
 
 export function ClinicianReport({ weeks }: { weeks: number }): ReactNode {
-  const sessions = useStoreValue(selectSessions);
-  const today = useStoreValue(selectToday);
+  const sessions = useAppSelector(selectSessions);
+  const today = useAppSelector(selectToday);
   const report = useMemo(
     () => reportOn(sessions, weeks, today),
     [sessions, weeks, today],
@@ -43,20 +43,20 @@ export function ClinicianReport({ weeks }: { weeks: number }): ReactNode {
   const latest = report.sessions.slice(0, SESSIONS_LISTED);
   return (
     <>
-      <Card title={`${dayInWords(report.firstDay, today)} to today`}>
-        <Figures
+      <Card title={`${formatDay(report.firstDay, today)} to today`}>
+        <StatRow
           values={{
             'Sessions completed': String(report.completedCount),
             'Ended early': String(report.endedEarlyCount),
           }}
         />
-        <Figures
+        <StatRow
           values={{
-            'Adherence: days with a completed session': adherenceInWords(
+            'Adherence: days with a completed session': formatAdherence(
               report.adherence,
             ),
             ...(report.sinceFirstSession && {
-              'Since the first session': adherenceInWords(
+              'Since the first session': formatAdherence(
                 report.sinceFirstSession,
               ),
             }),
@@ -64,16 +64,16 @@ export function ClinicianReport({ weeks }: { weeks: number }): ReactNode {
         />
       </Card>
       <TestTrend tests={completedTests(report.sessions)} />
-      <Words look="small" color="softText">
+      <AppText variant="small" color="softText">
         Angles are the probe’s tilt from its resting position, not a measure of
         muscle strength.
-      </Words>
+      </AppText>
       <Card title="Latest sessions">
         {latest.map(session => (
           <ReportedSession key={session.id} session={session} />
         ))}
         {latest.length === 0 && (
-          <Words color="softText">No sessions in this period.</Words>
+          <AppText color="softText">No sessions in this period.</AppText>
         )}
       </Card>
     </>

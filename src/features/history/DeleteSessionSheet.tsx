@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
-import { useStoreDispatch } from '../../hooks/useStore';
-import { deleteSession } from '../../store/userCommands';
+import { useAppDispatch } from '../../hooks/useStore';
+import { deleteSession } from '../../store/userThunks';
 
 interface Props {
   id: string;
@@ -14,7 +14,7 @@ export function DeleteSessionSheet({
   onClose,
   onDeleted,
 }: Props): ReactNode {
-  const dispatch = useStoreDispatch();
+  const dispatch = useAppDispatch();
   return (
     <ConfirmSheet
       question="Delete this session?"

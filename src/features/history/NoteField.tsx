@@ -1,16 +1,16 @@
 import { type ReactNode, useState } from 'react';
 import { Button } from '../../components/Button';
 import { TextField } from '../../components/TextField';
-import { useTask } from '../../components/useTask';
+import { useAsyncAction } from '../../components/useAsyncAction';
 import { NOTE_MAX_LENGTH } from '../../constants/limits';
-import { useStoreDispatch } from '../../hooks/useStore';
-import { editNote } from '../../store/userCommands';
+import { useAppDispatch } from '../../hooks/useStore';
+import { editNote } from '../../store/userThunks';
 import type { Session } from '../../types/records';
 
 /** Stores every keystroke, so that leaving mid-word loses nothing. */
 export function NoteField({ session }: { session: Session }): ReactNode {
-  const dispatch = useStoreDispatch();
-  const { error, run } = useTask();
+  const dispatch = useAppDispatch();
+  const { error, run } = useAsyncAction();
   // Held only until it is stored: then an edit from her other phone can show.
   const [unstored, setUnstored] = useState<string | null>(null);
   const text = unstored ?? session.notes;
@@ -36,7 +36,7 @@ export function NoteField({ session }: { session: Session }): ReactNode {
         error={error && `Not saved. ${error}`}
       />
       {error !== null && (
-        <Button kind="plain" label="Retry" onPress={() => store(text)} />
+        <Button variant="secondary" label="Retry" onPress={() => store(text)} />
       )}
     </>
   );

@@ -1,20 +1,20 @@
 import type { ReactNode } from 'react';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
-import { useStoreDispatch, useStoreValue } from '../../hooks/useStore';
-import { acknowledgeRecovery } from '../../store/userCommands';
-import { counted } from '../../utils/figures';
+import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import { acknowledgeRecovery } from '../../store/userThunks';
+import { pluralize } from '../../utils/format';
 
 export function RecoveryNotice(): ReactNode {
-  const dispatch = useStoreDispatch();
-  return useStoreValue(state => state.recovered).map(({ id, repsDone }) => (
+  const dispatch = useAppDispatch();
+  return useAppSelector(state => state.recovered).map(({ id, repsDone }) => (
     <Notice
       key={id}
       tone="info"
-      message={`Steady closed during a session. It was saved with its ${counted(repsDone, 'finished rep')}.`}
+      message={`Steady closed during a session. It was saved with its ${pluralize(repsDone, 'finished rep')}.`}
     >
       <Button
-        kind="link"
+        variant="link"
         label="OK"
         onPress={() => dispatch(acknowledgeRecovery())}
       />

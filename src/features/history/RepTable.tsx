@@ -1,11 +1,11 @@
 import { memo, type ReactNode } from 'react';
 import { Card } from '../../components/Card';
 import { Table } from '../../components/Table';
-import { FAULT_NAMES } from '../../constants/words';
+import { FAULT_LABELS } from '../../constants/labels';
 import { feedbackFor } from '../../domain/repFeedback';
 import type { ColorName } from '../../theme/colors';
 import type { Fault, Rep } from '../../types/records';
-import { degrees, seconds } from '../../utils/figures';
+import { formatDegrees, formatSeconds } from '../../utils/format';
 
 const FAULT_COLORS: Record<Fault, ColorName> = {
   none: 'good',
@@ -21,9 +21,9 @@ export const RepTable = memo(
       return {
         cells: [
           String(rep.index + 1),
-          degrees(rep.peakDeg),
-          seconds(rep.holdSec),
-          kind === 'nothing' ? words : FAULT_NAMES[rep.fault],
+          formatDegrees(rep.peakDeg),
+          formatSeconds(rep.holdSec),
+          kind === 'nothing' ? words : FAULT_LABELS[rep.fault],
         ],
         lastCellColor: FAULT_COLORS[rep.fault],
       };

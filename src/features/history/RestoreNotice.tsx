@@ -1,19 +1,19 @@
 import type { ReactNode } from 'react';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
-import { useStoreDispatch, useStoreValue } from '../../hooks/useStore';
+import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import {
   selectIsRestoring,
   selectIsUnreachable,
   selectSessions,
 } from '../../store/selectors';
-import { syncNow } from '../../store/userCommands';
+import { syncNow } from '../../store/userThunks';
 
 export function RestoreNotice(): ReactNode {
-  const dispatch = useStoreDispatch();
-  const restoring = useStoreValue(selectIsRestoring);
-  const unreachable = useStoreValue(selectIsUnreachable);
-  const count = useStoreValue(state => selectSessions(state).length);
+  const dispatch = useAppDispatch();
+  const restoring = useAppSelector(selectIsRestoring);
+  const unreachable = useAppSelector(selectIsUnreachable);
+  const count = useAppSelector(state => selectSessions(state).length);
   if (!restoring) return null;
   return (
     <Notice
@@ -22,7 +22,11 @@ export function RestoreNotice(): ReactNode {
       message={`Restoring your sessions: ${count} so far.${unreachable ? ' Waiting for a connection.' : ''}`}
     >
       {unreachable && (
-        <Button kind="link" label="Retry" onPress={() => dispatch(syncNow())} />
+        <Button
+          variant="link"
+          label="Retry"
+          onPress={() => dispatch(syncNow())}
+        />
       )}
     </Notice>
   );

@@ -7,10 +7,10 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { Chips } from '../../components/Chips';
-import { Words } from '../../components/Words';
+import { AppText } from '../../components/AppText';
 import { mondayOf } from '../../domain/progress/calendar';
 import { inCalendarOrder } from '../../domain/progress/periods';
-import { useStoreValue } from '../../hooks/useStore';
+import { useAppSelector } from '../../hooks/useStore';
 import {
   selectSessions,
   selectTests,
@@ -18,7 +18,7 @@ import {
 } from '../../store/selectors';
 import { spacing } from '../../theme/spacing';
 import type { SessionType } from '../../types/records';
-import { dayInWords } from '../../utils/dateWords';
+import { formatDay } from '../../utils/formatDate';
 import { TestTrend } from '../charts/TestTrend';
 import { DeleteSessionSheet } from './DeleteSessionSheet';
 import { RestoreNotice } from './RestoreNotice';
@@ -36,9 +36,9 @@ interface Props {
 }
 
 export function SessionList({ contentStyle, onOpen }: Props): ReactNode {
-  const sessions = useStoreValue(selectSessions);
-  const tests = useStoreValue(selectTests);
-  const today = useStoreValue(selectToday);
+  const sessions = useAppSelector(selectSessions);
+  const tests = useAppSelector(selectTests);
+  const today = useAppSelector(selectToday);
   const [type, setType] = useState<SessionType | null>(null);
   const [deletingId, setDeletingId] = useState<string | null>(null);
   const shown = useMemo(
@@ -56,11 +56,16 @@ export function SessionList({ contentStyle, onOpen }: Props): ReactNode {
       return null;
     }
     return (
-      <Words look="kicker" color="softText" role="heading" style={styles.week}>
+      <AppText
+        variant="kicker"
+        color="softText"
+        role="heading"
+        style={styles.week}
+      >
         {monday === mondayOf(today)
           ? 'This week'
-          : `Week of ${dayInWords(monday, today)}`}
-      </Words>
+          : `Week of ${formatDay(monday, today)}`}
+      </AppText>
     );
   }
 
@@ -84,9 +89,9 @@ export function SessionList({ contentStyle, onOpen }: Props): ReactNode {
           </View>
         }
         ListEmptyComponent={
-          <Words color="softText" centred style={styles.week}>
+          <AppText color="softText" centered style={styles.week}>
             No sessions of this kind yet. Start one from Home.
-          </Words>
+          </AppText>
         }
         renderItem={({ item, index }) => (
           <View style={styles.item}>

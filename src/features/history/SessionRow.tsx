@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/Swipeable';
 import { cardStyle } from '../../components/Card';
 import { Touchable } from '../../components/Touchable';
-import { Words } from '../../components/Words';
+import { AppText } from '../../components/AppText';
 import { colors } from '../../theme/colors';
 import { radius } from '../../theme/radius';
 import { spacing } from '../../theme/spacing';
@@ -22,9 +22,9 @@ interface Props {
 function deleteMark(): ReactNode {
   return (
     <View aria-hidden style={styles.mark}>
-      <Words look="strong" color="page">
+      <AppText variant="strong" color="page">
         Delete
-      </Words>
+      </AppText>
     </View>
   );
 }

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Figures } from '../../components/Figures';
+import { StatRow } from '../../components/StatRow';
 import { Pill, type PillProps } from '../../components/Pill';
 import { spacing } from '../../theme/spacing';
 import type { Session, SyncState } from '../../types/records';
-import { degrees } from '../../utils/figures';
+import { formatDegrees } from '../../utils/format';
 
 const SYNC_MARKS: Record<SyncState, PillProps> = {
   local: { icon: 'smartphone', label: 'Saved locally', color: 'info' },
@@ -15,10 +15,10 @@ const SYNC_MARKS: Record<SyncState, PillProps> = {
 export function SessionSummary({ session }: { session: Session }): ReactNode {
   return (
     <>
-      <Figures
+      <StatRow
         values={{
           Reps: `${session.repsDone} of ${session.repsPlanned}`,
-          'Avg peak': degrees(session.avgPeakDeg),
+          'Avg peak': formatDegrees(session.avgPeakDeg),
           Correct: `${session.correctPct}%`,
         }}
       />

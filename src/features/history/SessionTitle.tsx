@@ -1,28 +1,28 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Words } from '../../components/Words';
-import { ROUTINE_NAMES } from '../../constants/words';
+import { AppText } from '../../components/AppText';
+import { ROUTINE_LABELS } from '../../constants/labels';
 import { dayOf } from '../../domain/progress/calendar';
-import { useDayInWords } from '../../hooks/useDayInWords';
+import { useFormatDay } from '../../hooks/useFormatDay';
 import { spacing } from '../../theme/spacing';
 import type { Session } from '../../types/records';
-import { timeInWords } from '../../utils/dateWords';
+import { formatTime } from '../../utils/formatDate';
 
 export function SessionTitle({
   session: { routine, localDate, startedAt },
 }: {
   session: Session;
 }): ReactNode {
-  const day = useDayInWords()(localDate);
+  const day = useFormatDay()(localDate);
   // In a distant time zone the hour would belong to another date than the one shown.
   const when =
-    dayOf(startedAt) === localDate ? `${day}, ${timeInWords(startedAt)}` : day;
+    dayOf(startedAt) === localDate ? `${day}, ${formatTime(startedAt)}` : day;
   return (
     <View style={styles.title}>
-      <Words look="strong">{ROUTINE_NAMES[routine]}</Words>
-      <Words look="small" color="softText">
+      <AppText variant="strong">{ROUTINE_LABELS[routine]}</AppText>
+      <AppText variant="small" color="softText">
         {when}
-      </Words>
+      </AppText>
     </View>
   );
 }

@@ -1,12 +1,16 @@
 import type { ReactNode } from 'react';
 import { Card } from '../../components/Card';
-import { Words } from '../../components/Words';
+import { AppText } from '../../components/AppText';
 import { peakChangeDeg } from '../../domain/progress/selfTests';
-import { useDayInWords } from '../../hooks/useDayInWords';
-import { useStoreValue } from '../../hooks/useStore';
+import { useFormatDay } from '../../hooks/useFormatDay';
+import { useAppSelector } from '../../hooks/useStore';
 import { selectTests } from '../../store/selectors';
 import type { Session } from '../../types/records';
-import { degrees, seconds, signedDegrees } from '../../utils/figures';
+import {
+  formatDegrees,
+  formatSeconds,
+  formatSignedDegrees,
+} from '../../utils/format';
 
 function meaningOf(changeDeg: number): string {
   if (changeDeg > 0) return 'Your peak lift is higher than last time.';
@@ -16,33 +20,34 @@ function meaningOf(changeDeg: number): string {
 }
 
 export function TestComparison({ test }: { test: Session }): ReactNode {
-  const inWords = useDayInWords();
-  const previous = useStoreValue(selectTests).find(
+  const formatDay = useFormatDay();
+  const previous = useAppSelector(selectTests).find(
     other => other.startedAt < test.startedAt,
   );
   const completed = test.status === 'completed';
   if (!completed || !previous) {
     return (
       <Card>
-        <Words color="softText">
+        <AppText color="softText">
           {completed
             ? 'This is your first test. The next one will be compared with it.'
             : 'This test ended early, so it is not compared with the others.'}
-        </Words>
+        </AppText>
       </Card>
     );
   }
   const changeDeg = peakChangeDeg(test, previous);
   return (
     <Card title="Since your previous test">
-      <Words look="large" color={changeDeg > 0 ? 'good' : 'text'}>
-        {signedDegrees(changeDeg)}
-      </Words>
-      <Words>{meaningOf(changeDeg)}</Words>
-      <Words look="small" color="softText">
-        {inWords(previous.localDate)}: peak {degrees(previous.maxPeakDeg)}, best
-        hold {seconds(previous.bestHoldSec)}
-      </Words>
+      <AppText variant="large" color={changeDeg > 0 ? 'good' : 'text'}>
+        {formatSignedDegrees(changeDeg)}
+      </AppText>
+      <AppText>{meaningOf(changeDeg)}</AppText>
+      <AppText variant="small" color="softText">
+        {formatDay(previous.localDate)}: peak{' '}
+        {formatDegrees(previous.maxPeakDeg)}, best hold{' '}
+        {formatSeconds(previous.bestHoldSec)}
+      </AppText>
     </Card>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
-import { Words } from '../../components/Words';
+import { AppText } from '../../components/AppText';
 import { colors } from '../../theme/colors';
 
 const REST_SAG = 100;
@@ -53,9 +53,9 @@ export function FloorPicture({ effort, direction, caption }: Props): ReactNode {
           opacity={effort}
         />
       </Svg>
-      <Words look="tag" centred>
+      <AppText variant="tag" centered>
         {caption}
-      </Words>
+      </AppText>
     </View>
   );
 }

@@ -1,7 +1,7 @@
 import { type ReactNode, useEffect, useState } from 'react';
 import { Easing, StyleSheet } from 'react-native';
-import { Across } from '../../components/Across';
-import { Words } from '../../components/Words';
+import { HStack } from '../../components/HStack';
+import { AppText } from '../../components/AppText';
 import { FloorPicture } from './FloorPicture';
 import { useReducedMotion } from './useReducedMotion';
 
@@ -17,10 +17,10 @@ const PHASES = [
 function Stills(): ReactNode {
   return (
     <>
-      <Words look="strong" color="good">
+      <AppText variant="strong" color="good">
         Correct lift
-      </Words>
-      <Across style={styles.wrapped}>
+      </AppText>
+      <HStack style={styles.wrapped}>
         {PHASES.map(({ name, from, to }, i) => (
           <FloorPicture
             key={name}
@@ -29,17 +29,17 @@ function Stills(): ReactNode {
             caption={`${i + 1}. ${name}`}
           />
         ))}
-      </Across>
-      <Words look="strong" color="bad">
+      </HStack>
+      <AppText variant="strong" color="bad">
         Bearing down
-      </Words>
-      <Across>
+      </AppText>
+      <HStack>
         <FloorPicture
           direction="down"
           effort={1}
           caption="Avoid pushing down"
         />
-      </Across>
+      </HStack>
     </>
   );
 }
@@ -59,22 +59,22 @@ function Animation({ playing }: { playing: boolean }): ReactNode {
     (to - from) * Easing.inOut(Easing.quad)((elapsedMs % PHASE_MS) / PHASE_MS);
   return (
     <>
-      <Across>
-        <Words look="strong" color="good" centred fill>
+      <HStack>
+        <AppText variant="strong" color="good" centered fill>
           Correct lift
-        </Words>
-        <Words look="strong" color="bad" centred fill>
+        </AppText>
+        <AppText variant="strong" color="bad" centered fill>
           Bearing down
-        </Words>
-      </Across>
-      <Across
+        </AppText>
+      </HStack>
+      <HStack
         accessible
         role="img"
         aria-label="In a correct lift the muscles rise, hold and release. Bearing down pushes them lower."
       >
         <FloorPicture direction="up" effort={effort} caption={name} />
         <FloorPicture direction="down" effort={effort} caption={wrongName} />
-      </Across>
+      </HStack>
     </>
   );
 }

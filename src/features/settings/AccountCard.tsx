@@ -2,31 +2,33 @@ import { type ReactNode, useState } from 'react';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
-import { Words } from '../../components/Words';
-import { useStoreDispatch, useStoreValue } from '../../hooks/useStore';
-import { deleteAccount, signOut } from '../../store/accountCommands';
+import { AppText } from '../../components/AppText';
+import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import { deleteAccount, signOut } from '../../store/accountThunks';
 import { selectEmail } from '../../store/selectors';
-import { counted } from '../../utils/figures';
+import { pluralize } from '../../utils/format';
 
 export function AccountCard(): ReactNode {
-  const dispatch = useStoreDispatch();
-  const email = useStoreValue(selectEmail);
-  const unsent = useStoreValue(state => state.records?.unsentSessionCount ?? 0);
+  const dispatch = useAppDispatch();
+  const email = useAppSelector(selectEmail);
+  const unsent = useAppSelector(
+    state => state.records?.unsentSessionCount ?? 0,
+  );
   const [asking, setAsking] = useState<'signOut' | 'delete' | null>(null);
   const unsentWarning = unsent
-    ? `${counted(unsent, 'session')} will not be synced until you sign in on this phone again. `
+    ? `${pluralize(unsent, 'session')} will not be synced until you sign in on this phone again. `
     : '';
   return (
     <Card title="Account">
-      <Words>{email}</Words>
+      <AppText>{email}</AppText>
       <Button
-        kind="plain"
+        variant="secondary"
         icon="log-out"
         label="Sign out"
         onPress={() => setAsking('signOut')}
       />
       <Button
-        kind="danger"
+        variant="danger"
         icon="trash-2"
         label="Delete account"
         onPress={() => setAsking('delete')}

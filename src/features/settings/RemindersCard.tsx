@@ -1,17 +1,17 @@
 import type { ReactNode } from 'react';
 import { Card } from '../../components/Card';
 import { Notice } from '../../components/Notice';
-import { TaskButton } from '../../components/TaskButton';
+import { AsyncButton } from '../../components/AsyncButton';
 import { ToggleRow } from '../../components/ToggleRow';
-import { useTask } from '../../components/useTask';
+import { useAsyncAction } from '../../components/useAsyncAction';
 import { DEFAULT_PREFERENCES } from '../../constants/preferences';
 import { reminderText } from '../../domain/reminderPlan';
-import { useStoreDispatch, useStoreValue } from '../../hooks/useStore';
+import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { selectProfile } from '../../store/selectors';
 import {
   openNotificationSettings,
   savePreferences,
-} from '../../store/userCommands';
+} from '../../store/userThunks';
 import type { Preferences } from '../../types/records';
 import type { ReminderStatus } from '../../types/reminders';
 import { ReminderRows } from './ReminderRows';
@@ -23,26 +23,26 @@ const TROUBLE: Partial<Record<ReminderStatus, string>> = {
 };
 
 export function ReminderTrouble(): ReactNode {
-  const dispatch = useStoreDispatch();
+  const dispatch = useAppDispatch();
   return (
     <Notice
       tone="accent"
       icon="bell-off"
-      message={useStoreValue(state => TROUBLE[state.reminders] ?? null)}
+      message={useAppSelector(state => TROUBLE[state.reminders] ?? null)}
     >
-      <TaskButton
-        kind="link"
+      <AsyncButton
+        variant="link"
         label="Open notification settings"
-        task={() => dispatch(openNotificationSettings())}
+        onPress={() => dispatch(openNotificationSettings())}
       />
     </Notice>
   );
 }
 
 export function RemindersCard(): ReactNode {
-  const dispatch = useStoreDispatch();
-  const preferences = useStoreValue(selectProfile) ?? DEFAULT_PREFERENCES;
-  const { error, run } = useTask();
+  const dispatch = useAppDispatch();
+  const preferences = useAppSelector(selectProfile) ?? DEFAULT_PREFERENCES;
+  const { error, run } = useAsyncAction();
   const save = (changes: Partial<Preferences>): unknown =>
     run(() => dispatch(savePreferences(changes)));
   return (

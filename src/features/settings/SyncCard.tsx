@@ -4,23 +4,23 @@ import { Card } from '../../components/Card';
 import { Notice } from '../../components/Notice';
 import { Row } from '../../components/Row';
 import { dayOf } from '../../domain/progress/calendar';
-import { useDayInWords } from '../../hooks/useDayInWords';
-import { useStoreDispatch, useStoreValue } from '../../hooks/useStore';
-import { syncNow } from '../../store/userCommands';
-import { timeInWords } from '../../utils/dateWords';
-import { counted } from '../../utils/figures';
+import { useFormatDay } from '../../hooks/useFormatDay';
+import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import { syncNow } from '../../store/userThunks';
+import { pluralize } from '../../utils/format';
+import { formatTime } from '../../utils/formatDate';
 
 export function SyncCard(): ReactNode {
-  const dispatch = useStoreDispatch();
-  const inWords = useDayInWords();
-  const { activity, lastSyncedAt, skippedCount } = useStoreValue(
+  const dispatch = useAppDispatch();
+  const formatDay = useFormatDay();
+  const { activity, lastSyncedAt, skippedCount } = useAppSelector(
     state => state.sync,
   );
   const {
     waitingCount = 0,
     failedCount = 0,
     unreadableCount = 0,
-  } = useStoreValue(state => state.records) ?? {};
+  } = useAppSelector(state => state.records) ?? {};
   const unreadable = unreadableCount + skippedCount;
   return (
     <Card title="Sync">
@@ -29,15 +29,15 @@ export function SyncCard(): ReactNode {
         value={
           lastSyncedAt === null
             ? 'Not yet'
-            : `${inWords(dayOf(lastSyncedAt))}, ${timeInWords(lastSyncedAt)}`
+            : `${formatDay(dayOf(lastSyncedAt))}, ${formatTime(lastSyncedAt)}`
         }
       />
       <Row
         label="Waiting"
-        value={waitingCount ? counted(waitingCount, 'change') : 'Nothing'}
+        value={waitingCount ? pluralize(waitingCount, 'change') : 'Nothing'}
       />
       {failedCount > 0 && (
-        <Row label="Failed" value={counted(failedCount, 'change')} />
+        <Row label="Failed" value={pluralize(failedCount, 'change')} />
       )}
       {activity === 'failed' || failedCount > 0 ? (
         <Notice
@@ -56,11 +56,11 @@ export function SyncCard(): ReactNode {
       {unreadable > 0 && (
         <Notice
           tone="accent"
-          message={`${counted(unreadable, 'record')} could not be read. Nothing was removed, and updating Steady may help.`}
+          message={`${pluralize(unreadable, 'record')} could not be read. Nothing was removed, and updating Steady may help.`}
         />
       )}
       <Button
-        kind="plain"
+        variant="secondary"
         icon="refresh-cw"
         label="Sync now"
         busy={activity === 'syncing'}

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Across } from '../../components/Across';
-import { Words } from '../../components/Words';
-import { CUE_WORDS } from '../../constants/words';
+import { HStack } from '../../components/HStack';
+import { AppText } from '../../components/AppText';
+import { CUE_LABELS } from '../../constants/labels';
 import { typography } from '../../theme/typography';
 import type { Stage } from '../../types/training';
 
@@ -11,24 +11,24 @@ const LONGEST_GIANT_WORD = 6;
 export function CueBanner({ stage }: { stage: Stage }): ReactNode {
   const prompt = stage.kind === 'running' ? stage : null;
   const stoppedWords = stage.kind === 'paused' ? 'Paused' : 'Done';
-  const words = prompt ? CUE_WORDS[prompt.cue] : stoppedWords;
+  const words = prompt ? CUE_LABELS[prompt.cue] : stoppedWords;
   const working = prompt?.cue === 'lift' || prompt?.cue === 'hold';
   return (
-    <Across style={styles.banner}>
-      <Words
+    <HStack style={styles.banner}>
+      <AppText
         testID="cue"
-        look={words.length > LONGEST_GIANT_WORD ? 'large' : 'giant'}
+        variant={words.length > LONGEST_GIANT_WORD ? 'large' : 'giant'}
         color={working ? 'accent' : 'text'}
         fill
       >
         {words}
-      </Words>
+      </AppText>
       {prompt?.secondsLeft && (
-        <Words look="giant" color="faintText" style={styles.countdown}>
+        <AppText variant="giant" color="faintText" style={styles.countdown}>
           {prompt.secondsLeft}
-        </Words>
+        </AppText>
       )}
-    </Across>
+    </HStack>
   );
 }
 

@@ -1,11 +1,11 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Sliding } from '../../components/Sliding';
-import { Words } from '../../components/Words';
+import { TranslateView } from '../../components/TranslateView';
+import { AppText } from '../../components/AppText';
 import { BEARING_DOWN_DEG, TARGET_DEG } from '../../constants/limits';
 import { type ColorName, colors } from '../../theme/colors';
 import type { LiveSignal } from '../../types/training';
-import { degrees } from '../../utils/figures';
+import { formatDegrees } from '../../utils/format';
 import type { Scale } from '../../utils/scale';
 import { useLiveSignal, useLiveValue } from './useLiveSignal';
 
@@ -22,7 +22,7 @@ const Column = memo(
     const offset = useLiveValue(({ liftDeg }) => y(liftDeg ?? 0));
     const paint = { backgroundColor: colors[color] };
     return (
-      <Sliding
+      <TranslateView
         testID="gauge-level"
         axis="Y"
         offset={offset}
@@ -30,7 +30,7 @@ const Column = memo(
       >
         <View style={[styles.surface, paint]} />
         <View style={[styles.depth, paint]} />
-      </Sliding>
+      </TranslateView>
     );
   },
 );
@@ -39,21 +39,21 @@ export function GaugeLevel({ y }: { y: Scale }): ReactNode {
   return <Column y={y} color={colorOf(useLiveSignal(colorOf))} />;
 }
 
-const Reading = memo(Words);
+const Reading = memo(AppText);
 
 export function GaugeReading(): ReactNode {
   const signal = useLiveSignal(colorOf);
   if (signal.liftDeg === null) {
     return (
-      <Reading look="heading" color="softText" centred>
+      <Reading variant="heading" color="softText" centered>
         No signal
       </Reading>
     );
   }
   // Whole degrees, because tenths flicker; cut, so that 4.9° never reads as the target.
   return (
-    <Reading look="large" color={colorOf(signal)} centred>
-      {degrees(Math.trunc(signal.liftDeg))}
+    <Reading variant="large" color={colorOf(signal)} centered>
+      {formatDegrees(Math.trunc(signal.liftDeg))}
     </Reading>
   );
 }

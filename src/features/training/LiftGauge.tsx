@@ -1,8 +1,8 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Line, Path } from 'react-native-svg';
-import { Drawing } from '../../components/Drawing';
-import { Words } from '../../components/Words';
+import { MeasuredView } from '../../components/MeasuredView';
+import { AppText } from '../../components/AppText';
 import { BEARING_DOWN_DEG } from '../../constants/limits';
 import type { LiftRange } from '../../domain/charts/liftRange';
 import { colors } from '../../theme/colors';
@@ -36,15 +36,15 @@ function Dial({
     <View style={styles.columns}>
       <View style={styles.side}>
         {LIFT_MARKS.map(([deg, words, color]) => (
-          <Words
+          <AppText
             key={deg}
-            look="tag"
+            variant="tag"
             color={color}
             maxFontSizeMultiplier={1}
             style={[styles.label, { top: y(deg) }]}
           >
             {words}
-          </Words>
+          </AppText>
         ))}
       </View>
       <View style={styles.track}>
@@ -75,9 +75,9 @@ function Dial({
 }
 
 export const LiftGauge = memo(({ range }: { range: LiftRange }): ReactNode => (
-  <Drawing label="Lift gauge" style={styles.gauge}>
+  <MeasuredView label="Lift gauge" style={styles.gauge}>
     {({ height }) => <Dial range={range} height={height} />}
-  </Drawing>
+  </MeasuredView>
 ));
 
 const styles = StyleSheet.create({

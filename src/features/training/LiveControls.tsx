@@ -1,15 +1,15 @@
 import type { ReactNode } from 'react';
-import { Across } from '../../components/Across';
+import { HStack } from '../../components/HStack';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { ROUTINES } from '../../constants/routines';
-import { useStoreDispatch } from '../../hooks/useStore';
+import { useAppDispatch } from '../../hooks/useStore';
 import {
   endSession,
   pauseSession,
   retrySave,
   startAnyway,
-} from '../../store/userCommands';
+} from '../../store/userThunks';
 import type { TrainingState } from '../../types/training';
 
 export function LiveControls({
@@ -17,14 +17,14 @@ export function LiveControls({
 }: {
   training: TrainingState;
 }): ReactNode {
-  const dispatch = useStoreDispatch();
+  const dispatch = useAppDispatch();
   const running = stage.kind === 'running';
   return (
     <>
       {running && storageError !== null && (
         <Notice message={`The last rep is not stored yet. (${storageError})`}>
           <Button
-            kind="link"
+            variant="link"
             label="Retry"
             onPress={() => dispatch(retrySave())}
           />
@@ -40,22 +40,22 @@ export function LiveControls({
           onPress={() => dispatch(endSession())}
         />
       ) : (
-        <Across>
+        <HStack>
           <Button
             fill
-            kind="plain"
+            variant="secondary"
             icon="pause"
             label="Pause"
             onPress={() => dispatch(pauseSession())}
           />
           <Button
             fill
-            kind="plain"
+            variant="secondary"
             icon="square"
             label="End"
             onPress={() => dispatch(endSession())}
           />
-        </Across>
+        </HStack>
       )}
     </>
   );

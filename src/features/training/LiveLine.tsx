@@ -1,8 +1,8 @@
 import { memo, type ReactNode, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg from 'react-native-svg';
-import { Drawing } from '../../components/Drawing';
-import { Sliding } from '../../components/Sliding';
+import { MeasuredView } from '../../components/MeasuredView';
+import { TranslateView } from '../../components/TranslateView';
 import { LIVE_WINDOW_MS } from '../../constants/limits';
 import { liftPath } from '../../domain/charts/liftCurve';
 import type { LiftRange } from '../../domain/charts/liftRange';
@@ -69,18 +69,22 @@ function Recorder({
       <Svg {...size}>
         <LiftGuides y={y} width={size.width} />
       </Svg>
-      <Sliding axis="X" offset={paperOffset} style={StyleSheet.absoluteFill}>
+      <TranslateView
+        axis="X"
+        offset={paperOffset}
+        style={StyleSheet.absoluteFill}
+      >
         <Ink y={y} pointsPerMs={pointsPerMs} height={size.height} />
-      </Sliding>
-      <Sliding axis="Y" offset={penOffset} style={styles.pen} />
+      </TranslateView>
+      <TranslateView axis="Y" offset={penOffset} style={styles.pen} />
     </>
   );
 }
 
 export const LiveLine = memo(({ range }: { range: LiftRange }): ReactNode => (
-  <Drawing label="Your lift over the last 15 seconds" style={styles.line}>
+  <MeasuredView label="Your lift over the last 15 seconds" style={styles.line}>
     {size => <Recorder range={range} size={size} />}
-  </Drawing>
+  </MeasuredView>
 ));
 
 const styles = StyleSheet.create({

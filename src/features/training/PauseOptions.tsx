@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 import { Button } from '../../components/Button';
-import { Explainer } from '../../components/Explainer';
-import { Words } from '../../components/Words';
-import { useStoreDispatch, useStoreValue } from '../../hooks/useStore';
-import { endSession, resumeSession } from '../../store/userCommands';
+import { StatusMessage } from '../../components/StatusMessage';
+import { AppText } from '../../components/AppText';
+import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import { endSession, resumeSession } from '../../store/userThunks';
 import type { PauseReason } from '../../types/training';
-import { counted } from '../../utils/figures';
-import { Reconnect } from '../device/Reconnect';
+import { pluralize } from '../../utils/format';
+import { Reconnect } from '../trainer/Reconnect';
 
-const WORDS: Record<PauseReason, { title: string; message: string }> = {
+const LABELS: Record<PauseReason, { title: string; message: string }> = {
   asked: { title: 'Paused', message: 'Carry on, or end this session?' },
   leftApp: {
     title: 'Paused while you were away',
@@ -40,35 +40,37 @@ export function PauseOptions({
   repsDone,
   onDiscard,
 }: Props): ReactNode {
-  const dispatch = useStoreDispatch();
-  const connected = useStoreValue(
+  const dispatch = useAppDispatch();
+  const connected = useAppSelector(
     state => state.connection.kind === 'connected',
   );
   const dropped = repsDone > 0 && (!connected || reason === 'silence');
   return (
     <>
       {connected ? (
-        <Explainer icon="pause" {...WORDS[reason]}>
+        <StatusMessage icon="pause" {...LABELS[reason]}>
           <Button
             icon="play"
             label="Resume"
             onPress={() => dispatch(resumeSession())}
           />
-        </Explainer>
+        </StatusMessage>
       ) : (
         <Reconnect />
       )}
       <Button
-        kind="plain"
+        variant="secondary"
         label={dropped ? 'Save as aborted' : 'End session'}
         onPress={() => dispatch(endSession())}
       />
-      {dropped && <Button kind="danger" label="Discard" onPress={onDiscard} />}
-      <Words look="small" color="softText" centred>
+      {dropped && (
+        <Button variant="danger" label="Discard" onPress={onDiscard} />
+      )}
+      <AppText variant="small" color="softText" centered>
         {repsDone > 0
-          ? `${counted(repsDone, 'rep')} finished and kept so far.`
+          ? `${pluralize(repsDone, 'rep')} finished and kept so far.`
           : 'No rep is finished yet, so there is nothing to save.'}
-      </Words>
+      </AppText>
     </>
   );
 }

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Across } from '../../components/Across';
-import { type Glyph, Icon } from '../../components/Icon';
-import { Words } from '../../components/Words';
+import { HStack } from '../../components/HStack';
+import { type IconGlyph, Icon } from '../../components/Icon';
+import { AppText } from '../../components/AppText';
 import { latestFeedback, type RepFeedback } from '../../domain/repFeedback';
 import { type ColorName, colors } from '../../theme/colors';
 import { radius } from '../../theme/radius';
@@ -11,7 +11,10 @@ import type { TrainingState } from '../../types/training';
 
 const LONGEST_LARGE_VERDICT = 34;
 
-const MARKS: Record<RepFeedback['kind'], { name: Glyph; color: ColorName }> = {
+const MARKS: Record<
+  RepFeedback['kind'],
+  { name: IconGlyph; color: ColorName }
+> = {
   good: { name: 'check-circle', color: 'good' },
   partial: { name: 'arrow-up-circle', color: 'accent' },
   nothing: { name: 'minus-circle', color: 'text' },
@@ -25,10 +28,10 @@ export function RepBadge({ training }: { training: TrainingState }): ReactNode {
     ? MARKS[feedback.kind]
     : ({ name: 'wind', color: 'softText' } as const);
   return (
-    <Across style={styles.badge}>
+    <HStack style={styles.badge}>
       <Icon {...mark} size={26} />
-      <Words
-        look={
+      <AppText
+        variant={
           feedback && feedback.words.length <= LONGEST_LARGE_VERDICT
             ? 'heading'
             : 'strong'
@@ -37,8 +40,8 @@ export function RepBadge({ training }: { training: TrainingState }): ReactNode {
         fill
       >
         {feedback?.words ?? 'Keep breathing'}
-      </Words>
-    </Across>
+      </AppText>
+    </HStack>
   );
 }
 

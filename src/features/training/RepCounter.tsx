@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Across } from '../../components/Across';
-import { Words } from '../../components/Words';
+import { HStack } from '../../components/HStack';
+import { AppText } from '../../components/AppText';
 import { ROUTINES } from '../../constants/routines';
 import { colors } from '../../theme/colors';
 import { radius } from '../../theme/radius';
@@ -18,10 +18,10 @@ export function RepCounter({
   const current = lastHold === 'scored' ? reps.length : reps.length + 1;
   return (
     <View style={styles.counter}>
-      <Words look="heading">
+      <AppText variant="heading">
         Rep {current} of {planned}
-      </Words>
-      <Across style={styles.segments}>
+      </AppText>
+      <HStack style={styles.segments}>
         {Array.from({ length: planned }, (_, i) => (
           <View
             key={i}
@@ -32,7 +32,7 @@ export function RepCounter({
             ]}
           />
         ))}
-      </Across>
+      </HStack>
     </View>
   );
 }

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { Card } from '../../components/Card';
 import { Chips } from '../../components/Chips';
-import { Figures } from '../../components/Figures';
-import { Words } from '../../components/Words';
+import { StatRow } from '../../components/StatRow';
+import { AppText } from '../../components/AppText';
 import { REST_MS, ROUTINES } from '../../constants/routines';
 import type { Routine } from '../../types/records';
-import { seconds } from '../../utils/figures';
+import { formatSeconds } from '../../utils/format';
 
 const OPTIONS = [
   ['quick', 'Quick'],
@@ -22,10 +22,10 @@ export function RoutineChoice({ routine, onChoose }: Props): ReactNode {
   return (
     <Card title="Routine">
       {routine === 'test' ? (
-        <Words>
+        <AppText>
           Lift as strongly as you can each time, and hold it until you see
           Relax.
-        </Words>
+        </AppText>
       ) : (
         <Chips<Routine>
           label="Routine"
@@ -34,11 +34,11 @@ export function RoutineChoice({ routine, onChoose }: Props): ReactNode {
           onChoose={onChoose}
         />
       )}
-      <Figures
+      <StatRow
         values={{
           Reps: String(reps),
-          Hold: seconds(holdMs / 1000),
-          Rest: seconds(REST_MS / 1000),
+          Hold: formatSeconds(holdMs / 1000),
+          Rest: formatSeconds(REST_MS / 1000),
           About: `${Math.round((reps * (holdMs + REST_MS)) / 60_000)} min`,
         }}
       />

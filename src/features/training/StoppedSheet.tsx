@@ -1,16 +1,16 @@
 import { type ReactNode, useState } from 'react';
 import { Button } from '../../components/Button';
 import { Confirmation } from '../../components/ConfirmSheet';
-import { Explainer } from '../../components/Explainer';
+import { StatusMessage } from '../../components/StatusMessage';
 import { Sheet } from '../../components/Sheet';
-import { useStoreDispatch } from '../../hooks/useStore';
+import { useAppDispatch } from '../../hooks/useStore';
 import {
   discardSession,
   dismissSession,
   retrySave,
-} from '../../store/userCommands';
+} from '../../store/userThunks';
 import type { TrainingState } from '../../types/training';
-import { counted } from '../../utils/figures';
+import { pluralize } from '../../utils/format';
 import { PauseOptions } from './PauseOptions';
 
 function Content({
@@ -18,7 +18,7 @@ function Content({
 }: {
   training: TrainingState;
 }): ReactNode {
-  const dispatch = useStoreDispatch();
+  const dispatch = useAppDispatch();
   // In the same sheet, because iOS cannot show one over another.
   const [discarding, setDiscarding] = useState(false);
 
@@ -26,7 +26,7 @@ function Content({
     return (
       <Confirmation
         question="Discard this session?"
-        consequence={`Its ${counted(reps.length, 'finished rep')} will not be saved.`}
+        consequence={`Its ${pluralize(reps.length, 'finished rep')} will not be saved.`}
         confirmLabel="Discard session"
         onConfirm={() => dispatch(discardSession())}
         onClose={() => setDiscarding(false)}
@@ -44,28 +44,28 @@ function Content({
   }
   if (stage.kind === 'saveFailed') {
     return (
-      <Explainer
+      <StatusMessage
         icon="alert-circle"
         title="Not saved yet"
         message={`Free some space on the phone, then retry. (${stage.message})`}
       >
         <Button label="Retry" onPress={() => dispatch(retrySave())} />
         <Button
-          kind="danger"
+          variant="danger"
           label="Discard"
           onPress={() => setDiscarding(true)}
         />
-      </Explainer>
+      </StatusMessage>
     );
   }
   return (
-    <Explainer
+    <StatusMessage
       icon="info"
       title="Nothing to save"
       message="The session ended before its first rep was finished."
     >
       <Button label="OK" onPress={() => dispatch(dismissSession())} />
-    </Explainer>
+    </StatusMessage>
   );
 }
 

@@ -1,15 +1,15 @@
 import { type ReactNode, useEffect } from 'react';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { Explainer } from '../../components/Explainer';
+import { StatusMessage } from '../../components/StatusMessage';
 import { Notice } from '../../components/Notice';
 import { Sheet } from '../../components/Sheet';
 import { batteryVerdict } from '../../domain/battery';
-import { useStoreDispatch, useStoreValue } from '../../hooks/useStore';
+import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { selectBattery, selectDevice } from '../../store/selectors';
-import { connectTrainer } from '../../store/userCommands';
-import { AccessHelp } from '../device/AccessHelp';
-import { Reconnect } from '../device/Reconnect';
+import { connectTrainer } from '../../store/userThunks';
+import { AccessHelp } from '../trainer/AccessHelp';
+import { Reconnect } from '../trainer/Reconnect';
 
 interface Props {
   mayInterrupt: boolean;
@@ -25,10 +25,10 @@ export function TrainerGate({
   onGiveUp,
   children,
 }: Props): ReactNode {
-  const dispatch = useStoreDispatch();
-  const access = useStoreValue(state => state.access);
-  const paired = useStoreValue(selectDevice) !== null;
-  const battery = useStoreValue(selectBattery);
+  const dispatch = useAppDispatch();
+  const access = useAppSelector(state => state.access);
+  const paired = useAppSelector(selectDevice) !== null;
+  const battery = useAppSelector(selectBattery);
   const verdict = battery === null ? null : batteryVerdict(battery);
 
   useEffect(() => {
@@ -44,18 +44,18 @@ export function TrainerGate({
   }
   if (!paired) {
     return (
-      <Explainer
+      <StatusMessage
         icon="bluetooth"
         title="Pair your trainer first"
         message="You only need to do it once."
       >
         <Button label="Pair trainer" onPress={onPair} />
-      </Explainer>
+      </StatusMessage>
     );
   }
   if (verdict === 'block') {
     return (
-      <Explainer
+      <StatusMessage
         icon="battery-charging"
         title="Charge your trainer"
         message={`Its battery is at ${battery}%, too low for a session.`}
@@ -75,7 +75,7 @@ export function TrainerGate({
       {battery === null && mayInterrupt && (
         <Sheet label="Reconnect" onClose={onGiveUp}>
           <Reconnect />
-          <Button kind="plain" label="Not now" onPress={onGiveUp} />
+          <Button variant="secondary" label="Not now" onPress={onGiveUp} />
         </Sheet>
       )}
     </>

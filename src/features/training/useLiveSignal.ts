@@ -1,6 +1,6 @@
 import { useRef, useState, useSyncExternalStore } from 'react';
-import { useStoreDispatch } from '../../hooks/useStore';
-import { liveSignalSource } from '../../store/userCommands';
+import { useAppDispatch } from '../../hooks/useStore';
+import { liveSignalSource } from '../../store/userThunks';
 import type { LiveSignal } from '../../types/training';
 import type { Observable } from '../../utils/observable';
 
@@ -41,6 +41,6 @@ function beatOf({ nowMs }: LiveSignal): number {
 }
 
 function useSource(): Observable<LiveSignal> {
-  const dispatch = useStoreDispatch();
+  const dispatch = useAppDispatch();
   return useState(() => dispatch(liveSignalSource()))[0];
 }

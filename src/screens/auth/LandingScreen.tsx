@@ -3,20 +3,20 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Emblem } from '../../components/Emblem';
 import { Notice } from '../../components/Notice';
-import { Page } from '../../components/Page';
-import { Words } from '../../components/Words';
-import { useStoreValue } from '../../hooks/useStore';
+import { Screen } from '../../components/Screen';
+import { AppText } from '../../components/AppText';
+import { useAppSelector } from '../../hooks/useStore';
 import { spacing } from '../../theme/spacing';
-import type { StackProps } from '../../types/routes';
+import type { AppScreenProps } from '../../types/routes';
 
 export function LandingScreen({
   navigation,
-}: StackProps<'Landing'>): ReactNode {
-  const expired = useStoreValue(
+}: AppScreenProps<'Landing'>): ReactNode {
+  const expired = useAppSelector(
     ({ account }) => account.kind === 'signedIn' && account.expired,
   );
   return (
-    <Page
+    <Screen
       dock={
         <>
           {expired && (
@@ -30,7 +30,7 @@ export function LandingScreen({
             onPress={() => navigation.navigate('SignIn', { task: 'signIn' })}
           />
           <Button
-            kind="plain"
+            variant="secondary"
             label="Create account"
             onPress={() => navigation.navigate('SignIn', { task: 'signUp' })}
           />
@@ -39,14 +39,14 @@ export function LandingScreen({
     >
       <View style={styles.name}>
         <Emblem />
-        <Words look="giant" role="heading">
+        <AppText variant="giant" role="heading">
           Steady
-        </Words>
-        <Words color="softText" centred>
+        </AppText>
+        <AppText color="softText" centered>
           A few quiet minutes, every day.
-        </Words>
+        </AppText>
       </View>
-    </Page>
+    </Screen>
   );
 }
 

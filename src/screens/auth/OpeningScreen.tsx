@@ -1,22 +1,22 @@
 import type { ReactNode } from 'react';
-import { Explainer } from '../../components/Explainer';
-import { Page } from '../../components/Page';
-import { TaskButton } from '../../components/TaskButton';
-import { useStoreDispatch, useStoreValue } from '../../hooks/useStore';
-import { retryOpen, signOut } from '../../store/accountCommands';
+import { StatusMessage } from '../../components/StatusMessage';
+import { Screen } from '../../components/Screen';
+import { AsyncButton } from '../../components/AsyncButton';
+import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import { retryOpen, signOut } from '../../store/accountThunks';
 import { selectIsUnreachable } from '../../store/selectors';
-import { syncNow } from '../../store/userCommands';
+import { syncNow } from '../../store/userThunks';
 
 export function OpeningScreen(): ReactNode {
-  const dispatch = useStoreDispatch();
-  const openError = useStoreValue(state => state.openError);
-  const unreachable = useStoreValue(selectIsUnreachable);
+  const dispatch = useAppDispatch();
+  const openError = useAppSelector(state => state.openError);
+  const unreachable = useAppSelector(selectIsUnreachable);
   return (
-    <Page>
+    <Screen>
       {openError === null && !unreachable ? (
-        <Explainer icon="spinner" title="Opening Steady" />
+        <StatusMessage icon="spinner" title="Opening Steady" />
       ) : (
-        <Explainer
+        <StatusMessage
           icon="alert-circle"
           title="Could not open your account"
           message={
@@ -25,17 +25,17 @@ export function OpeningScreen(): ReactNode {
               : `Check that the phone has free space. (${openError})`
           }
         >
-          <TaskButton
+          <AsyncButton
             label="Retry"
-            task={() => dispatch(unreachable ? syncNow() : retryOpen())}
+            onPress={() => dispatch(unreachable ? syncNow() : retryOpen())}
           />
-          <TaskButton
-            kind="plain"
+          <AsyncButton
+            variant="secondary"
             label="Sign out"
-            task={() => dispatch(signOut())}
+            onPress={() => dispatch(signOut())}
           />
-        </Explainer>
+        </StatusMessage>
       )}
-    </Page>
+    </Screen>
   );
 }

@@ -1,11 +1,11 @@
 import { type ReactNode, useState } from 'react';
 import { Button } from '../../components/Button';
-import { Page } from '../../components/Page';
+import { Screen } from '../../components/Screen';
 import { CredentialsForm } from '../../features/account/CredentialsForm';
-import { useStoreValue } from '../../hooks/useStore';
+import { useAppSelector } from '../../hooks/useStore';
 import { selectEmail } from '../../store/selectors';
 import type { AccountTask } from '../../types/account';
-import type { StackProps } from '../../types/routes';
+import type { AppScreenProps } from '../../types/routes';
 
 const TITLES: Record<AccountTask, string> = {
   signIn: 'Welcome back',
@@ -16,29 +16,29 @@ const TITLES: Record<AccountTask, string> = {
 export function SignInScreen({
   navigation,
   route,
-}: StackProps<'SignIn'>): ReactNode {
+}: AppScreenProps<'SignIn'>): ReactNode {
   const { task } = route.params;
   const [typed, setTyped] = useState({
-    email: useStoreValue(selectEmail),
+    email: useAppSelector(selectEmail),
     emailAgain: '',
     password: '',
   });
   return (
-    <Page title={TITLES[task]} onBack={navigation.goBack}>
+    <Screen title={TITLES[task]} onBack={navigation.goBack}>
       <CredentialsForm key={task} task={task} typed={typed} onType={setTyped} />
       {task === 'signIn' ? (
         <Button
-          kind="link"
+          variant="link"
           label="Forgot your password?"
           onPress={() => navigation.setParams({ task: 'resetPassword' })}
         />
       ) : (
         <Button
-          kind="link"
+          variant="link"
           label="Sign in instead"
           onPress={() => navigation.setParams({ task: 'signIn' })}
         />
       )}
-    </Page>
+    </Screen>
   );
 }

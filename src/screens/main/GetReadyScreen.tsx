@@ -1,25 +1,25 @@
 import { useIsFocused } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { Card } from '../../components/Card';
-import { Page } from '../../components/Page';
-import { TaskButton } from '../../components/TaskButton';
-import { Words } from '../../components/Words';
+import { Screen } from '../../components/Screen';
+import { AsyncButton } from '../../components/AsyncButton';
+import { AppText } from '../../components/AppText';
 import { RoutineChoice } from '../../features/training/RoutineChoice';
 import { TrainerGate } from '../../features/training/TrainerGate';
-import { useStoreDispatch, useStoreValue } from '../../hooks/useStore';
+import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { selectCanStart, selectUsualRoutine } from '../../store/selectors';
-import { startSession } from '../../store/userCommands';
-import type { StackProps } from '../../types/routes';
+import { startSession } from '../../store/userThunks';
+import type { AppScreenProps } from '../../types/routes';
 
 export function GetReadyScreen({
   navigation,
   route,
-}: StackProps<'GetReady'>): ReactNode {
-  const dispatch = useStoreDispatch();
+}: AppScreenProps<'GetReady'>): ReactNode {
+  const dispatch = useAppDispatch();
   const isTest = route.params.type === 'test';
-  const usual = useStoreValue(selectUsualRoutine);
+  const usual = useAppSelector(selectUsualRoutine);
   const [routine, setRoutine] = useState(isTest ? 'test' : usual);
-  const canStart = useStoreValue(selectCanStart);
+  const canStart = useAppSelector(selectCanStart);
   // Otherwise the reconnect sheet could rise over the pairing screen.
   const focused = useIsFocused();
 
@@ -29,25 +29,25 @@ export function GetReadyScreen({
   }
 
   return (
-    <Page
+    <Screen
       kicker="Get ready"
       title={isTest ? 'Self-Test' : 'Training'}
       onBack={navigation.goBack}
-      dock={canStart && <TaskButton label="Ready" task={start} />}
+      dock={canStart && <AsyncButton label="Ready" onPress={start} />}
     >
       <TrainerGate
         mayInterrupt={focused}
-        onPair={() => navigation.navigate('PairDevice')}
+        onPair={() => navigation.navigate('PairTrainer')}
         onGiveUp={navigation.goBack}
       >
         <RoutineChoice routine={routine} onChoose={setRoutine} />
         <Card title="Before you start">
-          <Words look="strong">
+          <AppText variant="strong">
             Insert the trainer as its leaflet shows. Use the same position each
             time. Keep your hips still and relax: the first lift comes in 3 s.
-          </Words>
+          </AppText>
         </Card>
       </TrainerGate>
-    </Page>
+    </Screen>
   );
 }

@@ -1,19 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useCallback } from 'react';
 import { Button } from '../../components/Button';
-import { Explainer } from '../../components/Explainer';
-import { Page } from '../../components/Page';
+import { StatusMessage } from '../../components/StatusMessage';
+import { Screen } from '../../components/Screen';
 import { RestoreNotice } from '../../features/history/RestoreNotice';
 import { SessionList } from '../../features/history/SessionList';
-import { useStoreValue } from '../../hooks/useStore';
+import { useAppSelector } from '../../hooks/useStore';
 import { selectIsRestoring, selectSessions } from '../../store/selectors';
 
 const HEADING = { kicker: 'Your progress', title: 'History' };
 
 export function HistoryScreen(): ReactNode {
   const { navigate } = useNavigation();
-  const empty = useStoreValue(state => selectSessions(state).length === 0);
-  const restoring = useStoreValue(selectIsRestoring);
+  const empty = useAppSelector(state => selectSessions(state).length === 0);
+  const restoring = useAppSelector(selectIsRestoring);
   const open = useCallback(
     (id: string) => navigate('SessionDetail', { id }),
     [navigate],
@@ -21,26 +21,26 @@ export function HistoryScreen(): ReactNode {
 
   if (empty) {
     return (
-      <Page inTabs {...HEADING}>
+      <Screen inTabs {...HEADING}>
         {restoring ? (
           <RestoreNotice />
         ) : (
-          <Explainer
+          <StatusMessage
             icon="bar-chart-2"
             title="Your sessions will appear here"
             message="Start your first from Home."
           />
         )}
-      </Page>
+      </Screen>
     );
   }
   return (
-    <Page
+    <Screen
       inTabs
       {...HEADING}
       action={
         <Button
-          kind="plain"
+          variant="secondary"
           icon="eye"
           label="Share"
           onPress={() => navigate('Share')}
@@ -50,6 +50,6 @@ export function HistoryScreen(): ReactNode {
       {contentStyle => (
         <SessionList contentStyle={contentStyle} onOpen={open} />
       )}
-    </Page>
+    </Screen>
   );
 }

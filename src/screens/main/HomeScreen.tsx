@@ -2,16 +2,16 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { Figures } from '../../components/Figures';
-import { Page } from '../../components/Page';
-import { Words } from '../../components/Words';
-import { ConnectionChip } from '../../features/device/ConnectionChip';
+import { StatRow } from '../../components/StatRow';
+import { Screen } from '../../components/Screen';
+import { AppText } from '../../components/AppText';
 import { RecoveryNotice } from '../../features/history/RecoveryNotice';
 import { RestoreNotice } from '../../features/history/RestoreNotice';
 import { SessionSummary } from '../../features/history/SessionSummary';
 import { SessionTitle } from '../../features/history/SessionTitle';
 import { ReminderTrouble } from '../../features/settings/RemindersCard';
-import { useStoreValue } from '../../hooks/useStore';
+import { ConnectionChip } from '../../features/trainer/ConnectionChip';
+import { useAppSelector } from '../../hooks/useStore';
 import {
   selectDaysUntilTest,
   selectIsRestoring,
@@ -20,32 +20,32 @@ import {
   selectToday,
   selectWeekCount,
 } from '../../store/selectors';
-import { dayInWords } from '../../utils/dateWords';
-import { counted } from '../../utils/figures';
+import { pluralize } from '../../utils/format';
+import { formatDay } from '../../utils/formatDate';
 
 export function HomeScreen(): ReactNode {
   const { navigate } = useNavigation();
-  const today = useStoreValue(selectToday);
-  const nickname = useStoreValue(selectProfile)?.nickname;
-  const last = useStoreValue(state => selectSessions(state)[0]);
-  const weekCount = useStoreValue(selectWeekCount);
-  const daysUntilTest = useStoreValue(selectDaysUntilTest);
-  const restoring = useStoreValue(selectIsRestoring);
+  const today = useAppSelector(selectToday);
+  const nickname = useAppSelector(selectProfile)?.nickname;
+  const last = useAppSelector(state => selectSessions(state)[0]);
+  const weekCount = useAppSelector(selectWeekCount);
+  const daysUntilTest = useAppSelector(selectDaysUntilTest);
+  const restoring = useAppSelector(selectIsRestoring);
   return (
-    <Page
+    <Screen
       inTabs
-      kicker={dayInWords(today, today)}
+      kicker={formatDay(today, today)}
       title={nickname ? `Hello, ${nickname}` : 'Hello'}
     >
       <ConnectionChip />
       <RecoveryNotice />
       <RestoreNotice />
       <Card>
-        <Figures
+        <StatRow
           values={{
             'Sessions this week': String(weekCount),
             'Next Self-Test': daysUntilTest
-              ? `In ${counted(daysUntilTest, 'day')}`
+              ? `In ${pluralize(daysUntilTest, 'day')}`
               : 'Due now',
           }}
         />
@@ -56,7 +56,7 @@ export function HomeScreen(): ReactNode {
         onPress={() => navigate('GetReady', { type: 'training' })}
       />
       <Button
-        kind="plain"
+        variant="secondary"
         icon="target"
         label="Self-Test"
         onPress={() => navigate('GetReady', { type: 'test' })}
@@ -72,11 +72,11 @@ export function HomeScreen(): ReactNode {
       )}
       {!last && !restoring && (
         <Card>
-          <Words look="strong" centred>
+          <AppText variant="strong" centered>
             No sessions yet – start your first
-          </Words>
+          </AppText>
           <Button
-            kind="link"
+            variant="link"
             icon="book-open"
             label="Learn the lift"
             onPress={() => navigate('Tabs', { screen: 'Learn' })}
@@ -84,9 +84,9 @@ export function HomeScreen(): ReactNode {
         </Card>
       )}
       <ReminderTrouble />
-      <Words look="small" color="faintText" centred>
+      <AppText variant="small" color="faintText" centered>
         Follow your prescriber’s plan.
-      </Words>
-    </Page>
+      </AppText>
+    </Screen>
   );
 }

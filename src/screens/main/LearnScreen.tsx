@@ -1,13 +1,13 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { Across } from '../../components/Across';
+import { HStack } from '../../components/HStack';
 import { Card } from '../../components/Card';
-import { type Glyph, Icon } from '../../components/Icon';
-import { Page } from '../../components/Page';
-import { Words } from '../../components/Words';
+import { type IconGlyph, Icon } from '../../components/Icon';
+import { Screen } from '../../components/Screen';
+import { AppText } from '../../components/AppText';
 import { LiftIllustration } from '../../features/learn/LiftIllustration';
 
-const STEPS: [Glyph, string][] = [
+const STEPS: [IconGlyph, string][] = [
   [
     'arrow-up',
     'Squeeze as if holding back wind and urine, and draw the muscles up and in. Do not push down.',
@@ -24,29 +24,29 @@ const STEPS: [Glyph, string][] = [
 
 export function LearnScreen(): ReactNode {
   return (
-    <Page inTabs kicker="Learn" title="Lift up and in">
+    <Screen inTabs kicker="Learn" title="Lift up and in">
       <Card>
         <LiftIllustration playing={useIsFocused()} />
-        <Words look="small" color="softText">
+        <AppText variant="small" color="softText">
           The pelvic floor is a sling of muscle across the base of the pelvis. A
           lift raises it. Bearing down does the opposite.
-        </Words>
+        </AppText>
       </Card>
       <Card title="How to do it">
-        {STEPS.map(([icon, words]) => (
-          <Across key={icon}>
+        {STEPS.map(([icon, text]) => (
+          <HStack key={icon}>
             <Icon name={icon} color="accent" />
-            <Words fill>{words}</Words>
-          </Across>
+            <AppText fill>{text}</AppText>
+          </HStack>
         ))}
       </Card>
       <Card>
-        <Words look="strong">More materials on the website</Words>
-        <Words color="softText">
+        <AppText variant="strong">More materials on the website</AppText>
+        <AppText color="softText">
           The companion website has further guides, and shows the same sessions
           as this app.
-        </Words>
+        </AppText>
       </Card>
-    </Page>
+    </Screen>
   );
 }

@@ -1,9 +1,9 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { type ReactNode, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Across } from '../../components/Across';
+import { HStack } from '../../components/HStack';
 import { BackButton } from '../../components/BackButton';
-import { Page } from '../../components/Page';
+import { Screen } from '../../components/Screen';
 import { gaugeRange } from '../../domain/charts/liftRange';
 import { CueBanner } from '../../features/training/CueBanner';
 import { LiftGauge } from '../../features/training/LiftGauge';
@@ -12,16 +12,16 @@ import { LiveLine } from '../../features/training/LiveLine';
 import { RepBadge } from '../../features/training/RepBadge';
 import { RepCounter } from '../../features/training/RepCounter';
 import { StoppedSheet } from '../../features/training/StoppedSheet';
-import { useStoreDispatch, useStoreValue } from '../../hooks/useStore';
+import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { selectSessions } from '../../store/selectors';
-import { dismissSession, pauseSession } from '../../store/userCommands';
+import { dismissSession, pauseSession } from '../../store/userThunks';
 import { spacing } from '../../theme/spacing';
-import type { StackProps } from '../../types/routes';
+import type { AppScreenProps } from '../../types/routes';
 
-export function LiveScreen({ navigation }: StackProps<'Live'>): ReactNode {
-  const dispatch = useStoreDispatch();
-  const training = useStoreValue(state => state.training);
-  const sessions = useStoreValue(selectSessions);
+export function LiveScreen({ navigation }: AppScreenProps<'Live'>): ReactNode {
+  const dispatch = useAppDispatch();
+  const training = useAppSelector(state => state.training);
+  const sessions = useAppSelector(selectSessions);
   const [range] = useState(() => gaugeRange(sessions));
   const savedId =
     training?.stage.kind === 'saved' ? training.stage.sessionId : null;
@@ -39,19 +39,19 @@ export function LiveScreen({ navigation }: StackProps<'Live'>): ReactNode {
 
   if (gone) return null;
   return (
-    <Page dock={<LiveControls training={training} />}>
+    <Screen dock={<LiveControls training={training} />}>
       <View style={styles.stack}>
-        <Across>
+        <HStack>
           <BackButton onPress={navigation.goBack} />
           <RepCounter training={training} />
-        </Across>
+        </HStack>
         <CueBanner stage={training.stage} />
         <LiftGauge range={range} />
         <LiveLine range={range} />
         <RepBadge training={training} />
       </View>
       <StoppedSheet training={training} />
-    </Page>
+    </Screen>
   );
 }
 

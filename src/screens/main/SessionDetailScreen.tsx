@@ -1,10 +1,10 @@
 import { type ReactNode, useState } from 'react';
-import { Across } from '../../components/Across';
+import { HStack } from '../../components/HStack';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { Explainer } from '../../components/Explainer';
-import { Figures } from '../../components/Figures';
-import { Page } from '../../components/Page';
+import { StatusMessage } from '../../components/StatusMessage';
+import { StatRow } from '../../components/StatRow';
+import { Screen } from '../../components/Screen';
 import { SessionCurve } from '../../features/charts/SessionCurve';
 import { DeleteSessionSheet } from '../../features/history/DeleteSessionSheet';
 import { NoteField } from '../../features/history/NoteField';
@@ -12,51 +12,55 @@ import { RepTable } from '../../features/history/RepTable';
 import { SessionSummary } from '../../features/history/SessionSummary';
 import { SessionTitle } from '../../features/history/SessionTitle';
 import { TestComparison } from '../../features/history/TestComparison';
-import { useStoreValue } from '../../hooks/useStore';
+import { useAppSelector } from '../../hooks/useStore';
 import { selectSessions } from '../../store/selectors';
-import type { StackProps } from '../../types/routes';
-import { degrees, minutesAndSeconds, seconds } from '../../utils/figures';
+import type { AppScreenProps } from '../../types/routes';
+import {
+  formatDegrees,
+  formatDuration,
+  formatSeconds,
+} from '../../utils/format';
 
 export function SessionDetailScreen({
   navigation,
   route,
-}: StackProps<'SessionDetail'>): ReactNode {
+}: AppScreenProps<'SessionDetail'>): ReactNode {
   const { id } = route.params;
-  const session = useStoreValue(state =>
+  const session = useAppSelector(state =>
     selectSessions(state).find(candidate => candidate.id === id),
   );
   const [deleting, setDeleting] = useState(false);
 
   if (!session) {
     return (
-      <Page title="Session" onBack={navigation.goBack}>
-        <Explainer icon="trash-2" title="This session has been deleted" />
-      </Page>
+      <Screen title="Session" onBack={navigation.goBack}>
+        <StatusMessage icon="trash-2" title="This session has been deleted" />
+      </Screen>
     );
   }
   return (
-    <Page title="Session" onBack={navigation.goBack}>
+    <Screen title="Session" onBack={navigation.goBack}>
       <Card>
         <SessionTitle session={session} />
         <SessionSummary session={session} />
       </Card>
       {session.type === 'test' && <TestComparison test={session} />}
       <Card>
-        <Figures
+        <StatRow
           values={{
-            'Peak lift': degrees(session.maxPeakDeg),
-            'Best hold': seconds(session.bestHoldSec),
-            Duration: minutesAndSeconds(session.durationSec),
+            'Peak lift': formatDegrees(session.maxPeakDeg),
+            'Best hold': formatSeconds(session.bestHoldSec),
+            Duration: formatDuration(session.durationSec),
           }}
         />
       </Card>
       <SessionCurve id={id} reps={session.reps} routine={session.routine} />
       <RepTable reps={session.reps} />
       <NoteField session={session} />
-      <Across>
+      <HStack>
         <Button
           fill
-          kind="danger"
+          variant="danger"
           icon="trash-2"
           label="Delete"
           onPress={() => setDeleting(true)}
@@ -67,7 +71,7 @@ export function SessionDetailScreen({
           label="Share"
           onPress={() => navigation.navigate('Share')}
         />
-      </Across>
+      </HStack>
       {deleting && (
         <DeleteSessionSheet
           id={id}
@@ -75,6 +79,6 @@ export function SessionDetailScreen({
           onDeleted={navigation.goBack}
         />
       )}
-    </Page>
+    </Screen>
   );
 }

@@ -1,19 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { Page } from '../../components/Page';
+import { Screen } from '../../components/Screen';
 import { AccountCard } from '../../features/settings/AccountCard';
-import { DeviceCard } from '../../features/settings/DeviceCard';
+import { TrainerCard } from '../../features/settings/TrainerCard';
 import { RemindersCard } from '../../features/settings/RemindersCard';
 import { SyncCard } from '../../features/settings/SyncCard';
 
 export function SettingsScreen(): ReactNode {
   const { navigate } = useNavigation();
   return (
-    <Page inTabs kicker="Steady" title="Settings">
-      <DeviceCard onPair={() => navigate('PairDevice')} />
+    <Screen inTabs kicker="Steady" title="Settings">
+      <TrainerCard onPair={() => navigate('PairTrainer')} />
       <RemindersCard />
       <SyncCard />
       <AccountCard />
-    </Page>
+    </Screen>
   );
 }

@@ -1,17 +1,19 @@
 import { type ReactNode, useState } from 'react';
 import { Button } from '../../components/Button';
 import { Chips } from '../../components/Chips';
-import { Page } from '../../components/Page';
+import { Screen } from '../../components/Screen';
 import { ClinicianReport } from '../../features/history/ClinicianReport';
 import { RestoreNotice } from '../../features/history/RestoreNotice';
-import type { StackProps } from '../../types/routes';
+import type { AppScreenProps } from '../../types/routes';
 
 const RANGES = [4, 12, 26].map(weeks => [weeks, `${weeks} weeks`] as const);
 
-export function ShareScreen({ navigation }: StackProps<'Share'>): ReactNode {
+export function ShareScreen({
+  navigation,
+}: AppScreenProps<'Share'>): ReactNode {
   const [weeks, setWeeks] = useState(12);
   return (
-    <Page
+    <Screen
       kicker="Read only"
       title="Progress summary"
       dock={<Button large label="Done" onPress={navigation.goBack} />}
@@ -24,6 +26,6 @@ export function ShareScreen({ navigation }: StackProps<'Share'>): ReactNode {
       />
       <RestoreNotice />
       <ClinicianReport weeks={weeks} />
-    </Page>
+    </Screen>
   );
 }

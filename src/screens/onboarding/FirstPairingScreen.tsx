@@ -1,23 +1,23 @@
 import { type ReactNode, useCallback } from 'react';
 import { Button } from '../../components/Button';
-import { Page } from '../../components/Page';
-import { PairingSteps } from '../../features/device/PairingSteps';
-import { useStoreDispatch } from '../../hooks/useStore';
+import { Screen } from '../../components/Screen';
+import { PairingSteps } from '../../features/trainer/PairingSteps';
+import { useAppDispatch } from '../../hooks/useStore';
 import { firstPairing } from '../../store/slices';
 
 export function FirstPairingScreen(): ReactNode {
-  const dispatch = useStoreDispatch();
+  const dispatch = useAppDispatch();
   const moveOn = useCallback(
     () => dispatch(firstPairing.actions.passed()),
     [dispatch],
   );
   return (
-    <Page
+    <Screen
       kicker="Step 2 of 2"
       title="Pair your trainer"
-      dock={<Button kind="link" label="Pair later" onPress={moveOn} />}
+      dock={<Button variant="link" label="Pair later" onPress={moveOn} />}
     >
       <PairingSteps onPaired={moveOn} />
-    </Page>
+    </Screen>
   );
 }

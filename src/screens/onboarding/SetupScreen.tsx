@@ -1,18 +1,18 @@
 import { type ReactNode, useState } from 'react';
 import { Card } from '../../components/Card';
-import { Page } from '../../components/Page';
-import { TaskButton } from '../../components/TaskButton';
+import { Screen } from '../../components/Screen';
+import { AsyncButton } from '../../components/AsyncButton';
 import { TextField } from '../../components/TextField';
-import { Words } from '../../components/Words';
+import { AppText } from '../../components/AppText';
 import { NICKNAME_MAX_LENGTH } from '../../constants/limits';
 import { DEFAULT_PREFERENCES } from '../../constants/preferences';
 import { reminderText } from '../../domain/reminderPlan';
 import { ReminderRows } from '../../features/settings/ReminderRows';
-import { useStoreDispatch } from '../../hooks/useStore';
-import { finishSetup } from '../../store/userCommands';
+import { useAppDispatch } from '../../hooks/useStore';
+import { finishSetup } from '../../store/userThunks';
 
 export function SetupScreen(): ReactNode {
-  const dispatch = useStoreDispatch();
+  const dispatch = useAppDispatch();
   const [nickname, setNickname] = useState('');
   const [reminderTime, setReminderTime] = useState(
     DEFAULT_PREFERENCES.reminderTime,
@@ -23,13 +23,13 @@ export function SetupScreen(): ReactNode {
     reminderTime,
   };
   return (
-    <Page
+    <Screen
       kicker="Step 1 of 2"
       title="Make it yours"
       dock={
-        <TaskButton
+        <AsyncButton
           label="Continue"
-          task={() => dispatch(finishSetup(preferences))}
+          onPress={() => dispatch(finishSetup(preferences))}
         />
       }
     >
@@ -44,10 +44,10 @@ export function SetupScreen(): ReactNode {
       />
       <Card>
         <ReminderRows time={reminderTime} onChange={setReminderTime} />
-        <Words look="small" color="softText">
+        <AppText variant="small" color="softText">
           It will say only “{reminderText(preferences.discreetNotifications)}”.
-        </Words>
+        </AppText>
       </Card>
-    </Page>
+    </Screen>
   );
 }

@@ -8,9 +8,9 @@ async function prefer(changes) {
 }
 
 async function returnAfter(ms) {
-  phone.host.presence.set('background');
+  phone.host.appState.set('background');
   await phone.clock.advance(ms);
-  phone.host.presence.set('active');
+  phone.host.appState.set('active');
   await phone.clock.advance(0);
 }
 

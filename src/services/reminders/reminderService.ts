@@ -1,7 +1,7 @@
 import { planReminders, type ReminderPlan } from '../../domain/reminderPlan';
 import type { RecordService } from '../../types/records';
 import type { ReminderService, ReminderStatus } from '../../types/reminders';
-import type { Clock, Presence } from '../../types/system';
+import type { Clock, AppStatus } from '../../types/system';
 import { type Observable, observable } from '../../utils/observable';
 import { serialQueue } from '../../utils/serialQueue';
 
@@ -15,12 +15,12 @@ export interface Notifier {
 
 interface Parts {
   clock: Clock;
-  presence: Observable<Presence>;
+  appState: Observable<AppStatus>;
   notifier: Notifier;
 }
 
 export function createReminderService(
-  { clock, presence, notifier }: Parts,
+  { clock, appState, notifier }: Parts,
   { snapshot }: RecordService,
 ): ReminderService {
   const status = observable<ReminderStatus>('off');
@@ -62,7 +62,7 @@ export function createReminderService(
       if (changed) renew(true);
     }),
     // No prompt here: on Android a prompt is itself a trip out of the foreground.
-    presence.subscribe(now => now === 'active' && renew(false)),
+    appState.subscribe(now => now === 'active' && renew(false)),
   ];
   renew(true);
 

@@ -1,6 +1,6 @@
 import {
   aSession,
-  factsOf,
+  infoOf,
   someSamples,
   testPhone,
 } from '../../../testing/testPhone';
@@ -83,7 +83,7 @@ test('a refused change names its cause and alters nothing', async () => {
 });
 
 test('another account sees nothing of hers', async () => {
-  await records.pairDevice(factsOf(phone.trainer));
+  await records.pairDevice(infoOf(phone.trainer));
   await reopen('someone-else');
   expect(records.snapshot.get()).toMatchObject({ sessions: [], device: null });
 });

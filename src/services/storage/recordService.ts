@@ -10,7 +10,7 @@ import {
 } from '../../domain/records/schema';
 import type {
   AnyRecord,
-  DeviceFacts,
+  TrainerInfo,
   OwnedRecord,
   RecordPath,
   RecordService,
@@ -82,13 +82,13 @@ export function createRecordService(
         ];
       }),
 
-    pairDevice: facts =>
+    pairDevice: info =>
       table.change(() => {
         const id = uuid.v4();
         return [
           ...forgetPaired(),
           edit(`devices/${id}`, {
-            ...facts,
+            ...info,
             id,
             pairedAt: clock.now(),
             state: 'paired',
@@ -99,7 +99,7 @@ export function createRecordService(
     updateDevice: changes =>
       table.change(() => {
         const [device] = index.pairedDevices;
-        const fields = Object.keys(changes) as (keyof DeviceFacts)[];
+        const fields = Object.keys(changes) as (keyof TrainerInfo)[];
         if (
           !device ||
           fields.every(field => changes[field] === device[field])

@@ -3,7 +3,7 @@ import {
   overwriteFields,
   serverDocuments,
 } from '../../../testing/emulatorAdmin';
-import { aSession, factsOf, someSamples } from '../../../testing/testPhone';
+import { aSession, infoOf, someSamples } from '../../../testing/testPhone';
 
 const MINUTE = 60_000;
 const DAY = 86_400_000;
@@ -98,7 +98,7 @@ test('a note and a delete go as updates, without the samples', async () => {
 
 test('an edit is sent if she leaves the app straight after it', async () => {
   await save(a, 's');
-  a.host.presence.set('background');
+  a.host.appState.set('background');
   await a.rested();
   expect(await serverDocuments(uid, 'sessions')).toHaveLength(1);
 });
@@ -175,7 +175,7 @@ test('a hanging request is given up after 15 s, and its late write undoes nothin
 test('offline it retries after 30 s, 2 min and 10 min, fails, and recovers with the network', async () => {
   const tries = [];
   a.host.online.set(false);
-  a.network = () => networks.down(tries.push(a.clock.monotonic() / 1000));
+  a.network = () => networks.down(tries.push(a.clock.uptime() / 1000));
   await save(a, 's');
   await a.syncNow();
   await a.clock.advance(749_000);
@@ -272,9 +272,9 @@ test('of two pairings the later stays, and a battery reading does not undo Forge
         device.state,
       ]),
     );
-  await a.records.pairDevice({ ...factsOf(a.trainer), serial: 'old' });
+  await a.records.pairDevice({ ...infoOf(a.trainer), serial: 'old' });
   b.clockErrorMs = MINUTE;
-  await b.records.pairDevice({ ...factsOf(b.trainer), serial: 'new' });
+  await b.records.pairDevice({ ...infoOf(b.trainer), serial: 'new' });
   await syncInTurn(a, b, b, a);
   expect(await states()).toEqual({ old: 'forgotten', new: 'paired' });
 

@@ -1,7 +1,7 @@
 import { COLLECTIONS } from '../../domain/records/schema';
 import type { RecordService } from '../../types/records';
 import type { SyncService, SyncStatus } from '../../types/sync';
-import type { Cancel, Clock, Presence } from '../../types/system';
+import type { Cancel, Clock, AppStatus } from '../../types/system';
 import { withDeadline } from '../../utils/deadline';
 import { type Observable, observable } from '../../utils/observable';
 import type { RecordTable } from '../storage/recordTable';
@@ -18,7 +18,7 @@ const EDIT_SETTLE_MS = 800;
 
 interface Parts {
   clock: Clock;
-  presence: Observable<Presence>;
+  appState: Observable<AppStatus>;
   online: Observable<boolean>;
   table: RecordTable;
   records: RecordService;
@@ -28,7 +28,7 @@ interface Parts {
 
 export function createSyncService({
   clock,
-  presence,
+  appState,
   online,
   table,
   records,
@@ -110,7 +110,7 @@ export function createSyncService({
   const subscriptions = [
     journal.subscribe(() => status.set(describe(status.get().activity))),
     // On leaving too, because Android stops the timer that would send her last edit.
-    presence.subscribe(
+    appState.subscribe(
       now => (now === 'active' || table.index.unsent.size > 0) && syncNow(),
     ),
     online.subscribe(isOnline => isOnline && syncNow()),

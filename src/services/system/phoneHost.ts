@@ -9,7 +9,7 @@ import { createBleLink } from '../trainer/bleLink';
 import { phonePermissions } from '../trainer/phonePermissions';
 import { createStandInLink } from '../trainer/standIn/standInLink';
 import { StandInTrainer } from '../trainer/standIn/standInTrainer';
-import { watchPresence } from './appPresence';
+import { watchAppState } from './appState';
 import { systemClock } from './systemClock';
 
 function watchNetwork(): Observable<boolean> {
@@ -32,7 +32,7 @@ function buzz(times: number): void {
   );
 }
 
-function standInRadio(): Pick<Host, 'link' | 'onCue'> {
+function standInTrainer(): Pick<Host, 'link' | 'onCue'> {
   const trainer = new StandInTrainer(systemClock);
   return {
     link: createStandInLink(systemClock, [trainer]),
@@ -43,15 +43,15 @@ function standInRadio(): Pick<Host, 'link' | 'onCue'> {
 export function createPhoneHost(withStandIn: boolean): Host {
   return {
     clock: systemClock,
-    presence: watchPresence(),
+    appState: watchAppState(),
     online: watchNetwork(),
     openStorage: createAsyncStorage,
-    ...(withStandIn ? standInRadio() : { link: createBleLink(systemClock) }),
+    ...(withStandIn ? standInTrainer() : { link: createBleLink(systemClock) }),
     permissions: phonePermissions,
     notifier: phoneNotifier,
     alerts: {
       buzz,
-      announce: words => AccessibilityInfo.announceForAccessibility(words),
+      announce: text => AccessibilityInfo.announceForAccessibility(text),
     },
     // Android refuses while it has no window, and then there is no screen to keep awake.
     keepAwake: awake =>

@@ -1,5 +1,5 @@
 import { dayOf } from '../../domain/progress/calendar';
-import type { Cancel, Clock, Presence, Stoppable } from '../../types/system';
+import type { Cancel, Clock, AppStatus, Stoppable } from '../../types/system';
 import { type Observable, observable } from '../../utils/observable';
 
 const MINUTE_MS = 60_000;
@@ -7,7 +7,7 @@ const MINUTE_MS = 60_000;
 /** Her calendar day. Looking each minute catches midnight and a new time zone alike. */
 export function watchToday(
   clock: Clock,
-  presence: Observable<Presence>,
+  appState: Observable<AppStatus>,
 ): Observable<string> & Stoppable {
   const today = observable('');
   let cancel: Cancel | undefined;
@@ -17,7 +17,7 @@ export function watchToday(
     cancel?.();
     cancel = clock.after(MINUTE_MS - (clock.now() % MINUTE_MS), look);
   }
-  const unsubscribe = presence.subscribe(look);
+  const unsubscribe = appState.subscribe(look);
   look();
 
   return {

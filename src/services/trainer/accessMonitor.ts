@@ -1,23 +1,27 @@
-import type { Cancel, Presence, Stoppable } from '../../types/system';
-import type { RadioAccess, RadioProblem } from '../../types/trainer';
+import type { Cancel, AppStatus, Stoppable } from '../../types/system';
+import type { BluetoothAccess, BluetoothProblem } from '../../types/trainer';
 import { type Observable, observable } from '../../utils/observable';
-import type { Permission, RadioPermissions, TrainerLink } from './trainerLink';
+import type {
+  Permission,
+  BluetoothPermissions,
+  TrainerLink,
+} from './trainerLink';
 
 export interface AccessMonitor extends Stoppable {
-  state: Observable<RadioAccess>;
+  state: Observable<BluetoothAccess>;
   request: () => Promise<void>;
   recheck: () => Promise<void>;
   /** For what only a scan can find out, such as Location being off. */
-  report: (problem: RadioProblem) => void;
+  report: (problem: BluetoothProblem) => void;
 }
 
-/** Joins the permission and the radio's state into one answer to "can we use it?". */
+/** Joins the permission and Bluetooth's state into one answer to "can we use it?". */
 export function monitorAccess(
   link: TrainerLink,
-  permissions: RadioPermissions,
-  presence: Observable<Presence>,
+  permissions: BluetoothPermissions,
+  appState: Observable<AppStatus>,
 ): AccessMonitor {
-  const state = observable<RadioAccess>('checking');
+  const state = observable<BluetoothAccess>('checking');
   let stopWatching: Cancel | null = null;
   let refused = false;
   let stopped = false;
@@ -26,7 +30,7 @@ export function monitorAccess(
     stopWatching?.();
     stopWatching = null;
     if (stopped) return;
-    if (permission === 'granted') stopWatching = link.watchRadio(state.set);
+    if (permission === 'granted') stopWatching = link.watchBluetooth(state.set);
     // Android's check cannot tell a refusal from a question never asked.
     else state.set(refused ? 'denied' : permission);
   }
@@ -34,7 +38,7 @@ export function monitorAccess(
   // If the system cannot answer, its settings are still her way forward.
   const recheck = (): Promise<void> =>
     permissions.check().then(apply, () => apply('denied'));
-  const stopPresence = presence.subscribe(now => now === 'active' && recheck());
+  const stopAppState = appState.subscribe(now => now === 'active' && recheck());
   recheck();
 
   return {
@@ -48,7 +52,7 @@ export function monitorAccess(
     },
     stop() {
       stopped = true;
-      stopPresence();
+      stopAppState();
       stopWatching?.();
     },
   };

@@ -9,7 +9,7 @@ import {
 } from 'react-native-ble-plx';
 import { CHARACTERISTICS, TRAINER_SERVICE } from '../../domain/protocol';
 import type { Clock } from '../../types/system';
-import type { RadioAccess, RadioProblem } from '../../types/trainer';
+import type { BluetoothAccess, BluetoothProblem } from '../../types/trainer';
 import { withDeadline } from '../../utils/deadline';
 import {
   ATTEMPT_MS,
@@ -20,19 +20,19 @@ import {
 const RELEASE_WAIT_MS = 1000;
 const MAC_ADDRESS = /^([0-9A-F]{2}:){5}[0-9A-F]{2}$/;
 
-const ACCESS_BY_STATE: Record<State, RadioAccess> = {
+const ACCESS_BY_STATE: Record<State, BluetoothAccess> = {
   Unknown: 'checking',
   Resetting: 'checking',
   Unsupported: 'unsupported',
   Unauthorized: 'denied',
-  PoweredOff: 'radioOff',
+  PoweredOff: 'bluetoothOff',
   PoweredOn: 'ready',
 };
 
-const PROBLEM_BY_CODE: Partial<Record<BleErrorCode, RadioProblem>> = {
+const PROBLEM_BY_CODE: Partial<Record<BleErrorCode, BluetoothProblem>> = {
   [BleErrorCode.BluetoothUnsupported]: 'unsupported',
   [BleErrorCode.BluetoothUnauthorized]: 'denied',
-  [BleErrorCode.BluetoothPoweredOff]: 'radioOff',
+  [BleErrorCode.BluetoothPoweredOff]: 'bluetoothOff',
   [BleErrorCode.LocationServicesDisabled]: 'locationOff',
 };
 
@@ -74,7 +74,7 @@ export function createBleLink(clock: Clock): TrainerLink {
   }
 
   return {
-    watchRadio(listener) {
+    watchBluetooth(listener) {
       const subscription = manager().onStateChange(
         state => listener(ACCESS_BY_STATE[state]),
         true,
@@ -106,7 +106,7 @@ export function createBleLink(clock: Clock): TrainerLink {
       return () => {
         if (!scanning) return;
         scanning = false;
-        // This fails only when the radio is off, which has ended the scan already.
+        // This fails only when Bluetooth is off, which has ended the scan already.
         Promise.allSettled([manager().stopDeviceScan()]);
       };
     },

@@ -1,5 +1,5 @@
 import { decodeFrame } from '../../domain/protocol';
-import type { DeviceFacts } from '../../types/records';
+import type { TrainerInfo } from '../../types/records';
 import type { Cancel, Clock } from '../../types/system';
 import type { Frame } from '../../types/trainer';
 import {
@@ -8,7 +8,7 @@ import {
   type TrainerLink,
 } from './trainerLink';
 
-export interface Radio {
+export interface LinkContext {
   link: TrainerLink;
   clock: Clock;
 }
@@ -19,7 +19,7 @@ export type ChannelEnd = 'unreachable' | 'stranger' | 'dropped';
 export interface ChannelListener {
   /** With a serial, any other trainer is turned away before its first frame. */
   serial?: string;
-  onOpen: (facts: Omit<DeviceFacts, 'name'>) => void;
+  onOpen: (info: Omit<TrainerInfo, 'name'>) => void;
   /** Null stands for a damaged frame. */
   onFrame?: (frame: Frame | null) => void;
   onEnd: (end: ChannelEnd) => void;
@@ -27,7 +27,7 @@ export interface ChannelListener {
 
 /** One attempt to reach a trainer. It is open from its first valid frame. */
 export function openChannel(
-  { link, clock }: Radio,
+  { link, clock }: LinkContext,
   bleId: string,
   listener: ChannelListener,
 ): Cancel {

@@ -1,21 +1,21 @@
 import { CONNECT_ATTEMPTS, SILENCE_MS } from '../../constants/limits';
-import type { DeviceFacts, RecordService } from '../../types/records';
+import type { TrainerInfo, RecordService } from '../../types/records';
 import type { Cancel } from '../../types/system';
 import type { Connection, Frame } from '../../types/trainer';
 import { observable } from '../../utils/observable';
 import type { AccessMonitor } from './accessMonitor';
-import { type ChannelListener, openChannel, type Radio } from './channel';
+import { type ChannelListener, openChannel, type LinkContext } from './channel';
 import { searchBySerial } from './serialSearch';
 
 const RETRY_WAIT_MS = 1000;
 
-type Target = Pick<DeviceFacts, 'bleId' | 'serial'>;
+type Target = Pick<TrainerInfo, 'bleId' | 'serial'>;
 
 /** Holds the connection to her trainer, and wins it back when it goes silent. */
 export class ConnectionKeeper {
   readonly state = observable<Connection>({ kind: 'idle' });
   readonly frames = observable<Frame | null>(null);
-  private readonly radio: Radio;
+  private readonly context: LinkContext;
   private readonly records: RecordService;
   private readonly access: AccessMonitor;
   private target: Target | null = null;
@@ -23,11 +23,15 @@ export class ConnectionKeeper {
   private cancelWork: Cancel | null = null;
   private cancelSilenceWatch: Cancel | null = null;
   private maySearch = false;
-  private heardAt = 0;
+  private heardUptime = 0;
   private damagedFrames = 0;
 
-  constructor(radio: Radio, records: RecordService, access: AccessMonitor) {
-    this.radio = radio;
+  constructor(
+    context: LinkContext,
+    records: RecordService,
+    access: AccessMonitor,
+  ) {
+    this.context = context;
     this.records = records;
     this.access = access;
   }
@@ -61,7 +65,7 @@ export class ConnectionKeeper {
       if (this.maySearch) this.search();
       else if (attempt === CONNECT_ATTEMPTS) this.fail();
       else {
-        this.cancelWork = this.radio.clock.after(RETRY_WAIT_MS, () =>
+        this.cancelWork = this.context.clock.after(RETRY_WAIT_MS, () =>
           this.attempt(attempt + 1),
         );
       }
@@ -72,7 +76,7 @@ export class ConnectionKeeper {
   private open(onFailure: () => void): void {
     if (this.target) {
       this.cancelWork = openChannel(
-        this.radio,
+        this.context,
         this.target.bleId,
         this.listener(onFailure),
       );
@@ -81,7 +85,7 @@ export class ConnectionKeeper {
 
   private search(): void {
     this.cancelWork = searchBySerial(
-      this.radio,
+      this.context,
       this.listener(() => this.fail()),
       this.access.report,
     );
@@ -97,7 +101,7 @@ export class ConnectionKeeper {
   /** A drop mended within the silence limit does not pause her session. */
   private reopenQuietly(): void {
     this.open(() => {
-      this.cancelWork = this.radio.clock.after(RETRY_WAIT_MS, () =>
+      this.cancelWork = this.context.clock.after(RETRY_WAIT_MS, () =>
         this.reopenQuietly(),
       );
     });
@@ -106,11 +110,11 @@ export class ConnectionKeeper {
   private listener(onFailure: () => void): ChannelListener {
     return {
       serial: this.target?.serial,
-      onOpen: facts => {
+      onOpen: info => {
         this.maySearch = false;
-        this.target = facts;
+        this.target = info;
         // Only a cached reading: if storing it fails, the next connection stores it.
-        Promise.allSettled([this.records.updateDevice(facts)]);
+        Promise.allSettled([this.records.updateDevice(info)]);
       },
       onFrame: frame => (frame ? this.hear(frame) : this.damagedFrames++),
       onEnd: end => (end === 'dropped' ? this.reopenQuietly() : onFailure()),
@@ -118,7 +122,7 @@ export class ConnectionKeeper {
   }
 
   private hear(frame: Frame): void {
-    this.heardAt = this.radio.clock.monotonic();
+    this.heardUptime = this.context.clock.uptime();
     if (!this.cancelSilenceWatch) this.watchSilence();
     const shown = this.state.get();
     const { damagedFrames } = this;
@@ -137,9 +141,9 @@ export class ConnectionKeeper {
   }
 
   private watchSilence(): void {
-    const leftMs = this.heardAt + SILENCE_MS - this.radio.clock.monotonic();
+    const leftMs = this.heardUptime + SILENCE_MS - this.context.clock.uptime();
     if (leftMs >= 0) {
-      this.cancelSilenceWatch = this.radio.clock.after(leftMs + 1, () =>
+      this.cancelSilenceWatch = this.context.clock.after(leftMs + 1, () =>
         this.watchSilence(),
       );
       return;

@@ -5,7 +5,7 @@ import { errorMessage } from '../../utils/errorMessage';
 import { observable } from '../../utils/observable';
 import { mergeSighting, trainerName } from '../../domain/nearbyTrainers';
 import type { AccessMonitor } from './accessMonitor';
-import { openChannel, type Radio } from './channel';
+import { openChannel, type LinkContext } from './channel';
 import { SCAN_MS } from './trainerLink';
 
 const SCAN_REFUSED =
@@ -15,33 +15,37 @@ const NO_ANSWER =
 
 export class PairingFlow {
   readonly state = observable<Pairing>({ kind: 'idle' });
-  private readonly radio: Radio;
+  private readonly context: LinkContext;
   private readonly records: RecordService;
   private readonly access: AccessMonitor;
   private cancelWork: Cancel | null = null;
-  private radioUsable = false;
+  private bluetoothUsable = false;
 
-  constructor(radio: Radio, records: RecordService, access: AccessMonitor) {
-    this.radio = radio;
+  constructor(
+    context: LinkContext,
+    records: RecordService,
+    access: AccessMonitor,
+  ) {
+    this.context = context;
     this.records = records;
     this.access = access;
   }
 
-  /** A scan waits while the radio cannot be used, and starts afresh when it can. */
-  setRadioUsable(usable: boolean): void {
-    if (usable === this.radioUsable) return;
-    this.radioUsable = usable;
+  /** A scan waits while Bluetooth cannot be used, and starts afresh when it can. */
+  setBluetoothUsable(usable: boolean): void {
+    if (usable === this.bluetoothUsable) return;
+    this.bluetoothUsable = usable;
     if (this.state.get().kind === 'scanning') this.startScan();
   }
 
   startScan(): void {
     let found: readonly NearbyTrainer[] = [];
     this.show({ kind: 'scanning', found });
-    if (!this.radioUsable) return;
-    const cancelDeadline = this.radio.clock.after(SCAN_MS, () =>
+    if (!this.bluetoothUsable) return;
+    const cancelDeadline = this.context.clock.after(SCAN_MS, () =>
       this.show({ kind: 'scanned', found }),
     );
-    const stopScan = this.radio.link.scan(
+    const stopScan = this.context.link.scan(
       trainer => {
         const merged = mergeSighting(found, trainer);
         if (merged !== found) {
@@ -67,9 +71,9 @@ export class PairingFlow {
     const fail = (message: string): void =>
       finish({ kind: 'pairFailed', trainer, message });
     this.show(pairing);
-    this.cancelWork = openChannel(this.radio, trainer.bleId, {
-      onOpen: facts =>
-        this.records.pairDevice({ ...facts, name: trainerName(trainer) }).then(
+    this.cancelWork = openChannel(this.context, trainer.bleId, {
+      onOpen: info =>
+        this.records.pairDevice({ ...info, name: trainerName(trainer) }).then(
           () => finish({ kind: 'paired', trainer }),
           error =>
             fail(

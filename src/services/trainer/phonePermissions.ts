@@ -7,13 +7,13 @@ import {
   type PermissionStatus,
   requestMultiple,
 } from 'react-native-permissions';
-import type { RadioAccess } from '../../types/trainer';
-import type { Permission, RadioPermissions } from './trainerLink';
+import type { BluetoothAccess } from '../../types/trainer';
+import type { Permission, BluetoothPermissions } from './trainerLink';
 
 const ANDROID_12 = 31;
 
-const ANDROID_SETTINGS: Partial<Record<RadioAccess, string>> = {
-  radioOff: 'android.settings.BLUETOOTH_SETTINGS',
+const ANDROID_SETTINGS: Partial<Record<BluetoothAccess, string>> = {
+  bluetoothOff: 'android.settings.BLUETOOTH_SETTINGS',
   locationOff: 'android.settings.LOCATION_SOURCE_SETTINGS',
 };
 
@@ -33,11 +33,11 @@ function summarise(
 ): Permission {
   const statuses = Object.values(answers);
   if (statuses.includes('blocked')) return 'denied';
-  // iOS answers "unavailable" while the radio is off: the radio's state says which.
+  // iOS answers "unavailable" while Bluetooth is off: Bluetooth's state says which.
   return statuses.includes('denied') ? whenAskable : 'granted';
 }
 
-export const phonePermissions: RadioPermissions = {
+export const phonePermissions: BluetoothPermissions = {
   check: async () => summarise(await checkMultiple(needed()), 'unasked'),
   request: async () => summarise(await requestMultiple(needed()), 'denied'),
   openSettings(problem) {

@@ -1,21 +1,21 @@
 import type { Cancel } from '../../types/system';
-import type { RadioProblem } from '../../types/trainer';
-import { type ChannelListener, openChannel, type Radio } from './channel';
+import type { BluetoothProblem } from '../../types/trainer';
+import { type ChannelListener, openChannel, type LinkContext } from './channel';
 import { SCAN_MS } from './trainerLink';
 
 /** Like `openChannel`, for a trainer known only by its serial: tries each one in range. */
 export function searchBySerial(
-  radio: Radio,
+  context: LinkContext,
   listener: ChannelListener,
-  onProblem: (problem: RadioProblem) => void,
+  onProblem: (problem: BluetoothProblem) => void,
 ): Cancel {
   const waiting = new Set<string>();
   const strangers = new Set<string>();
   let closeChannel: Cancel | null = null;
   let scanning = true;
 
-  const cancelDeadline = radio.clock.after(SCAN_MS, finishScan);
-  const stopScan = radio.link.scan(
+  const cancelDeadline = context.clock.after(SCAN_MS, finishScan);
+  const stopScan = context.link.scan(
     ({ bleId }) => {
       if (!strangers.has(bleId)) waiting.add(bleId);
       tryNext();
@@ -43,11 +43,11 @@ export function searchBySerial(
     if (!scanning) return listener.onEnd('unreachable');
     const [bleId] = waiting;
     if (bleId === undefined) return;
-    closeChannel = openChannel(radio, bleId, {
+    closeChannel = openChannel(context, bleId, {
       ...listener,
-      onOpen(facts) {
+      onOpen(info) {
         endScan();
-        listener.onOpen(facts);
+        listener.onOpen(info);
       },
       onEnd(end) {
         if (end === 'dropped') return listener.onEnd(end);

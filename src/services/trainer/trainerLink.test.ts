@@ -14,10 +14,10 @@ const blePlxOn = os => (clock, trainer) => {
 };
 
 function standIn(clock, trainer) {
-  const radio = observable('ready');
+  const bluetooth = observable('ready');
   return [
-    createStandInLink(clock, [trainer], radio),
-    () => radio.set('radioOff'),
+    createStandInLink(clock, [trainer], bluetooth),
+    () => bluetooth.set('bluetoothOff'),
   ];
 }
 
@@ -46,13 +46,13 @@ describe.each([
     expect(clock.pendingTimers()).toBe(0);
   }
 
-  test('reports the radio now, and when it changes', async () => {
+  test('reports Bluetooth now, and when it changes', async () => {
     const states = [];
-    const cancel = link.watchRadio(state => states.push(state));
+    const cancel = link.watchBluetooth(state => states.push(state));
     expect(states).toEqual([]);
     clock.after(100, switchOff);
     await during(200, cancel);
-    expect(states).toEqual(['ready', 'radioOff']);
+    expect(states).toEqual(['ready', 'bluetoothOff']);
   });
 
   test('finds a trainer only while it advertises', async () => {
@@ -69,11 +69,11 @@ describe.each([
     });
   });
 
-  test('refuses a scan while the radio is off', async () => {
+  test('refuses a scan while Bluetooth is off', async () => {
     const onRefused = jest.fn();
     switchOff();
     await during(1000, link.scan(jest.fn(), onRefused));
-    expect(onRefused.mock.calls).toEqual([['radioOff']]);
+    expect(onRefused.mock.calls).toEqual([['bluetoothOff']]);
   });
 
   test('identifies the trainer, streams at 20 Hz, and is quiet once cancelled', async () => {
@@ -110,7 +110,7 @@ describe.each([
     expect(listener.onIdentity).not.toHaveBeenCalled();
   });
 
-  test('reports the connection lost when the radio goes off', async () => {
+  test('reports the connection lost when Bluetooth goes off', async () => {
     clock.after(300, switchOff);
     await during(400, link.connect(trainer.bleId, listener));
     expect(listener.onLost).toHaveBeenCalled();

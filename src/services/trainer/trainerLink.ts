@@ -1,8 +1,8 @@
 import type { Cancel } from '../../types/system';
 import type {
   NearbyTrainer,
-  RadioAccess,
-  RadioProblem,
+  BluetoothAccess,
+  BluetoothProblem,
 } from '../../types/trainer';
 
 export const ATTEMPT_MS = 10_000;
@@ -23,16 +23,16 @@ export interface LinkListener {
 }
 
 /**
- * The radio alone: deadlines, silence and retries are written above it.
+ * Bluetooth alone: deadlines, silence and retries are written above it.
  * No listener is called before its method returns, or after its Cancel.
  */
 export interface TrainerLink {
   /** Reports the current state too. On iOS the first call can raise a prompt. */
-  watchRadio: (listener: (state: RadioAccess) => void) => Cancel;
+  watchBluetooth: (listener: (state: BluetoothAccess) => void) => Cancel;
   /** A trainer may be reported many times. Null is a refusal without a known cause. */
   scan: (
     onFound: (trainer: NearbyTrainer) => void,
-    onRefused: (problem: RadioProblem | null) => void,
+    onRefused: (problem: BluetoothProblem | null) => void,
   ) => Cancel;
   /** Cancel disconnects, at any stage, and is owed after `onLost` too. */
   connect: (bleId: string, listener: LinkListener) => Cancel;
@@ -40,8 +40,8 @@ export interface TrainerLink {
 
 export type Permission = 'granted' | 'unasked' | 'denied';
 
-export interface RadioPermissions {
+export interface BluetoothPermissions {
   check: () => Promise<Permission>;
   request: () => Promise<Permission>;
-  openSettings: (problem: RadioAccess) => Promise<void>;
+  openSettings: (problem: BluetoothAccess) => Promise<void>;
 }

@@ -1,4 +1,4 @@
-import { CUE_WORDS } from '../../constants/words';
+import { CUE_LABELS } from '../../constants/labels';
 import { latestFeedback } from '../../domain/repFeedback';
 import type { Cue, TrainingState } from '../../types/training';
 import type { Observable, Unsubscribe } from '../../utils/observable';
@@ -31,7 +31,7 @@ export function alertOnCues(
     if (cue && cue !== cueOf(before)) {
       const buzzes = BUZZES[cue];
       if (buzzes) alerts.buzz(buzzes);
-      alerts.announce(CUE_WORDS[cue]);
+      alerts.announce(CUE_LABELS[cue]);
     }
     const feedback = latestFeedback(state);
     if (feedback && !before?.lastHold) alerts.announce(feedback.words);

@@ -37,19 +37,19 @@ export class LiveSession {
   constructor(parts: SessionParts, routine: Routine, deviceId: string) {
     this.parts = parts;
     this.origin = { id: uuid.v4(), deviceId, startedAt: parts.clock.now() };
-    this.engine = new SessionEngine(routine, parts.clock.monotonic());
+    this.engine = new SessionEngine(routine, parts.clock.uptime());
     this.window = new LiveWindow(this.engine);
   }
 
   /** Passes a frame or a command to the engine, and acts on what follows from it. */
-  drive(step: (engine: SessionEngine, at: number) => void): void {
+  drive(step: (engine: SessionEngine, uptime: number) => void): void {
     const { engine } = this;
-    const at = this.parts.clock.monotonic();
-    step(engine, at);
+    const uptime = this.parts.clock.uptime();
+    step(engine, uptime);
     const { kind } = engine.status;
-    if (kind === 'running') this.scheduleTick(at);
+    if (kind === 'running') this.scheduleTick(uptime);
     else this.stopTicking();
-    this.parts.onSignal(this.window.read(at));
+    this.parts.onSignal(this.window.read(uptime));
 
     const milestone = `${engine.reps.length} ${kind === 'ended'}`;
     if (milestone !== this.lastStored) {
@@ -88,11 +88,11 @@ export class LiveSession {
     this.stopTicking();
   }
 
-  private scheduleTick(at: number): void {
+  private scheduleTick(uptime: number): void {
     if (this.cancelTick) return;
-    const paceMs = this.engine.hasSignal(at) ? Infinity : SILENT_TICK_MS;
+    const paceMs = this.engine.hasSignal(uptime) ? Infinity : SILENT_TICK_MS;
     this.cancelTick = this.parts.clock.after(
-      Math.ceil(Math.min(paceMs, this.engine.msUntilDue(at))),
+      Math.ceil(Math.min(paceMs, this.engine.msUntilDue(uptime))),
       () => {
         this.cancelTick = null;
         this.drive((engine, now) => engine.tick(now));

@@ -88,10 +88,10 @@ test('frames stop while connected: a grey gauge at 0.5 s, a pause after 5 s, eac
 
 test('a call during rep 4 pauses, keeps 3 reps and repeats the fourth', async () => {
   await trainFor(cueOfRep(4) + 2000);
-  phone.host.presence.set('inactive');
-  phone.host.presence.set('background');
+  phone.host.appState.set('inactive');
+  phone.host.appState.set('background');
   await clock.advance(120_000);
-  phone.host.presence.set('active');
+  phone.host.appState.set('active');
   await clock.advance(1000);
   expect(stage()).toEqual({ kind: 'paused', reason: 'leftApp' });
   expect(app.training.state.get().reps).toHaveLength(3);

@@ -1,35 +1,35 @@
 import { batteryVerdict } from '../../domain/battery';
 import { NO_SIGNAL } from '../../domain/engine/liveWindow';
 import type { RecordService } from '../../types/records';
-import type { Clock, Presence } from '../../types/system';
-import type { RadioService } from '../../types/trainer';
+import type { Clock, AppStatus } from '../../types/system';
+import type { TrainerManager } from '../../types/trainer';
 import type { TrainingService, TrainingState } from '../../types/training';
 import { type Observable, observable } from '../../utils/observable';
 import { LiveSession } from './liveSession';
 
 interface Parts {
   clock: Clock;
-  presence: Observable<Presence>;
+  appState: Observable<AppStatus>;
   keepAwake?: (awake: boolean) => void;
 }
 
 export function createTrainingService(
-  { clock, presence, keepAwake }: Parts,
+  { clock, appState, keepAwake }: Parts,
   records: RecordService,
-  radio: RadioService,
+  trainer: TrainerManager,
 ): TrainingService {
   const state = observable<TrainingState | null>(null);
   const signal = observable(NO_SIGNAL);
   let session: LiveSession | null = null;
 
   const subscriptions = [
-    radio.onFrame(frame =>
-      session?.drive((engine, at) => engine.frame(frame, at)),
+    trainer.onFrame(frame =>
+      session?.drive((engine, uptime) => engine.frame(frame, uptime)),
     ),
-    presence.subscribe(
+    appState.subscribe(
       now =>
         now !== 'active' &&
-        session?.drive((engine, at) => engine.pause('leftApp', at)),
+        session?.drive((engine, uptime) => engine.pause('leftApp', uptime)),
     ),
   ];
 
@@ -47,7 +47,7 @@ export function createTrainingService(
     start(routine) {
       if (session) return;
       const { device } = records.snapshot.get();
-      const connection = radio.connection.get();
+      const connection = trainer.connection.get();
       if (!device || connection.kind !== 'connected') {
         throw new Error('The trainer is not connected.');
       }
@@ -59,13 +59,15 @@ export function createTrainingService(
         routine,
         device.id,
       );
-      session.drive((engine, at) => engine.tick(at));
+      session.drive((engine, uptime) => engine.tick(uptime));
       keepAwake?.(true);
     },
-    startAnyway: () => session?.drive((engine, at) => engine.startAnyway(at)),
-    pause: () => session?.drive((engine, at) => engine.pause('asked', at)),
-    resume: () => session?.drive((engine, at) => engine.resume(at)),
-    end: () => session?.drive((engine, at) => engine.end(at)),
+    startAnyway: () =>
+      session?.drive((engine, uptime) => engine.startAnyway(uptime)),
+    pause: () =>
+      session?.drive((engine, uptime) => engine.pause('asked', uptime)),
+    resume: () => session?.drive((engine, uptime) => engine.resume(uptime)),
+    end: () => session?.drive((engine, uptime) => engine.end(uptime)),
     retrySave() {
       if (state.get()?.storageError) session?.store();
     },

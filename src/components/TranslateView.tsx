@@ -2,18 +2,18 @@ import { type ReactNode, useLayoutEffect } from 'react';
 import { Animated, useAnimatedValue, type ViewProps } from 'react-native';
 import type { Observable } from '../utils/observable';
 
-export interface SlidingProps extends ViewProps {
+export interface TranslateViewProps extends ViewProps {
   axis: 'X' | 'Y';
   offset: Observable<number>;
 }
 
 /** A view that the native animation driver moves, with no render and no layout. */
-export function Sliding({
+export function TranslateView({
   axis,
   offset,
   style,
   ...view
-}: SlidingProps): ReactNode {
+}: TranslateViewProps): ReactNode {
   const value = useAnimatedValue(offset.get(), { useNativeDriver: true });
   useLayoutEffect(() => {
     value.setValue(offset.get());

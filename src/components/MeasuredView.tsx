@@ -10,7 +10,7 @@ interface Props {
 }
 
 /** A picture that is drawn to the size that the layout gives it. */
-export function Drawing({ label, style, children }: Props): ReactNode {
+export function MeasuredView({ label, style, children }: Props): ReactNode {
   const [size, setSize] = useState<Size | null>(null);
   return (
     <View

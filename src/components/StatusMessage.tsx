@@ -3,11 +3,11 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { colors } from '../theme/colors';
 import { radius } from '../theme/radius';
 import { spacing } from '../theme/spacing';
-import { type Glyph, Icon } from './Icon';
-import { Words } from './Words';
+import { type IconGlyph, Icon } from './Icon';
+import { AppText } from './AppText';
 
 interface Props {
-  icon: Glyph | 'spinner';
+  icon: IconGlyph | 'spinner';
   title: string;
   message?: string;
   /** What she can do next. */
@@ -15,7 +15,7 @@ interface Props {
 }
 
 /** A loading, empty or failed state. */
-export function Explainer({
+export function StatusMessage({
   icon,
   title,
   message,
@@ -23,7 +23,7 @@ export function Explainer({
 }: Props): ReactNode {
   return (
     <View style={styles.explainer}>
-      <View aria-live="polite" style={styles.words}>
+      <View aria-live="polite" style={styles.text}>
         <View style={styles.disc}>
           {icon === 'spinner' ? (
             <ActivityIndicator aria-hidden color={colors.accent} />
@@ -31,13 +31,13 @@ export function Explainer({
             <Icon name={icon} color="accent" size={22} />
           )}
         </View>
-        <Words look="heading" role="heading" centred>
+        <AppText variant="heading" role="heading" centered>
           {title}
-        </Words>
+        </AppText>
         {message && (
-          <Words color="softText" centred>
+          <AppText color="softText" centered>
             {message}
-          </Words>
+          </AppText>
         )}
       </View>
       {children}
@@ -47,7 +47,7 @@ export function Explainer({
 
 const styles = StyleSheet.create({
   explainer: { flexGrow: 1, justifyContent: 'center', gap: spacing.sm },
-  words: { gap: spacing.sm, paddingBottom: spacing.sm },
+  text: { gap: spacing.sm, paddingBottom: spacing.sm },
   disc: {
     alignSelf: 'center',
     alignItems: 'center',

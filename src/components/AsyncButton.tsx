@@ -1,22 +1,22 @@
 import type { ComponentProps, ReactNode } from 'react';
 import { Button } from './Button';
 import { Notice } from './Notice';
-import { useTask } from './useTask';
+import { useAsyncAction } from './useAsyncAction';
 
 interface Props extends Omit<
   ComponentProps<typeof Button>,
   'onPress' | 'busy'
 > {
-  task: () => unknown;
+  onPress: () => unknown;
 }
 
 /** A button for work that can fail. The reason appears above it. */
-export function TaskButton({ task, ...button }: Props): ReactNode {
-  const { busy, error, run } = useTask();
+export function AsyncButton({ onPress, ...button }: Props): ReactNode {
+  const { busy, error, run } = useAsyncAction();
   return (
     <>
       <Notice message={error} />
-      <Button {...button} busy={busy} onPress={() => run(task)} />
+      <Button {...button} busy={busy} onPress={() => run(onPress)} />
     </>
   );
 }

@@ -1,8 +1,8 @@
 import { type Credentials, tidyEmail } from '../domain/credentials';
 import type { AccountTask } from '../types/account';
-import type { Thunk } from './appStore';
+import type { AppThunk } from './appStore';
 
-type Pending = Thunk<Promise<void>>;
+type Pending = AppThunk<Promise<void>>;
 
 export const submitCredentials =
   (task: AccountTask, { email, password }: Credentials): Pending =>

@@ -1,21 +1,21 @@
 import type { ReactNode } from 'react';
-import { Explainer } from '../../components/Explainer';
-import { TaskButton } from '../../components/TaskButton';
-import { useStoreDispatch } from '../../hooks/useStore';
+import { StatusMessage } from '../../components/StatusMessage';
+import { AsyncButton } from '../../components/AsyncButton';
+import { useAppDispatch } from '../../hooks/useStore';
 import {
-  openRadioSettings,
+  openBluetoothSettings,
   recheckAccess,
   requestAccess,
-} from '../../store/userCommands';
-import type { RadioAccess, RadioProblem } from '../../types/trainer';
+} from '../../store/userThunks';
+import type { BluetoothAccess, BluetoothProblem } from '../../types/trainer';
 
-const PROBLEMS: Record<RadioProblem, { title: string; message: string }> = {
+const PROBLEMS: Record<BluetoothProblem, { title: string; message: string }> = {
   denied: {
     title: 'Bluetooth needed to train',
     message:
       'Allow it for Steady in your phone’s settings. Android calls it Nearby devices, or Location on older phones.',
   },
-  radioOff: {
+  bluetoothOff: {
     title: 'Bluetooth is off',
     message: 'Turn Bluetooth on in your phone’s settings, then come back.',
   },
@@ -34,44 +34,44 @@ const PROBLEMS: Record<RadioProblem, { title: string; message: string }> = {
 export function AccessHelp({
   access,
 }: {
-  access: Exclude<RadioAccess, 'ready'>;
+  access: Exclude<BluetoothAccess, 'ready'>;
 }): ReactNode {
-  const dispatch = useStoreDispatch();
+  const dispatch = useAppDispatch();
   if (access === 'checking') {
-    return <Explainer icon="spinner" title="Starting Bluetooth" />;
+    return <StatusMessage icon="spinner" title="Starting Bluetooth" />;
   }
   if (access === 'unasked') {
     return (
-      <Explainer
+      <StatusMessage
         icon="bluetooth"
         title="Steady uses Bluetooth"
         message="It is how your trainer shows each lift on this screen. Your phone will ask you next, and may call it Nearby devices or Location."
       >
-        <TaskButton
+        <AsyncButton
           label="Allow Bluetooth"
-          task={() => dispatch(requestAccess())}
+          onPress={() => dispatch(requestAccess())}
         />
-      </Explainer>
+      </StatusMessage>
     );
   }
   return (
-    <Explainer
+    <StatusMessage
       icon={access === 'locationOff' ? 'map-pin' : 'bluetooth'}
       {...PROBLEMS[access]}
     >
       {access !== 'unsupported' && (
-        <TaskButton
+        <AsyncButton
           label="Open settings"
-          task={() => dispatch(openRadioSettings())}
+          onPress={() => dispatch(openBluetoothSettings())}
         />
       )}
       {access === 'locationOff' && (
-        <TaskButton
-          kind="plain"
+        <AsyncButton
+          variant="secondary"
           label="Check again"
-          task={() => dispatch(recheckAccess())}
+          onPress={() => dispatch(recheckAccess())}
         />
       )}
-    </Explainer>
+    </StatusMessage>
   );
 }

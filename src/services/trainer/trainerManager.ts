@@ -1,40 +1,40 @@
 import type { RecordService } from '../../types/records';
-import type { Presence } from '../../types/system';
-import type { RadioService } from '../../types/trainer';
+import type { AppStatus } from '../../types/system';
+import type { TrainerManager } from '../../types/trainer';
 import type { Observable } from '../../utils/observable';
 import { monitorAccess } from './accessMonitor';
-import type { Radio } from './channel';
+import type { LinkContext } from './channel';
 import { ConnectionKeeper } from './connectionKeeper';
 import { PairingFlow } from './pairingFlow';
-import type { RadioPermissions } from './trainerLink';
+import type { BluetoothPermissions } from './trainerLink';
 
-interface Parts extends Radio {
-  permissions: RadioPermissions;
-  presence: Observable<Presence>;
+interface Parts extends LinkContext {
+  permissions: BluetoothPermissions;
+  appState: Observable<AppStatus>;
 }
 
-export function createRadioService(
+export function createTrainerManager(
   parts: Parts,
   records: RecordService,
-): RadioService {
-  const { link, permissions, presence } = parts;
-  const access = monitorAccess(link, permissions, presence);
+): TrainerManager {
+  const { link, permissions, appState } = parts;
+  const access = monitorAccess(link, permissions, appState);
   const pairing = new PairingFlow(parts, records, access);
   const keeper = new ConnectionKeeper(parts, records, access);
 
-  function shareRadio(): void {
+  function shareLink(): void {
     const usable =
-      access.state.get() === 'ready' && presence.get() !== 'background';
+      access.state.get() === 'ready' && appState.get() !== 'background';
     const free = ['idle', 'paired'].includes(pairing.state.get().kind);
     keeper.keep(usable && free ? records.snapshot.get().device : null);
-    pairing.setRadioUsable(usable);
+    pairing.setBluetoothUsable(usable);
   }
   const subscriptions = [
     access.state,
-    presence,
+    appState,
     pairing.state,
     records.snapshot,
-  ].map(input => input.subscribe(shareRadio));
+  ].map(input => input.subscribe(shareLink));
 
   return {
     access: access.state,

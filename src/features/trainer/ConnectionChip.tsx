@@ -1,19 +1,19 @@
 import type { ReactNode } from 'react';
-import { Across } from '../../components/Across';
+import { HStack } from '../../components/HStack';
 import { Pill } from '../../components/Pill';
-import { useStoreValue } from '../../hooks/useStore';
+import { useAppSelector } from '../../hooks/useStore';
 import { selectBattery, selectDevice } from '../../store/selectors';
-import type { StoreState } from '../../store/slices';
-import type { Connection, RadioAccess } from '../../types/trainer';
+import type { RootState } from '../../store/slices';
+import type { Connection, BluetoothAccess } from '../../types/trainer';
 
-const WORDS: Record<
-  Exclude<RadioAccess, 'ready'> | Connection['kind'],
+const LABELS: Record<
+  Exclude<BluetoothAccess, 'ready'> | Connection['kind'],
   string
 > = {
   checking: 'Connecting…',
   unasked: 'Bluetooth not allowed yet',
   denied: 'Bluetooth not allowed',
-  radioOff: 'Bluetooth is off',
+  bluetoothOff: 'Bluetooth is off',
   locationOff: 'Location is off',
   unsupported: 'No Bluetooth',
   idle: 'Not connected',
@@ -23,25 +23,27 @@ const WORDS: Record<
   connected: 'Connected',
 };
 
-function selectWords(state: StoreState): string {
+function selectLabel(state: RootState): string {
   if (!selectDevice(state)) return 'No trainer paired';
-  return WORDS[state.access === 'ready' ? state.connection.kind : state.access];
+  return LABELS[
+    state.access === 'ready' ? state.connection.kind : state.access
+  ];
 }
 
 export function ConnectionChip(): ReactNode {
-  const words = useStoreValue(selectWords);
-  const battery = useStoreValue(selectBattery);
+  const label = useAppSelector(selectLabel);
+  const battery = useAppSelector(selectBattery);
   return (
-    <Across>
+    <HStack>
       {battery === null ? (
-        <Pill icon="bluetooth" label={words} />
+        <Pill icon="bluetooth" label={label} />
       ) : (
         <Pill
           icon="bluetooth"
           color="good"
-          label={`${words} · battery ${battery}%`}
+          label={`${label} · battery ${battery}%`}
         />
       )}
-    </Across>
+    </HStack>
   );
 }

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../theme/spacing';
-import { Words } from './Words';
+import { AppText } from './AppText';
 
 /** Each key is a figure's name. */
-export function Figures({
+export function StatRow({
   values,
 }: {
   values: Record<string, string>;
@@ -13,10 +13,10 @@ export function Figures({
     <View style={styles.figures}>
       {Object.entries(values).map(([name, value]) => (
         <View key={name} accessible style={styles.figure}>
-          <Words look="heading">{value}</Words>
-          <Words look="small" color="softText">
+          <AppText variant="heading">{value}</AppText>
+          <AppText variant="small" color="softText">
             {name}
-          </Words>
+          </AppText>
         </View>
       ))}
     </View>

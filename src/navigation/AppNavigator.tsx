@@ -6,23 +6,23 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
-import { useStoreValue } from '../hooks/useStore';
+import { useAppSelector } from '../hooks/useStore';
 import { LandingScreen } from '../screens/auth/LandingScreen';
 import { OpeningScreen } from '../screens/auth/OpeningScreen';
 import { SignInScreen } from '../screens/auth/SignInScreen';
 import { GetReadyScreen } from '../screens/main/GetReadyScreen';
 import { LiveScreen } from '../screens/main/LiveScreen';
-import { PairDeviceScreen } from '../screens/main/PairDeviceScreen';
+import { PairTrainerScreen } from '../screens/main/PairTrainerScreen';
 import { SessionDetailScreen } from '../screens/main/SessionDetailScreen';
 import { ShareScreen } from '../screens/main/ShareScreen';
 import { FirstPairingScreen } from '../screens/onboarding/FirstPairingScreen';
 import { SetupScreen } from '../screens/onboarding/SetupScreen';
 import { type Flow, selectFlow } from '../store/selectors';
 import { colors } from '../theme/colors';
-import type { StackRoutes } from '../types/routes';
+import type { AppStackParamList } from '../types/routes';
 import { TabsNavigator } from './TabsNavigator';
 
-const Stack = createNativeStackNavigator<StackRoutes>();
+const Stack = createNativeStackNavigator<AppStackParamList>();
 
 const THEME: Theme = {
   ...DarkTheme,
@@ -48,7 +48,7 @@ const SCREENS: Record<Exclude<Flow, 'loading'>, ReactNode> = {
         component={TabsNavigator}
         options={{ animation: 'none' }}
       />
-      <Stack.Screen name="PairDevice" component={PairDeviceScreen} />
+      <Stack.Screen name="PairTrainer" component={PairTrainerScreen} />
       <Stack.Screen name="GetReady" component={GetReadyScreen} />
       <Stack.Screen name="Live" component={LiveScreen} />
       <Stack.Screen name="SessionDetail" component={SessionDetailScreen} />
@@ -61,8 +61,8 @@ const SCREENS: Record<Exclude<Flow, 'loading'>, ReactNode> = {
   ),
 };
 
-export function FlowNavigator(): ReactNode {
-  const flow = useStoreValue(selectFlow);
+export function AppNavigator(): ReactNode {
+  const flow = useAppSelector(selectFlow);
   // Building a screen here would only hold up the reading of her records.
   if (flow === 'loading') {
     return (

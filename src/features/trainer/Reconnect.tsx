@@ -1,31 +1,31 @@
 import type { ReactNode } from 'react';
 import { Button } from '../../components/Button';
-import { Explainer } from '../../components/Explainer';
+import { StatusMessage } from '../../components/StatusMessage';
 import { CONNECT_ATTEMPTS } from '../../constants/limits';
-import { useStoreDispatch, useStoreValue } from '../../hooks/useStore';
-import { connectTrainer } from '../../store/userCommands';
+import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import { connectTrainer } from '../../store/userThunks';
 import { AccessHelp } from './AccessHelp';
 
 /** What stands between her and a connected trainer, and what to do about it. */
 export function Reconnect(): ReactNode {
-  const dispatch = useStoreDispatch();
-  const access = useStoreValue(state => state.access);
-  const connection = useStoreValue(state => state.connection);
+  const dispatch = useAppDispatch();
+  const access = useAppSelector(state => state.access);
+  const connection = useAppSelector(state => state.connection);
 
   if (access !== 'ready') return <AccessHelp access={access} />;
   if (connection.kind === 'failed') {
     return (
-      <Explainer
+      <StatusMessage
         icon="wifi-off"
         title="Could not reach your trainer"
         message={`${connection.afterSearch ? '' : `Attempt ${CONNECT_ATTEMPTS} of ${CONNECT_ATTEMPTS} failed. `}Check that it is on, and move the phone closer.`}
       >
         <Button label="Try again" onPress={() => dispatch(connectTrainer())} />
-      </Explainer>
+      </StatusMessage>
     );
   }
   return (
-    <Explainer
+    <StatusMessage
       icon="spinner"
       title="Connecting to your trainer"
       message={

@@ -10,9 +10,9 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors } from '../theme/colors';
 import { sizes, spacing } from '../theme/spacing';
-import { Across } from './Across';
+import { HStack } from './HStack';
 import { BackButton } from './BackButton';
-import { Words } from './Words';
+import { AppText } from './AppText';
 
 interface Props {
   title?: string;
@@ -28,7 +28,7 @@ interface Props {
   children: ReactNode | ((contentStyle: StyleProp<ViewStyle>) => ReactNode);
 }
 
-export function Page({
+export function Screen({
   title,
   kicker,
   onBack,
@@ -49,20 +49,20 @@ export function Page({
       style={[styles.page, { paddingTop: insets.top + spacing.sm }]}
     >
       {title && (
-        <Across style={styles.bar}>
+        <HStack style={styles.bar}>
           {onBack && <BackButton onPress={onBack} />}
           <View style={styles.titles}>
             {kicker && (
-              <Words look="kicker" color="accent">
+              <AppText variant="kicker" color="accent">
                 {kicker}
-              </Words>
+              </AppText>
             )}
-            <Words look={onBack ? 'heading' : 'pageTitle'} role="heading">
+            <AppText variant={onBack ? 'heading' : 'pageTitle'} role="heading">
               {title}
-            </Words>
+            </AppText>
           </View>
           {action}
-        </Across>
+        </HStack>
       )}
       {typeof children === 'function' ? (
         children(contentStyle)

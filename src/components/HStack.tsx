@@ -2,12 +2,12 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { spacing } from '../theme/spacing';
 
-export function Across({ style, ...view }: ViewProps): ReactNode {
-  return <View style={[styles.across, style]} {...view} />;
+export function HStack({ style, ...view }: ViewProps): ReactNode {
+  return <View style={[styles.row, style]} {...view} />;
 }
 
 const styles = StyleSheet.create({
-  across: {
+  row: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm + spacing.xs,

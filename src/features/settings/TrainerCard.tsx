@@ -3,16 +3,16 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { Row } from '../../components/Row';
-import { Words } from '../../components/Words';
-import { useStoreDispatch, useStoreValue } from '../../hooks/useStore';
+import { AppText } from '../../components/AppText';
+import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { selectBattery, selectDevice } from '../../store/selectors';
-import { forgetDevice } from '../../store/userCommands';
+import { forgetDevice } from '../../store/userThunks';
 
-export function DeviceCard({ onPair }: { onPair: () => void }): ReactNode {
-  const dispatch = useStoreDispatch();
-  const device = useStoreValue(selectDevice);
-  const battery = useStoreValue(selectBattery);
-  const damagedFrames = useStoreValue(({ connection }) =>
+export function TrainerCard({ onPair }: { onPair: () => void }): ReactNode {
+  const dispatch = useAppDispatch();
+  const device = useAppSelector(selectDevice);
+  const battery = useAppSelector(selectBattery);
+  const damagedFrames = useAppSelector(({ connection }) =>
     connection.kind === 'connected' ? connection.damagedFrames : 0,
   );
   const [forgetting, setForgetting] = useState(false);
@@ -20,9 +20,9 @@ export function DeviceCard({ onPair }: { onPair: () => void }): ReactNode {
   if (!device) {
     return (
       <Card title="Device">
-        <Words color="softText">No trainer is paired.</Words>
+        <AppText color="softText">No trainer is paired.</AppText>
         <Button
-          kind="plain"
+          variant="secondary"
           icon="bluetooth"
           label="Pair trainer"
           onPress={onPair}
@@ -46,7 +46,7 @@ export function DeviceCard({ onPair }: { onPair: () => void }): ReactNode {
         <Row label="Damaged readings" value={`${damagedFrames} ignored`} />
       )}
       <Button
-        kind="plain"
+        variant="secondary"
         label="Forget device"
         onPress={() => setForgetting(true)}
       />

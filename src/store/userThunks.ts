@@ -1,13 +1,13 @@
 import { decodeSamples } from '../domain/sampleBlob';
 import type { UserServices } from '../services/userServices';
 import type { Preferences } from '../types/records';
-import type { Thunk } from './appStore';
+import type { AppThunk } from './appStore';
 import { firstPairing, mirrors } from './slices';
 
 /** Makes a thunk of one of the signed-in user's operations. */
 function command<Args extends unknown[], Result>(
   pick: (user: UserServices) => (...args: Args) => Result,
-): (...args: Args) => Thunk<Result> {
+): (...args: Args) => AppThunk<Result> {
   return (...args) =>
     (_dispatch, _getState, services) => {
       const user = services.user.get();
@@ -17,7 +17,7 @@ function command<Args extends unknown[], Result>(
 }
 
 /** For tidying up as a screen closes, which may be because she has signed out. */
-function tidyUp(run: (user: UserServices) => void): () => Thunk<void> {
+function tidyUp(run: (user: UserServices) => void): () => AppThunk<void> {
   return () => (_dispatch, _getState, services) => {
     const user = services.user.get();
     if (user) run(user);
@@ -37,13 +37,13 @@ export const openNotificationSettings = command(
   user => user.reminders.openSettings,
 );
 
-export const requestAccess = command(user => user.radio.requestAccess);
-export const recheckAccess = command(user => user.radio.recheckAccess);
-export const openRadioSettings = command(user => user.radio.openSettings);
-export const startScan = command(user => user.radio.startScan);
-export const pairWith = command(user => user.radio.pair);
-export const leavePairing = tidyUp(user => user.radio.leavePairing());
-export const connectTrainer = command(user => user.radio.connect);
+export const requestAccess = command(user => user.trainer.requestAccess);
+export const recheckAccess = command(user => user.trainer.recheckAccess);
+export const openBluetoothSettings = command(user => user.trainer.openSettings);
+export const startScan = command(user => user.trainer.startScan);
+export const pairWith = command(user => user.trainer.pair);
+export const leavePairing = tidyUp(user => user.trainer.leavePairing());
+export const connectTrainer = command(user => user.trainer.connect);
 
 export const startSession = command(user => user.training.start);
 export const startAnyway = command(user => user.training.startAnyway);
@@ -56,11 +56,11 @@ export const dismissSession = tidyUp(user => user.training.dismiss());
 /** Hands over the source itself, so that frames never pass through the store. */
 export const liveSignalSource = command(user => () => user.training.signal);
 
-export const acknowledgeRecovery = (): Thunk<unknown> => dispatch =>
+export const acknowledgeRecovery = (): AppThunk<unknown> => dispatch =>
   dispatch(mirrors.recovered.changed([]));
 
 export const finishSetup =
-  (preferences: Preferences): Thunk<Promise<void>> =>
+  (preferences: Preferences): AppThunk<Promise<void>> =>
   dispatch => {
     dispatch(firstPairing.actions.due());
     return dispatch(savePreferences(preferences));

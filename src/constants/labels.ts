@@ -1,7 +1,7 @@
 import type { Fault, Routine } from '../types/records';
 import type { Cue } from '../types/training';
 
-export const CUE_WORDS: Record<Cue, string> = {
+export const CUE_LABELS: Record<Cue, string> = {
   keepStill: 'Keep still',
   lift: 'Lift',
   hold: 'Hold',
@@ -10,13 +10,13 @@ export const CUE_WORDS: Record<Cue, string> = {
   letGo: 'Let go fully and keep still',
 };
 
-export const ROUTINE_NAMES: Record<Routine, string> = {
+export const ROUTINE_LABELS: Record<Routine, string> = {
   quick: 'Quick training',
   standard: 'Standard training',
   test: 'Self-Test',
 };
 
-export const FAULT_NAMES: Record<Fault, string> = {
+export const FAULT_LABELS: Record<Fault, string> = {
   none: 'Correct',
   bearingDown: 'Bearing down',
   weakHold: 'Weak hold',

@@ -1,9 +1,13 @@
 import { type ReactNode, useLayoutEffect, useRef } from 'react';
 import { View } from 'react-native';
-import type { SlidingProps } from './Sliding';
+import type { TranslateViewProps } from './TranslateView';
 
 /** A browser has no native animation driver; its compositor does the same job. */
-export function Sliding({ axis, offset, ...view }: SlidingProps): ReactNode {
+export function TranslateView({
+  axis,
+  offset,
+  ...view
+}: TranslateViewProps): ReactNode {
   const ref = useRef<View & HTMLElement>(null);
   useLayoutEffect(() => {
     const { style } = ref.current!;

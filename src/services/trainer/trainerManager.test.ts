@@ -1,7 +1,7 @@
 import { air } from '../../../testing/fakeBleModule';
 import { NativeModules, Platform } from 'react-native';
 import { BleManager } from 'react-native-ble-plx';
-import { factsOf, testPhone } from '../../../testing/testPhone';
+import { infoOf, testPhone } from '../../../testing/testPhone';
 import { createBleLink } from './bleLink';
 import { StandInTrainer } from './standIn/standInTrainer';
 
@@ -33,63 +33,63 @@ afterEach(async () => {
 
 async function scanFor(ms) {
   app = await phone.open();
-  app.radio.startScan();
+  app.trainer.startScan();
   await clock.advance(ms);
 }
 
-test('without permission the radio is never touched; granted in Settings, the scan starts', async () => {
+test('without permission Bluetooth is never touched; granted in Settings, the scan starts', async () => {
   phone.permission = 'denied';
   await scanFor(1000);
-  expect([app.radio.access.get(), air.managersMade, air.scans]).toEqual([
+  expect([app.trainer.access.get(), air.managersMade, air.scans]).toEqual([
     'denied',
     0,
     0,
   ]);
-  phone.host.presence.set('background');
+  phone.host.appState.set('background');
   phone.permission = 'granted';
-  phone.host.presence.set('active');
+  phone.host.appState.set('active');
   await clock.advance(1000);
-  expect(app.radio.pairing.get().found).toHaveLength(1);
+  expect(app.trainer.pairing.get().found).toHaveLength(1);
 });
 
-test('a radio that is Unknown for 2 s starts the scan when it is on, without an error', async () => {
+test('Bluetooth that is Unknown for 2 s starts the scan when it is on, without an error', async () => {
   air.state = 'Unknown';
   await scanFor(2000);
-  expect([app.radio.access.get(), air.scans]).toEqual(['checking', 0]);
+  expect([app.trainer.access.get(), air.scans]).toEqual(['checking', 0]);
   air.setState('PoweredOn');
   await clock.advance(19_999);
-  expect(app.radio.pairing.get()).toMatchObject({
+  expect(app.trainer.pairing.get()).toMatchObject({
     kind: 'scanning',
     found: [{ bleId: trainer.bleId }],
   });
   await clock.advance(1);
-  expect(app.radio.pairing.get().kind).toBe('scanned');
+  expect(app.trainer.pairing.get().kind).toBe('scanned');
 });
 
 test('Location off is named, and the scan goes on once it is back', async () => {
   air.scanErrorCode = 601;
   await scanFor(30_000);
-  expect([app.radio.access.get(), app.radio.pairing.get().kind]).toEqual([
+  expect([app.trainer.access.get(), app.trainer.pairing.get().kind]).toEqual([
     'locationOff',
     'scanning',
   ]);
   air.scanErrorCode = null;
-  await app.radio.recheckAccess();
+  await app.trainer.recheckAccess();
   await clock.advance(1000);
-  expect(app.radio.pairing.get().found).toHaveLength(1);
+  expect(app.trainer.pairing.get().found).toHaveLength(1);
 });
 
 test("Android's scan throttle asks her to wait", async () => {
   air.scanErrorCode = 600;
   await scanFor(1000);
-  expect(app.radio.pairing.get().message).toContain('Wait half a minute');
+  expect(app.trainer.pairing.get().message).toContain('Wait half a minute');
 });
 
 test('the list keeps the order in which trainers were first heard', async () => {
   await scanFor(1000);
   neighbour.advertising = true;
   await clock.advance(1000);
-  expect(app.radio.pairing.get().found.map(found => found.bleId)).toEqual([
+  expect(app.trainer.pairing.get().found.map(found => found.bleId)).toEqual([
     trainer.bleId,
     neighbour.bleId,
   ]);
@@ -98,16 +98,16 @@ test('the list keeps the order in which trainers were first heard', async () => 
 test('a new trainer replaces the old one only at its first valid frame', async () => {
   app = await phone.openConnected();
   Object.assign(neighbour, { advertising: true, battery: 101 });
-  app.radio.pair(neighbour);
+  app.trainer.pair(neighbour);
   await clock.advance(10_000);
-  expect(app.radio.pairing.get().kind).toBe('pairFailed');
+  expect(app.trainer.pairing.get().kind).toBe('pairFailed');
   expect(app.records.snapshot.get().device.serial).toBe('STAND-IN-1');
 
   neighbour.battery = 33;
-  app.radio.pair(neighbour);
+  app.trainer.pair(neighbour);
   await clock.advance(1000);
-  expect(app.records.snapshot.get().device).toMatchObject(factsOf(neighbour));
-  expect(app.radio.connection.get()).toMatchObject({
+  expect(app.records.snapshot.get().device).toMatchObject(infoOf(neighbour));
+  expect(app.trainer.connection.get()).toMatchObject({
     kind: 'connected',
     battery: 33,
   });
@@ -118,14 +118,14 @@ test.each(['connect', 'discovery', 'read'])(
   async step => {
     air.hangsAt = step;
     await scanFor(1000);
-    app.radio.pair(trainer);
+    app.trainer.pair(trainer);
     await clock.advance(9999);
-    expect([app.radio.pairing.get().kind, air.connections.size]).toEqual([
+    expect([app.trainer.pairing.get().kind, air.connections.size]).toEqual([
       'pairing',
       1,
     ]);
     await clock.advance(1);
-    expect([app.radio.pairing.get().kind, air.connections.size]).toEqual([
+    expect([app.trainer.pairing.get().kind, air.connections.size]).toEqual([
       'pairFailed',
       0,
     ]);
@@ -135,12 +135,12 @@ test.each(['connect', 'discovery', 'read'])(
 test('50 drops leave one listener and one subscription, and deliver each frame once', async () => {
   app = await phone.openConnected();
   const times = [];
-  app.radio.onFrame(frame => times.push(frame.tMs));
+  app.trainer.onFrame(frame => times.push(frame.tMs));
   for (let drop = 0; drop < 50; drop++) {
     if (drop % 2) air.disconnect(trainer.bleId);
     else trainer.stopFor(5500);
     await clock.advance(7000);
-    expect(app.radio.connection.get().kind).toBe('connected');
+    expect(app.trainer.connection.get().kind).toBe('connected');
   }
   expect([air.monitors.size, ...air.listeners()]).toEqual([1, 0, 1, 1]);
   expect(times.length).toBeGreaterThan(3000);
@@ -150,8 +150,8 @@ test('50 drops leave one listener and one subscription, and deliver each frame o
 test('5 s of silence starts three attempts, a second apart', async () => {
   app = await phone.openConnected();
   const story = [];
-  app.radio.connection.subscribe(({ kind, attempt }) =>
-    story.push([attempt ?? kind, Math.floor((clock.monotonic() - 500) / 1000)]),
+  app.trainer.connection.subscribe(({ kind, attempt }) =>
+    story.push([attempt ?? kind, Math.floor((clock.uptime() - 500) / 1000)]),
   );
   trainer.stopFor(10_000);
   await clock.advance(60_000);
@@ -169,18 +169,18 @@ test("a new phone finds her trainer by serial when she asks, and takes no neighb
   neighbour.advertising = true;
   app = await phone.open();
   const batteries = new Set();
-  app.radio.onFrame(frame => batteries.add(frame.battery));
-  await app.records.pairDevice({ ...factsOf(trainer), bleId: iPhoneId });
+  app.trainer.onFrame(frame => batteries.add(frame.battery));
+  await app.records.pairDevice({ ...infoOf(trainer), bleId: iPhoneId });
   await clock.advance(5000);
-  expect([app.radio.connection.get().kind, air.scans]).toEqual(['failed', 0]);
+  expect([app.trainer.connection.get().kind, air.scans]).toEqual(['failed', 0]);
 
   trainer.advertising = false;
-  app.radio.connect();
+  app.trainer.connect();
   await clock.advance(21_000);
-  expect(app.radio.connection.get().kind).toBe('failed');
+  expect(app.trainer.connection.get().kind).toBe('failed');
 
   trainer.advertising = true;
-  app.radio.connect();
+  app.trainer.connect();
   await clock.advance(2000);
   expect(app.records.snapshot.get().device.bleId).toBe(trainer.bleId);
   expect([...batteries]).toEqual([86]);
@@ -195,9 +195,9 @@ test('it lets go in the background and on Forget', async () => {
     return air.connections.size;
   };
   expect(
-    await connectionsAfter(() => phone.host.presence.set('background')),
+    await connectionsAfter(() => phone.host.appState.set('background')),
   ).toBe(0);
-  expect(await connectionsAfter(() => phone.host.presence.set('active'))).toBe(
+  expect(await connectionsAfter(() => phone.host.appState.set('active'))).toBe(
     1,
   );
   expect(await connectionsAfter(app.records.forgetDevice)).toBe(0);
@@ -209,7 +209,7 @@ test('damaged frames are dropped and counted', async () => {
   await clock.advance(150);
   trainer.battery = 80;
   await clock.advance(50);
-  expect(app.radio.connection.get()).toEqual({
+  expect(app.trainer.connection.get()).toEqual({
     kind: 'connected',
     battery: 80,
     damagedFrames: 3,

@@ -1,15 +1,15 @@
 import { useState } from 'react';
 import { errorMessage } from '../utils/errorMessage';
 
-interface Task {
+interface AsyncAction {
   busy: boolean;
   error: string | null;
   run: (work: () => unknown) => Promise<void>;
 }
 
 /** Lets a control show that its work is under way, or why it failed. */
-export function useTask(): Task {
-  const [state, setState] = useState<Omit<Task, 'run'>>({
+export function useAsyncAction(): AsyncAction {
+  const [state, setState] = useState<Omit<AsyncAction, 'run'>>({
     busy: false,
     error: null,
   });

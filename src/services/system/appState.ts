@@ -1,13 +1,13 @@
 import { AppState } from 'react-native';
-import type { Presence } from '../../types/system';
+import type { AppStatus } from '../../types/system';
 import { observable, type Writable } from '../../utils/observable';
 
-export function watchPresence(): Writable<Presence> {
-  const presence = observable<Presence>('active');
+export function watchAppState(): Writable<AppStatus> {
+  const appState = observable<AppStatus>('active');
   AppState.addEventListener('change', state =>
-    presence.set(
+    appState.set(
       state === 'active' || state === 'background' ? state : 'inactive',
     ),
   );
-  return presence;
+  return appState;
 }

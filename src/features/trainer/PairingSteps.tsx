@@ -1,11 +1,11 @@
 import { type ReactNode, useEffect } from 'react';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { Explainer } from '../../components/Explainer';
+import { StatusMessage } from '../../components/StatusMessage';
 import { Row } from '../../components/Row';
 import { signalStrength, trainerName } from '../../domain/nearbyTrainers';
-import { useStoreDispatch, useStoreValue } from '../../hooks/useStore';
-import { leavePairing, pairWith, startScan } from '../../store/userCommands';
+import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import { leavePairing, pairWith, startScan } from '../../store/userThunks';
 import { AccessHelp } from './AccessHelp';
 
 const ADVICE = 'Turn the trainer on and hold it near the phone';
@@ -15,9 +15,9 @@ export function PairingSteps({
 }: {
   onPaired: () => void;
 }): ReactNode {
-  const dispatch = useStoreDispatch();
-  const access = useStoreValue(state => state.access);
-  const pairing = useStoreValue(state => state.pairing);
+  const dispatch = useAppDispatch();
+  const access = useAppSelector(state => state.access);
+  const pairing = useAppSelector(state => state.pairing);
 
   useEffect(() => {
     dispatch(startScan());
@@ -38,7 +38,7 @@ export function PairingSteps({
 
   const rescan = (
     <Button
-      kind="plain"
+      variant="secondary"
       icon="refresh-cw"
       label="Rescan"
       onPress={() => dispatch(startScan())}
@@ -49,25 +49,25 @@ export function PairingSteps({
       return null;
     case 'scanFailed':
       return (
-        <Explainer
+        <StatusMessage
           icon="alert-circle"
           title="Could not scan"
           message={pairing.message}
         >
           {rescan}
-        </Explainer>
+        </StatusMessage>
       );
     case 'pairing':
     case 'paired':
       return (
-        <Explainer
+        <StatusMessage
           icon="spinner"
           title={`Pairing with ${trainerName(pairing.trainer)}`}
         />
       );
     case 'pairFailed':
       return (
-        <Explainer
+        <StatusMessage
           icon="alert-circle"
           title="Pairing failed"
           message={pairing.message}
@@ -77,16 +77,16 @@ export function PairingSteps({
             onPress={() => dispatch(pairWith(pairing.trainer))}
           />
           {rescan}
-        </Explainer>
+        </StatusMessage>
       );
   }
 
   const { found, kind } = pairing;
   if (kind === 'scanned' && found.length === 0) {
     return (
-      <Explainer icon="search" title="No device found" message={ADVICE}>
+      <StatusMessage icon="search" title="No device found" message={ADVICE}>
         {rescan}
-      </Explainer>
+      </StatusMessage>
     );
   }
   // The list comes first, so that nothing which changes can move it under her finger.
@@ -107,7 +107,7 @@ export function PairingSteps({
       {kind === 'scanned' ? (
         rescan
       ) : (
-        <Explainer
+        <StatusMessage
           icon="spinner"
           title="Looking for trainers"
           message="This takes up to 20 seconds."

@@ -3,39 +3,39 @@ import { StyleSheet, Text, type TextProps } from 'react-native';
 import { type ColorName, colors } from '../theme/colors';
 import { typography } from '../theme/typography';
 
-type Look = keyof typeof typography;
+type Variant = keyof typeof typography;
 
 interface Props extends TextProps {
-  look?: Look;
+  variant?: Variant;
   color?: ColorName;
-  centred?: boolean;
+  centered?: boolean;
   /** Takes the free space in a row, and wraps inside it. */
   fill?: boolean;
 }
 
 // Type that is large already would outgrow the screen at the largest text setting.
-const MOST_GROWTH: Partial<Record<Look, number>> = {
+const MAX_FONT_SCALE: Partial<Record<Variant, number>> = {
   giant: 1,
   large: 1.2,
   pageTitle: 1.4,
   heading: 1.5,
 };
 
-export function Words({
-  look = 'body',
+export function AppText({
+  variant = 'body',
   color = 'text',
-  centred,
+  centered,
   fill,
   style,
   ...text
 }: Props): ReactNode {
   return (
     <Text
-      maxFontSizeMultiplier={MOST_GROWTH[look] ?? 2}
+      maxFontSizeMultiplier={MAX_FONT_SCALE[variant] ?? 2}
       style={[
-        typography[look],
+        typography[variant],
         tints[color],
-        centred && styles.centred,
+        centered && styles.centered,
         fill && styles.fill,
         style,
       ]}
@@ -51,6 +51,6 @@ const tints = StyleSheet.create(
 );
 
 const styles = StyleSheet.create({
-  centred: { textAlign: 'center' },
+  centered: { textAlign: 'center' },
   fill: { flex: 1 },
 });

@@ -2,13 +2,13 @@ import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 
 /** Days are YYYY-MM-DD. The year is left out while it is this year. */
-export function dayInWords(day: string, today: string): string {
+export function formatDay(day: string, today: string): string {
   return format(
     parseISO(day),
     day.slice(0, 4) === today.slice(0, 4) ? 'EEE d MMM' : 'd MMM yyyy',
   );
 }
 
-export function timeInWords(moment: number): string {
+export function formatTime(moment: number): string {
   return format(moment, 'HH:mm');
 }

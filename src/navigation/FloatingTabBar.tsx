@@ -1,22 +1,22 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { type Glyph, Icon } from '../components/Icon';
+import { type IconGlyph, Icon } from '../components/Icon';
 import { Touchable } from '../components/Touchable';
-import { Words } from '../components/Words';
+import { AppText } from '../components/AppText';
 import { colors } from '../theme/colors';
 import { radius } from '../theme/radius';
 import { sizes, spacing } from '../theme/spacing';
-import type { TabRoutes } from '../types/routes';
+import type { TabParamList } from '../types/routes';
 
-const ICONS: Record<keyof TabRoutes, Glyph> = {
+const ICONS: Record<keyof TabParamList, IconGlyph> = {
   Home: 'home',
   Learn: 'book-open',
   History: 'bar-chart-2',
   Settings: 'settings',
 };
 
-export function FloatingTabs({
+export function FloatingTabBar({
   state,
   navigation,
   insets,
@@ -40,13 +40,13 @@ export function FloatingTabs({
             style={styles.tab}
           >
             <Icon
-              name={ICONS[name as keyof TabRoutes]}
+              name={ICONS[name as keyof TabParamList]}
               color={color}
               size={22}
             />
-            <Words look="tag" color={color} maxFontSizeMultiplier={1.2}>
+            <AppText variant="tag" color={color} maxFontSizeMultiplier={1.2}>
               {name}
-            </Words>
+            </AppText>
           </Touchable>
         );
       })}

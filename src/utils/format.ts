@@ -1,21 +1,21 @@
 /** At most one decimal, and a true minus sign. */
-export function degrees(value: number): string {
+export function formatDegrees(value: number): string {
   return `${Math.round(value * 10) / 10}°`.replace('-', '−');
 }
 
-export function signedDegrees(value: number): string {
-  return `${value > 0 ? '+' : ''}${degrees(value)}`;
+export function formatSignedDegrees(value: number): string {
+  return `${value > 0 ? '+' : ''}${formatDegrees(value)}`;
 }
 
-export function minutesAndSeconds(total: number): string {
+export function formatDuration(total: number): string {
   return `${Math.floor(total / 60)}:${String(total % 60).padStart(2, '0')}`;
 }
 
 /** Rounds down, so that 3.95 s, a weak hold, is never shown as 4 s. */
-export function seconds(value: number): string {
+export function formatSeconds(value: number): string {
   return `${Math.floor(Math.round(value * 1000) / 100) / 10} s`;
 }
 
-export function counted(count: number, noun: string): string {
+export function pluralize(count: number, noun: string): string {
   return `${count} ${noun}${count === 1 ? '' : 's'}`;
 }
