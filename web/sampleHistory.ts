@@ -4,14 +4,11 @@ import { SessionEngine } from '../src/domain/engine/sessionEngine';
 import { decodeFrame, FRAME_INTERVAL_MS } from '../src/domain/protocol';
 import { atTimeOfDay } from '../src/domain/reminderPlan';
 import { encodeSamples } from '../src/domain/sampleBlob';
+import type { RecordService } from '../src/services/storage/recordService';
 import { systemClock } from '../src/services/system/systemClock';
 import { LIFT_SCRIPTS } from '../src/services/trainer/standIn/liftScripts';
 import { StandInTrainer } from '../src/services/trainer/standIn/standInTrainer';
-import type {
-  RecordService,
-  Routine,
-  SessionDraft,
-} from '../src/types/records';
+import type { Routine, SessionDraft } from '../src/types/records';
 
 const DAYS = 84;
 

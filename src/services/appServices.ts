@@ -1,9 +1,11 @@
-import type { AccountService } from '../types/account';
 import type { Stoppable } from '../types/system';
 import { errorMessage } from '../utils/errorMessage';
 import { type Observable, observable } from '../utils/observable';
 import { serialQueue } from '../utils/serialQueue';
-import { createAccountService } from './account/accountService';
+import {
+  type AccountService,
+  createAccountService,
+} from './account/accountService';
 import type { Backend } from './backend/backend';
 import type { Host } from './host';
 import { firestoreRemote } from './sync/remote';

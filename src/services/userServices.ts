@@ -1,19 +1,27 @@
-import type { RecordService, Session } from '../types/records';
-import type { ReminderService } from '../types/reminders';
-import type { SyncService } from '../types/sync';
+import type { Session } from '../types/records';
 import type { Stoppable } from '../types/system';
-import type { TrainerManager } from '../types/trainer';
-import type { TrainingService } from '../types/training';
 import type { Host } from './host';
-import { createReminderService } from './reminders/reminderService';
-import { createRecordService } from './storage/recordService';
+import {
+  createReminderService,
+  type ReminderService,
+} from './reminders/reminderService';
+import {
+  createRecordService,
+  type RecordService,
+} from './storage/recordService';
 import { RecordTable } from './storage/recordTable';
 import type { Remote } from './sync/remote';
 import { openJournal } from './sync/syncJournal';
-import { createSyncService } from './sync/syncService';
-import { createTrainerManager } from './trainer/trainerManager';
+import { createSyncService, type SyncService } from './sync/syncService';
+import {
+  createTrainerManager,
+  type TrainerManager,
+} from './trainer/trainerManager';
 import { alertOnCues, cueOf } from './training/cueAlerts';
-import { createTrainingService } from './training/trainingService';
+import {
+  createTrainingService,
+  type TrainingService,
+} from './training/trainingService';
 
 /** Everything that belongs to one signed-in user, and ends when she signs out. */
 export interface UserServices extends Stoppable {

@@ -1,6 +1,3 @@
-import type { Observable } from '../utils/observable';
-import type { Stoppable } from './system';
-
 export interface SignedIn {
   kind: 'signedIn';
   uid: string;
@@ -15,14 +12,3 @@ export type AccountState =
   { kind: 'starting' } | { kind: 'signedOut' } | SignedIn;
 
 export type AccountTask = 'signIn' | 'signUp' | 'resetPassword';
-
-/** A failed call rejects with an Error whose message is written for her. */
-export interface AccountService extends Stoppable {
-  state: Observable<AccountState>;
-  signUp: (email: string, password: string) => Promise<void>;
-  signIn: (email: string, password: string) => Promise<void>;
-  resetPassword: (email: string) => Promise<void>;
-  signOut: () => Promise<void>;
-  /** Only when the server has removed everything does it call `eraseLocal` and sign out. */
-  deleteAccount: (eraseLocal: () => Promise<void>) => Promise<void>;
-}

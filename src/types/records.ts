@@ -1,5 +1,3 @@
-import type { Observable } from '../utils/observable';
-
 export type SyncState = 'local' | 'synced' | 'failed';
 export type Routine = 'quick' | 'standard' | 'test';
 export type SessionType = 'training' | 'test';
@@ -104,24 +102,4 @@ export interface RecordSnapshot {
   unsentSessionCount: number;
   /** Records that are damaged or from a later release: skipped and kept. */
   unreadableCount: number;
-}
-
-/** One user's data on this phone. A call resolves once its change is stored. */
-export interface RecordService {
-  snapshot: Observable<RecordSnapshot>;
-  /** Creates the profile if there is none, discreet and without a reminder. */
-  saveProfile: (changes: Partial<Preferences>) => Promise<void>;
-  /** Forgets the trainer that was paired before. */
-  pairDevice: (info: TrainerInfo) => Promise<void>;
-  updateDevice: (changes: Partial<TrainerInfo>) => Promise<void>;
-  forgetDevice: () => Promise<void>;
-  /** Two phones may each have paired one. The later pairing stays. */
-  forgetRivalDevices: () => Promise<void>;
-  saveSession: (draft: SessionDraft, samples: Uint8Array) => Promise<void>;
-  discardRecording: (id: string) => Promise<void>;
-  /** Closes the recordings that a killed app left behind, and returns them. */
-  recoverRecordings: () => Promise<readonly Session[]>;
-  editNote: (id: string, notes: string) => Promise<void>;
-  deleteSession: (id: string) => Promise<void>;
-  readSamples: (id: string) => Promise<Uint8Array | null>;
 }

@@ -1,6 +1,3 @@
-import type { Observable } from '../utils/observable';
-import type { Stoppable } from './system';
-
 export interface SyncStatus {
   /** `retrying` waits out the backoff; `failed` follows the last retry. */
   activity: 'idle' | 'syncing' | 'retrying' | 'failed';
@@ -10,9 +7,4 @@ export interface SyncStatus {
   profileChecked: boolean;
   /** Documents on the server that this release cannot read. */
   skippedCount: number;
-}
-
-export interface SyncService extends Stoppable {
-  status: Observable<SyncStatus>;
-  syncNow: () => void;
 }

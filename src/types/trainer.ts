@@ -1,6 +1,3 @@
-import type { Observable, Unsubscribe } from '../utils/observable';
-import type { Stoppable } from './system';
-
 export interface Frame {
   seq: number;
   tMs: number;
@@ -38,22 +35,3 @@ export type Pairing =
   | { kind: 'scanFailed'; message: string }
   | { kind: 'pairing' | 'paired'; trainer: NearbyTrainer }
   | { kind: 'pairFailed'; trainer: NearbyTrainer; message: string };
-
-export interface TrainerManager extends Stoppable {
-  access: Observable<BluetoothAccess>;
-  connection: Observable<Connection>;
-  pairing: Observable<Pairing>;
-  /** Raises the system's prompt. */
-  requestAccess: () => Promise<void>;
-  recheckAccess: () => Promise<void>;
-  /** Opens the system settings that remedy the current problem. */
-  openSettings: () => Promise<void>;
-  startScan: () => void;
-  pair: (trainer: NearbyTrainer) => void;
-  /** Ends a scan or a pairing under way; `pairing` becomes idle. */
-  leavePairing: () => void;
-  /** Tries the stored address, then looks for her serial. */
-  connect: () => void;
-  /** Valid frames from her own trainer, across reconnections. */
-  onFrame: (listener: (frame: Frame) => void) => Unsubscribe;
-}

@@ -1,6 +1,4 @@
-import type { Observable } from '../utils/observable';
 import type { Routine, ScoredRep } from './records';
-import type { Stoppable } from './system';
 
 export type Cue =
   /** The baseline at the start or after a pause. */
@@ -69,21 +67,4 @@ export interface LiveSignal {
   points: readonly LiftPoint[];
   /** Holds that touch the window. The same array until one comes, goes or is cut. */
   holds: readonly Span[];
-}
-
-export interface TrainingService extends Stoppable {
-  /** Null between sessions. */
-  state: Observable<TrainingState | null>;
-  signal: Observable<LiveSignal>;
-  start: (routine: Routine) => void;
-  startAnyway: () => void;
-  pause: () => void;
-  resume: () => void;
-  /** Saves the finished reps, from a running or a paused session. */
-  end: () => void;
-  retrySave: () => void;
-  /** Drops the session and its stored recording; `state` becomes null. */
-  discard: () => Promise<void>;
-  /** Puts away a saved or empty session; `state` becomes null. */
-  dismiss: () => void;
 }

@@ -8,9 +8,9 @@ import {
 } from 'firebase/auth';
 import { httpsCallable } from 'firebase/functions';
 import * as v from 'valibot';
-import type { AccountService, AccountState } from '../../types/account';
-import type { KeyValueStorage } from '../../types/system';
-import { observable } from '../../utils/observable';
+import type { AccountState } from '../../types/account';
+import type { KeyValueStorage, Stoppable } from '../../types/system';
+import { observable, type Observable } from '../../utils/observable';
 import type { Backend } from '../backend/backend';
 import { parseStoredJson } from '../storage/storedEntry';
 import { codeOf, explainAuthError } from './authMessages';
@@ -19,6 +19,17 @@ const REMEMBERED_KEY = 'account';
 const DELETE_TIMEOUT_MS = 300_000;
 
 const rememberedSchema = v.object({ uid: v.string(), email: v.string() });
+
+/** A failed call rejects with an Error whose message is written for her. */
+export interface AccountService extends Stoppable {
+  state: Observable<AccountState>;
+  signUp: (email: string, password: string) => Promise<void>;
+  signIn: (email: string, password: string) => Promise<void>;
+  resetPassword: (email: string) => Promise<void>;
+  signOut: () => Promise<void>;
+  /** Only when the server has removed everything does it call `eraseLocal` and sign out. */
+  deleteAccount: (eraseLocal: () => Promise<void>) => Promise<void>;
+}
 
 export function createAccountService(
   { auth, functions }: Backend,

@@ -1,9 +1,9 @@
 import { planReminders, type ReminderPlan } from '../../domain/reminderPlan';
-import type { RecordService } from '../../types/records';
-import type { ReminderService, ReminderStatus } from '../../types/reminders';
-import type { Clock, AppStatus } from '../../types/system';
+import type { ReminderStatus } from '../../types/reminders';
+import type { AppStatus, Clock, Stoppable } from '../../types/system';
 import { type Observable, observable } from '../../utils/observable';
 import { serialQueue } from '../../utils/serialQueue';
+import type { RecordService } from '../storage/recordService';
 
 export interface Notifier {
   isAllowed: (mayPrompt: boolean) => Promise<boolean>;
@@ -11,6 +11,14 @@ export interface Notifier {
   schedule: (plan: ReminderPlan) => Promise<void>;
   cancelAll: () => Promise<void>;
   openSettings: () => Promise<void>;
+}
+
+/** Keeps the phone's notifications in step with her profile. */
+export interface ReminderService extends Stoppable {
+  status: Observable<ReminderStatus>;
+  openSettings: () => Promise<void>;
+  /** Removes every scheduled and shown reminder. */
+  cancelAll: () => Promise<void>;
 }
 
 interface Parts {

@@ -1,9 +1,9 @@
 import { COLLECTIONS } from '../../domain/records/schema';
-import type { RecordService } from '../../types/records';
-import type { SyncService, SyncStatus } from '../../types/sync';
-import type { Cancel, Clock, AppStatus } from '../../types/system';
+import type { SyncStatus } from '../../types/sync';
+import type { AppStatus, Cancel, Clock, Stoppable } from '../../types/system';
 import { withDeadline } from '../../utils/deadline';
 import { type Observable, observable } from '../../utils/observable';
+import type { RecordService } from '../storage/recordService';
 import type { RecordTable } from '../storage/recordTable';
 import type { Pass } from './pass';
 import { pullChanges } from './pull';
@@ -15,6 +15,11 @@ const REQUEST_MS = 15_000;
 const BACKOFF_MS = [30_000, 120_000, 600_000];
 /** A note is stored at each keystroke, and sent when she stops typing. */
 const EDIT_SETTLE_MS = 800;
+
+export interface SyncService extends Stoppable {
+  status: Observable<SyncStatus>;
+  syncNow: () => void;
+}
 
 interface Parts {
   clock: Clock;

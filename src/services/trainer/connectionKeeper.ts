@@ -1,8 +1,9 @@
 import { CONNECT_ATTEMPTS, SILENCE_MS } from '../../constants/limits';
-import type { TrainerInfo, RecordService } from '../../types/records';
+import type { TrainerInfo } from '../../types/records';
 import type { Cancel } from '../../types/system';
 import type { Connection, Frame } from '../../types/trainer';
 import { observable } from '../../utils/observable';
+import type { RecordService } from '../storage/recordService';
 import type { AccessMonitor } from './accessMonitor';
 import { type ChannelListener, openChannel, type LinkContext } from './channel';
 import { searchBySerial } from './serialSearch';

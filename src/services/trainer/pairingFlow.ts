@@ -1,9 +1,9 @@
-import type { RecordService } from '../../types/records';
 import type { Cancel } from '../../types/system';
 import type { NearbyTrainer, Pairing } from '../../types/trainer';
 import { errorMessage } from '../../utils/errorMessage';
 import { observable } from '../../utils/observable';
 import { mergeSighting, trainerName } from '../../domain/nearbyTrainers';
+import type { RecordService } from '../storage/recordService';
 import type { AccessMonitor } from './accessMonitor';
 import { openChannel, type LinkContext } from './channel';
 import { SCAN_MS } from './trainerLink';

@@ -1,12 +1,37 @@
-import type { RecordService } from '../../types/records';
-import type { AppStatus } from '../../types/system';
-import type { TrainerManager } from '../../types/trainer';
-import type { Observable } from '../../utils/observable';
+import type { AppStatus, Stoppable } from '../../types/system';
+import type {
+  BluetoothAccess,
+  Connection,
+  Frame,
+  NearbyTrainer,
+  Pairing,
+} from '../../types/trainer';
+import type { Observable, Unsubscribe } from '../../utils/observable';
+import type { RecordService } from '../storage/recordService';
 import { monitorAccess } from './accessMonitor';
 import type { LinkContext } from './channel';
 import { ConnectionKeeper } from './connectionKeeper';
 import { PairingFlow } from './pairingFlow';
 import type { BluetoothPermissions } from './trainerLink';
+
+export interface TrainerManager extends Stoppable {
+  access: Observable<BluetoothAccess>;
+  connection: Observable<Connection>;
+  pairing: Observable<Pairing>;
+  /** Raises the system's prompt. */
+  requestAccess: () => Promise<void>;
+  recheckAccess: () => Promise<void>;
+  /** Opens the system settings that remedy the current problem. */
+  openSettings: () => Promise<void>;
+  startScan: () => void;
+  pair: (trainer: NearbyTrainer) => void;
+  /** Ends a scan or a pairing under way; `pairing` becomes idle. */
+  leavePairing: () => void;
+  /** Tries the stored address, then looks for her serial. */
+  connect: () => void;
+  /** Valid frames from her own trainer, across reconnections. */
+  onFrame: (listener: (frame: Frame) => void) => Unsubscribe;
+}
 
 interface Parts extends LinkContext {
   permissions: BluetoothPermissions;

@@ -6,10 +6,11 @@ import {
 } from '../../domain/engine/sessionDraft';
 import { SessionEngine } from '../../domain/engine/sessionEngine';
 import { encodeSamples } from '../../domain/sampleBlob';
-import type { RecordService, Routine } from '../../types/records';
+import type { Routine } from '../../types/records';
 import type { Cancel, Clock } from '../../types/system';
 import type { LiveSignal, Stage, TrainingState } from '../../types/training';
 import { errorMessage } from '../../utils/errorMessage';
+import type { RecordService } from '../storage/recordService';
 
 /** While no frame comes, the line still scrolls at this pace. */
 const SILENT_TICK_MS = 100;

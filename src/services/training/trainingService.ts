@@ -1,11 +1,29 @@
 import { batteryVerdict } from '../../domain/battery';
 import { NO_SIGNAL } from '../../domain/engine/liveWindow';
-import type { RecordService } from '../../types/records';
-import type { Clock, AppStatus } from '../../types/system';
-import type { TrainerManager } from '../../types/trainer';
-import type { TrainingService, TrainingState } from '../../types/training';
+import type { Routine } from '../../types/records';
+import type { AppStatus, Clock, Stoppable } from '../../types/system';
+import type { LiveSignal, TrainingState } from '../../types/training';
 import { type Observable, observable } from '../../utils/observable';
+import type { RecordService } from '../storage/recordService';
+import type { TrainerManager } from '../trainer/trainerManager';
 import { LiveSession } from './liveSession';
+
+export interface TrainingService extends Stoppable {
+  /** Null between sessions. */
+  state: Observable<TrainingState | null>;
+  signal: Observable<LiveSignal>;
+  start: (routine: Routine) => void;
+  startAnyway: () => void;
+  pause: () => void;
+  resume: () => void;
+  /** Saves the finished reps, from a running or a paused session. */
+  end: () => void;
+  retrySave: () => void;
+  /** Drops the session and its stored recording; `state` becomes null. */
+  discard: () => Promise<void>;
+  /** Puts away a saved or empty session; `state` becomes null. */
+  dismiss: () => void;
+}
 
 interface Parts {
   clock: Clock;
