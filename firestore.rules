@@ -42,6 +42,12 @@ service cloud.firestore {
       return value >= 0 && value <= most;
     }
 
+    // A date that the calendar lacks is an error too.
+    function isDay(value) {
+      return value.matches('[0-9]{4}-[0-9]{2}-[0-9]{2}')
+        && timestamp.date(int(value[0:4]), int(value[5:7]), int(value[8:10])).month() == int(value[5:7]);
+    }
+
     function isProfile(p) {
       return mayWrite(p, ['nickname', 'reminderTime', 'discreetNotifications', 'createdAt'])
         && (p.nickname == null || isText(p.nickname, 40))
@@ -90,7 +96,7 @@ service cloud.firestore {
         && s.type in ['training', 'test']
         && s.routine in ['quick', 'standard', 'test']
         && s.startedAt is timestamp
-        && s.localDate.matches('[0-9]{4}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])')
+        && isDay(s.localDate)
         && isCount(s.durationSec, 86400)
         && isCount(s.repsPlanned, 20)
         && isCount(s.repsDone, s.repsPlanned)

@@ -4,6 +4,9 @@ export function memoryDisk() {
   let life = 0;
   const disk = {
     full: false,
+    unreadable: false,
+    /** Called before each write, so that a test can make that one fail. */
+    beforeWrite() {},
     keysRead: [],
     keysWritten: [],
     contents: name => (stores[name] ??= new Map()),
@@ -16,12 +19,16 @@ export function memoryDisk() {
       return {
         getAllKeys: call(() => [...store.keys()]),
         getMany: call(keys => {
+          if (disk.unreadable) throw new Error('The disk did not answer.');
+          if (keys.length > 999) throw new Error('Too many SQL variables.');
           disk.keysRead.push(...keys);
           return Object.fromEntries(
             keys.map(key => [key, store.get(key) ?? null]),
           );
         }),
         setMany: call(texts => {
+          disk.beforeWrite();
+          if (life !== born) return new Promise(() => {});
           if (disk.full) throw new Error('The disk is full.');
           disk.keysWritten.push(...Object.keys(texts));
           Object.entries(texts).forEach(([key, text]) => store.set(key, text));

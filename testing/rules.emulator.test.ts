@@ -164,6 +164,8 @@ test.each([
   [SESSION, 'maxPeakDeg', NaN, 0],
   [SESSION, 'repsDone', 11, 10],
   [SESSION, 'localDate', '2027-13-01', '2027-12-01'],
+  [SESSION, 'localDate', '2027-02-29', '2028-02-29'],
+  [SESSION, 'localDate', '2027-09-31', '2027-09-08'],
   [SESSION, 'samples', 'AQ==', session.samples],
   [SESSION, 'reps', Array(21).fill(rep), Array(20).fill(rep)],
   [SESSION, 'reps', [rep, { ...rep, role: 'admin' }], [rep, rep]],

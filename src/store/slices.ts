@@ -5,8 +5,9 @@ import {
   createSlice,
   type Reducer,
 } from '@reduxjs/toolkit';
+import type { RecordSnapshot } from '../services/storage/recordIndex';
 import type { AccountState } from '../types/account';
-import type { RecordSnapshot, Session } from '../types/records';
+import type { Session } from '../types/records';
 import type { ReminderStatus } from '../types/reminders';
 import type { SyncStatus } from '../types/sync';
 import type { Connection, Pairing, BluetoothAccess } from '../types/trainer';

@@ -1,105 +1,135 @@
-export type SyncState = 'local' | 'synced' | 'failed';
-export type Routine = 'quick' | 'standard' | 'test';
-export type SessionType = 'training' | 'test';
-export type Fault = 'none' | 'bearingDown' | 'weakHold' | 'tooShort';
+// The one description of her records. The types, the reader and the sync code follow from it.
+import { isExists } from 'date-fns/isExists';
+import * as v from 'valibot';
+import { NICKNAME_MAX_LENGTH, NOTE_MAX_LENGTH } from '../constants/limits';
 
-/** Every `…At` field of a record is milliseconds since 1970. */
-export interface OwnedRecord {
-  id: string;
-  userId: string;
-  updatedAt: number;
-  syncState: SyncState;
-}
+/** Milliseconds since 1970 on the phone, and a timestamp on the server. */
+export const timeSchema = v.pipe(
+  v.number(),
+  v.minValue(Date.UTC(1900, 0)),
+  v.maxValue(Date.UTC(9999, 0)),
+);
 
-export interface Preferences {
-  nickname: string | null;
+const daySchema = v.pipe(
+  v.string(),
+  v.isoDate(),
+  v.check(day => {
+    const [year, month, date] = day.split('-').map(Number);
+    return isExists(year, month - 1, date);
+  }),
+);
+
+const owned = {
+  id: v.string(),
+  userId: v.string(),
+  updatedAt: timeSchema,
+  syncState: v.picklist(['local', 'synced', 'failed']),
+};
+
+export const preferencesSchema = v.object({
+  nickname: v.nullable(
+    v.pipe(
+      v.string(),
+      v.maxLength(
+        NICKNAME_MAX_LENGTH,
+        `A nickname can have ${NICKNAME_MAX_LENGTH} characters at most.`,
+      ),
+    ),
+  ),
   /** HH:mm on her own clock, or null for no reminder. */
-  reminderTime: string | null;
-  discreetNotifications: boolean;
-}
+  reminderTime: v.nullable(
+    v.pipe(v.string(), v.isoTime('A reminder needs a time such as 08:30.')),
+  ),
+  discreetNotifications: v.boolean(),
+});
 
-export interface Profile extends OwnedRecord, Preferences {
-  createdAt: number;
-}
+export const profileSchema = v.object({
+  ...owned,
+  ...preferencesSchema.entries,
+  createdAt: timeSchema,
+});
 
-export interface TrainerInfo {
-  bleId: string;
-  name: string;
-  serial: string;
-  firmware: string;
-  lastBattery: number;
-}
+export const deviceSchema = v.object({
+  ...owned,
+  bleId: v.string(),
+  name: v.string(),
+  serial: v.string(),
+  firmware: v.string(),
+  lastBattery: v.number(),
+  pairedAt: timeSchema,
+  state: v.picklist(['paired', 'forgotten']),
+});
 
-export interface Device extends OwnedRecord, TrainerInfo {
-  pairedAt: number;
-  state: 'paired' | 'forgotten';
-}
-
-export interface ScoredRep {
+export const repSchema = v.object({
+  sessionId: v.string(),
   /** From 0. */
-  index: number;
-  peakDeg: number;
-  holdSec: number;
-  correct: boolean;
-  fault: Fault;
+  index: v.number(),
+  peakDeg: v.number(),
+  holdSec: v.number(),
+  correct: v.boolean(),
+  fault: v.picklist(['none', 'bearingDown', 'weakHold', 'tooShort']),
   /** When Lift was cued, on the samples' timeline. */
-  cueMs: number;
-  baselineDeg: number;
-}
+  cueMs: v.number(),
+  baselineDeg: v.number(),
+});
 
-export interface Rep extends ScoredRep {
-  sessionId: string;
-}
+export const noteSchema = v.pipe(
+  v.string(),
+  v.maxLength(
+    NOTE_MAX_LENGTH,
+    `A note can have ${NOTE_MAX_LENGTH} characters at most.`,
+  ),
+);
 
-export interface SessionFigures {
-  durationSec: number;
-  repsPlanned: number;
-  repsDone: number;
-  avgPeakDeg: number;
-  maxPeakDeg: number;
-  bestHoldSec: number;
-  correctPct: number;
-}
-
-/** What training produces. Storage adds the rest. */
-export interface SessionDraft extends SessionFigures {
-  id: string;
-  deviceId: string;
-  type: SessionType;
-  routine: Routine;
-  startedAt: number;
+export const sessionSchema = v.object({
+  ...owned,
+  deleted: v.literal(false),
+  deviceId: v.string(),
+  type: v.picklist(['training', 'test']),
+  routine: v.picklist(['quick', 'standard', 'test']),
+  startedAt: timeSchema,
   /** YYYY-MM-DD where she trained. */
-  localDate: string;
-  status: 'recording' | 'completed' | 'aborted';
-  reps: readonly Rep[];
-}
+  localDate: daySchema,
+  status: v.picklist(['recording', 'completed', 'aborted']),
+  durationSec: v.number(),
+  repsPlanned: v.number(),
+  repsDone: v.number(),
+  avgPeakDeg: v.number(),
+  maxPeakDeg: v.number(),
+  bestHoldSec: v.number(),
+  correctPct: v.number(),
+  notes: noteSchema,
+  reps: v.array(repSchema),
+});
 
-export interface Session extends OwnedRecord, SessionDraft {
-  notes: string;
-  deleted: false;
-}
+export const deletedSessionSchema = v.object({
+  ...owned,
+  deleted: v.literal(true),
+});
 
-export interface DeletedSession extends OwnedRecord {
-  deleted: true;
-}
-
+export type Preferences = v.InferOutput<typeof preferencesSchema>;
+export type Profile = v.InferOutput<typeof profileSchema>;
+/** The record of a trainer that she has paired. */
+export type Device = v.InferOutput<typeof deviceSchema>;
+export type Rep = v.InferOutput<typeof repSchema>;
+export type Session = v.InferOutput<typeof sessionSchema>;
+export type DeletedSession = v.InferOutput<typeof deletedSessionSchema>;
 export type AnyRecord = Profile | Device | Session | DeletedSession;
+
+export type SyncState = Session['syncState'];
+export type Routine = Session['routine'];
+export type SessionType = Session['type'];
+export type Fault = Rep['fault'];
+export type ScoredRep = Omit<Rep, 'sessionId'>;
+
+/** A record without what storage adds to each one. */
+export type Unstamped<T> = T extends unknown
+  ? Omit<T, 'userId' | 'updatedAt' | 'syncState'>
+  : never;
+export type TrainerInfo = Omit<Unstamped<Device>, 'id' | 'pairedAt' | 'state'>;
+/** What training produces. */
+export type SessionDraft = Omit<Unstamped<Session>, 'notes' | 'deleted'>;
+
 export type Collection = 'profile' | 'devices' | 'sessions';
 /** Both its key on the phone and its place under `users/{uid}`. */
 export type RecordPath = `${Collection}/${string}`;
-
-/** Immutable. A part that has not changed keeps its identity. */
-export interface RecordSnapshot {
-  profile: Profile | null;
-  /** The paired one. */
-  device: Device | null;
-  /** Latest `startedAt` first, without recordings and deleted sessions. */
-  sessions: readonly Session[];
-  /** Records of any kind, deletes included, by their `syncState`. */
-  waitingCount: number;
-  failedCount: number;
-  /** Sessions that she can see and the server lacks, in whole or in part. */
-  unsentSessionCount: number;
-  /** Records that are damaged or from a later release: skipped and kept. */
-  unreadableCount: number;
-}

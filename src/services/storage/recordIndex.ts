@@ -3,15 +3,25 @@ import {
   isSession,
   pairedByPriority,
 } from '../../domain/records/conflict';
-import { PROFILE_PATH } from '../../domain/records/schema';
-import type {
-  Device,
-  Profile,
-  RecordPath,
-  RecordSnapshot,
-  Session,
-} from '../../types/records';
+import { PROFILE_PATH } from '../../domain/records/readRecord';
+import type { Device, Profile, RecordPath, Session } from '../../types/records';
 import type { Entry } from './storedEntry';
+
+/** Immutable. A part that has not changed keeps its identity. */
+export interface RecordSnapshot {
+  profile: Profile | null;
+  /** The paired one. */
+  device: Device | null;
+  /** Latest `startedAt` first, without recordings and deleted sessions. */
+  sessions: readonly Session[];
+  /** Records of any kind, deletes included, by their `syncState`. */
+  waitingCount: number;
+  failedCount: number;
+  /** Sessions that she can see and the server lacks, in whole or in part. */
+  unsentSessionCount: number;
+  /** Records that are damaged or from a later release: skipped and kept. */
+  unreadableCount: number;
+}
 
 const isRecording = (entry: Entry): boolean =>
   isSession(entry.record) && entry.record.status === 'recording';

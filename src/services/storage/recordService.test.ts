@@ -53,11 +53,13 @@ test('a delete leaves no health data while it waits to be sent', async () => {
   ).toEqual(['deleted', 'id', 'syncState', 'updatedAt', 'userId']);
 });
 
-test('damaged and later records are skipped, kept and counted', async () => {
+test('cut records and impossible dates are skipped, kept and counted', async () => {
   stored.set('sessions/a', stored.get('sessions/a').slice(0, 50));
   stored.set(
     'sessions/b',
-    stored.get('sessions/b').replace('"schema":1', '"schema":2'),
+    stored
+      .get('sessions/b')
+      .replace(/"localDate":"[^"]*"/, '"localDate":"2027-02-30"'),
   );
   stored.set('samples/c', '?!');
   const before = new Map(stored);
@@ -65,6 +67,36 @@ test('damaged and later records are skipped, kept and counted', async () => {
   expect([ids(), records.snapshot.get().unreadableCount]).toEqual([['c'], 2]);
   expect(await records.readSamples('c')).toBeNull();
   expect(stored).toEqual(before);
+});
+
+test('a time that no calendar has is damage too', async () => {
+  stored.set(
+    'sessions/a',
+    stored.get('sessions/a').replace('"startedAt":1', '"startedAt":1e20'),
+  );
+  await reopen();
+  expect(ids()).toEqual(['c', 'b']);
+});
+
+test('launch reads every record, however many', async () => {
+  for (let i = 0; i < 2000; i++) {
+    stored.set(
+      `sessions/n${i}`,
+      stored.get('sessions/a').replace('"id":"a"', `"id":"n${i}"`),
+    );
+  }
+  await reopen();
+  expect(new Set(ids()).size).toBe(2003);
+});
+
+test('nothing is written once her data has been erased', async () => {
+  const app = await phone.open();
+  await Promise.all([
+    app.erase(),
+    app.records.saveSession(aSession('late'), someSamples),
+  ]);
+  await app.records.editNote('a', 'later');
+  expect(stored.size).toBe(0);
 });
 
 test('a refused change names its cause and alters nothing', async () => {

@@ -3,23 +3,21 @@ import * as v from 'valibot';
 import { DEFAULT_PREFERENCES } from '../../constants/preferences';
 import { finalStatus } from '../../domain/engine/sessionDraft';
 import { editTime, isSession } from '../../domain/records/conflict';
+import { PROFILE_PATH } from '../../domain/records/readRecord';
 import {
+  type AnyRecord,
   noteSchema,
+  type Preferences,
   preferencesSchema,
-  PROFILE_PATH,
-} from '../../domain/records/schema';
-import type {
-  AnyRecord,
-  OwnedRecord,
-  Preferences,
-  RecordPath,
-  RecordSnapshot,
-  Session,
-  SessionDraft,
-  TrainerInfo,
+  type RecordPath,
+  type Session,
+  type SessionDraft,
+  type TrainerInfo,
+  type Unstamped,
 } from '../../types/records';
 import type { Clock } from '../../types/system';
 import type { Observable } from '../../utils/observable';
+import type { RecordSnapshot } from './recordIndex';
 import type { Change, RecordTable } from './recordTable';
 
 /** One user's data on this phone. A call resolves once its change is stored. */
@@ -41,10 +39,6 @@ export interface RecordService {
   deleteSession: (id: string) => Promise<void>;
   readSamples: (id: string) => Promise<Uint8Array | null>;
 }
-
-type Unstamped<T> = T extends unknown
-  ? Omit<T, Exclude<keyof OwnedRecord, 'id'>>
-  : never;
 
 export function createRecordService(
   table: RecordTable,

@@ -1,10 +1,10 @@
 import { fromUint8Array, isValid, toUint8Array } from 'js-base64';
-import { isRecordPath } from '../../domain/records/schema';
-import type { RecordPath, RecordSnapshot } from '../../types/records';
+import { isRecordPath } from '../../domain/records/readRecord';
+import type { RecordPath } from '../../types/records';
 import type { KeyValueStorage } from '../../types/system';
 import { observable, type Writable } from '../../utils/observable';
 import { serialQueue } from '../../utils/serialQueue';
-import { RecordIndex } from './recordIndex';
+import { RecordIndex, type RecordSnapshot } from './recordIndex';
 import {
   type Entry,
   entryFromText,

@@ -1,4 +1,4 @@
-import { readRecord, SCHEMA_VERSION } from '../../domain/records/schema';
+import { readRecord } from '../../domain/records/readRecord';
 import type { AnyRecord, RecordPath } from '../../types/records';
 
 export interface Entry {
@@ -12,7 +12,7 @@ export function samplesKey(sessionPath: RecordPath): string {
 }
 
 export function entryToText({ record, onServer }: Entry): string {
-  return JSON.stringify({ schema: SCHEMA_VERSION, onServer, record });
+  return JSON.stringify({ schema: 1, onServer, record });
 }
 
 /** Null for text that this release cannot read. */
@@ -21,7 +21,7 @@ export function entryFromText(
   text: string | null,
 ): Entry | null {
   const stored = parseStoredJson(text) as Record<string, unknown> | null;
-  const record = readRecord(path, stored?.schema, stored?.record);
+  const record = readRecord(path, stored?.record);
   return record && { record, onServer: stored?.onServer === true };
 }
 

@@ -8,10 +8,10 @@ import {
 } from 'firebase/firestore/lite';
 import { isDeleted, isSession } from '../../domain/records/conflict';
 import {
-  readRecord,
-  SCHEMA_VERSION,
   SESSION_CONTENT_FIELDS,
-} from '../../domain/records/schema';
+  TIME_FIELDS,
+} from '../../domain/records/fields';
+import { readRecord } from '../../domain/records/readRecord';
 import type {
   AnyRecord,
   DeletedSession,
@@ -19,7 +19,8 @@ import type {
   Session,
 } from '../../types/records';
 
-const TIME_FIELDS = ['updatedAt', 'createdAt', 'pairedAt', 'startedAt'];
+/** The companion website and older phones read this, so documents gain only optional fields. */
+export const SERVER_SCHEMA = 1;
 
 export interface ServerCopy {
   path: RecordPath;
@@ -53,7 +54,7 @@ export function wholeDocument(
       syncState: 'synced',
       samples: Bytes.fromUint8Array(samples ?? new Uint8Array()),
     }),
-    schema: SCHEMA_VERSION,
+    schema: SERVER_SCHEMA,
     syncedAt: serverTimestamp(),
   };
 }
@@ -87,7 +88,10 @@ export function serverCopy(snapshot: QueryDocumentSnapshot): ServerCopy {
   );
   return {
     path,
-    record: readRecord(path, schema, { ...fields, syncState: 'synced' }),
+    record:
+      schema === SERVER_SCHEMA
+        ? readRecord(path, { ...fields, syncState: 'synced' })
+        : null,
     samples: samples instanceof Bytes ? samples.toUint8Array() : undefined,
     syncedMicros:
       syncedAt instanceof Timestamp

@@ -1,11 +1,11 @@
 import * as v from 'valibot';
-import { SCHEMA_VERSION } from '../../domain/records/schema';
 import { type Observable, observable } from '../../utils/observable';
 import type { RecordTable } from '../storage/recordTable';
 import { parseStoredJson } from '../storage/storedEntry';
+import { SERVER_SCHEMA } from './documents';
 
 // A release with a later schema starts a new journal, and so pulls what this one skipped.
-const JOURNAL_KEY = `sync/${SCHEMA_VERSION}`;
+const JOURNAL_KEY = `sync/${SERVER_SCHEMA}`;
 
 const cursorSchema = v.object({
   /** The latest `syncedAt` seen. */

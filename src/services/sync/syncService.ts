@@ -1,4 +1,4 @@
-import { COLLECTIONS } from '../../domain/records/schema';
+import { COLLECTIONS } from '../../domain/records/readRecord';
 import type { SyncStatus } from '../../types/sync';
 import type { AppStatus, Cancel, Clock, Stoppable } from '../../types/system';
 import { withDeadline } from '../../utils/deadline';

@@ -1,0 +1,33 @@
+import * as v from 'valibot';
+import {
+  type AnyRecord,
+  type Collection,
+  deletedSessionSchema,
+  deviceSchema,
+  profileSchema,
+  type RecordPath,
+  sessionSchema,
+} from '../../types/records';
+
+export const PROFILE_PATH: RecordPath = 'profile/main';
+
+const schemas = {
+  profile: profileSchema,
+  devices: deviceSchema,
+  sessions: v.variant('deleted', [sessionSchema, deletedSessionSchema]),
+};
+
+export const COLLECTIONS = Object.keys(schemas) as Collection[];
+
+export function isRecordPath(key: string): key is RecordPath {
+  return COLLECTIONS.some(collection => key.startsWith(`${collection}/`));
+}
+
+/** Null if the fields are damaged. Fields that the schema lacks are left out. */
+export function readRecord(
+  path: RecordPath,
+  fields: unknown,
+): AnyRecord | null {
+  const result = v.safeParse(schemas[path.split('/')[0] as Collection], fields);
+  return result.success ? result.output : null;
+}

@@ -1,0 +1,42 @@
+import { cloudPhone } from '../../../testing/cloudPhone';
+import { newEmail, serverDocuments } from '../../../testing/emulatorAdmin';
+import { fullRecords } from '../../../testing/fullRecords';
+import { someSamples } from '../../../testing/testPhone';
+import {
+  deviceSchema,
+  profileSchema,
+  repSchema,
+  sessionSchema,
+} from '../../types/records';
+import { firestoreRemote } from './remote';
+
+test.each([
+  ['profile', profileSchema, fullRecords['profile/main']],
+  ['device', deviceSchema, fullRecords['devices/x']],
+  ['session', sessionSchema, fullRecords['sessions/x']],
+  ['rep', repSchema, fullRecords['sessions/x'].reps[0]],
+])('the full %s has every field of its schema', (_, schema, record) => {
+  expect(Object.keys(record).sort()).toEqual(
+    Object.keys(schema.entries).sort(),
+  );
+});
+
+test.each(Object.entries(fullRecords))(
+  '%s passes the rules with every optional field, and comes back the same',
+  async (path, fields) => {
+    const phone = cloudPhone();
+    await phone.enter('signUp', newEmail());
+    const userId = phone.app.account.state.get().uid;
+    const remote = firestoreRemote(phone.backend, userId);
+    for (const updatedAt of [fields.updatedAt, fields.updatedAt + 1]) {
+      const record = { ...fields, userId, updatedAt };
+      expect(await remote.put(path, record, someSamples)).toBe(true);
+      expect((await remote.get(path)).record).toEqual(record);
+    }
+    const [stored] = await serverDocuments(userId, path.split('/')[0]);
+    for (const name of Object.keys(stored).filter(key => key.endsWith('At'))) {
+      expect([name, stored[name]]).toEqual([name, expect.stringMatching(/Z$/)]);
+    }
+    await phone.close();
+  },
+);
