@@ -7,18 +7,37 @@ import {
   SafeAreaProvider,
 } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
+import { LiveSignalContext } from './src/features/training/LiveSignalContext';
 import { AppNavigator } from './src/navigation/AppNavigator';
+import { CrashBoundary } from './src/navigation/CrashBoundary';
 import { UnconfiguredScreen } from './src/screens/auth/UnconfiguredScreen';
+import type { AppServices } from './src/services/appServices';
+import { createAppStore } from './src/store/appStore';
+import type { LiveSignal } from './src/types/training';
+import type { Observable } from './src/utils/observable';
 
-/** The store carries the services. It is null in a build that names no server. */
-export function App({ store }: { store: Store | null }): ReactNode {
+export interface AppRuntime {
+  store: Store;
+  liveSignal: Observable<LiveSignal>;
+}
+
+export function startApp(services: AppServices): AppRuntime {
+  return { store: createAppStore(services), liveSignal: services.liveSignal };
+}
+
+/** `runtime` is null in a build that names no server. */
+export function App({ runtime }: { runtime: AppRuntime | null }): ReactNode {
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <StatusBar barStyle="light-content" />
-        {store ? (
-          <Provider store={store}>
-            <AppNavigator />
+        {runtime ? (
+          <Provider store={runtime.store}>
+            <LiveSignalContext value={runtime.liveSignal}>
+              <CrashBoundary>
+                <AppNavigator />
+              </CrashBoundary>
+            </LiveSignalContext>
           </Provider>
         ) : (
           <UnconfiguredScreen />

@@ -1,31 +1,30 @@
 import notifee from '@notifee/react-native';
 import { AppRegistry } from 'react-native';
 import Config from 'react-native-config';
-import { App } from './App';
+import { App, startApp } from './App';
 import { name } from './app.json';
 import { createAppServices } from './src/services/appServices';
 import { connectBackend } from './src/services/backend/backend';
 import { backendSettings } from './src/services/backend/backendSettings';
 import { keychainPersistence } from './src/services/backend/keychainPersistence';
 import { createPhoneHost } from './src/services/system/phoneHost';
-import { createAppStore } from './src/store/appStore';
 
 function startServices() {
   const settings = backendSettings(Config, __DEV__);
   if (!settings) return null;
   const host = createPhoneHost(Config.TRAINER === 'stand-in');
-  return createAppStore(
+  return startApp(
     createAppServices(host, connectBackend(settings, keychainPersistence)),
   );
 }
 
-let store;
+let runtime;
 
 // Android also runs this file, with no screen, to deliver a reminder. Bluetooth
 // and sync must stay off then, so they start with the first screen.
 AppRegistry.registerComponent(name, () => {
-  store ??= startServices();
-  return () => <App store={store} />;
+  runtime ??= startServices();
+  return () => <App runtime={runtime} />;
 });
 
 // Notifee requires a handler. A reminder only opens the app.

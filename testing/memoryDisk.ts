@@ -12,6 +12,20 @@ export function memoryDisk() {
     contents: name => (stores[name] ??= new Map()),
     /** The process dies: what it had opened never answers or writes again. */
     cutOff: () => life++,
+    /** Meets the work's nth write with a kill or a full disk. False if it made fewer writes. */
+    async interrupt(work, mishap, nth) {
+      let writes = 0;
+      await new Promise((resolve, reject) => {
+        disk.beforeWrite = () => {
+          if (++writes !== nth) return;
+          if (mishap === 'kill') resolve(disk.cutOff());
+          else disk.full = true;
+        };
+        work().then(resolve, error => (disk.full ? resolve() : reject(error)));
+      });
+      Object.assign(disk, { full: false, beforeWrite() {} }).cutOff();
+      return writes >= nth;
+    },
     open(name) {
       const [store, born] = [disk.contents(name), life];
       const call = action => async argument =>
@@ -27,7 +41,7 @@ export function memoryDisk() {
           );
         }),
         setMany: call(texts => {
-          disk.beforeWrite();
+          disk.beforeWrite(texts);
           if (life !== born) return new Promise(() => {});
           if (disk.full) throw new Error('The disk is full.');
           disk.keysWritten.push(...Object.keys(texts));

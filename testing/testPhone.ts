@@ -1,4 +1,5 @@
 import { encodeSamples } from '../src/domain/sampleBlob';
+import { createFailureReporter } from '../src/services/system/failureReporter';
 import { createStandInLink } from '../src/services/trainer/standIn/standInLink';
 import { StandInTrainer } from '../src/services/trainer/standIn/standInTrainer';
 import { openUserServices } from '../src/services/userServices';
@@ -24,7 +25,7 @@ export const aSession = (id, fields = {}) => ({
   ...fields,
 });
 
-export const infoOf = ({ bleId, name, serial, firmware, battery }) => ({
+export const detailsOf = ({ bleId, name, serial, firmware, battery }) => ({
   bleId,
   name,
   serial,
@@ -63,10 +64,14 @@ export function testPhone({ clock = simulatedClock(), seed = 1 } = {}) {
     reminders: null,
     awake: false,
     felt: [],
+    failures: () =>
+      phone.host.reporter.failures
+        .get()
+        .map(({ place, code }) => `${place} ${code}`),
     open: (uid = 'her') => openUserServices(phone.host, uid, offlineRemote),
     async openConnected() {
       const app = await phone.open();
-      await app.records.pairDevice(infoOf(trainer));
+      await app.records.pairDevice(detailsOf(trainer));
       await clock.advance(500);
       return app;
     },
@@ -76,6 +81,7 @@ export function testPhone({ clock = simulatedClock(), seed = 1 } = {}) {
     appState: counting('active'),
     online: counting(true),
     openStorage: phone.disk.open,
+    reporter: createFailureReporter(clock, phone.disk.open),
     link: createStandInLink(clock, phone.trainers, phone.bluetoothState),
     permissions: {
       check: async () => phone.permission,

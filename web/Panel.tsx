@@ -75,6 +75,8 @@ export function Panel({
         <Checkbox name="airplane" label="Airplane mode" />
         <Checkbox name="bluetoothDenied" label="Deny Bluetooth" />
         <Checkbox name="notificationsDenied" label="Deny notifications" />
+        <Checkbox name="storageFull" label="Storage full" />
+        <Checkbox name="storageUnreadable" label="Storage unreadable" />
         {reminders && (
           <p>
             Next reminder: “{reminders.text}”,{' '}

@@ -1,12 +1,10 @@
 import { browserLocalPersistence } from 'firebase/auth';
 import { createRoot } from 'react-dom/client';
 import { enableScreens } from 'react-native-screens';
-import { App } from '../App';
+import { App, startApp } from '../App';
 import { createAppServices } from '../src/services/appServices';
 import { connectBackend } from '../src/services/backend/backend';
 import type { BackendSettings } from '../src/services/backend/backendSettings';
-import { createAppStore } from '../src/store/appStore';
-
 import { previewHost } from './previewHost';
 
 /** Filled in by the build. */
@@ -23,7 +21,7 @@ const services = createAppServices(
 );
 
 createRoot(document.getElementById('phone')!).render(
-  <App store={createAppStore(services)} />,
+  <App runtime={startApp(services)} />,
 );
 const panel = document.getElementById('panel')!;
 // An open sheet traps the focus, but the panel is outside the phone.

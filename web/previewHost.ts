@@ -1,10 +1,11 @@
-import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import type { ReminderPlan } from '../src/domain/reminderPlan';
 import type { Host } from '../src/services/host';
 import { watchAppState } from '../src/services/system/appState';
+import { createFailureReporter } from '../src/services/system/failureReporter';
 import { systemClock } from '../src/services/system/systemClock';
 import type { Permission } from '../src/services/trainer/trainerLink';
 import { observable } from '../src/utils/observable';
+import { openPreviewStorage } from './previewStorage';
 import { previewLink, trainer } from './previewTrainer';
 import { flip, switched, switches } from './switches';
 
@@ -46,7 +47,8 @@ export const previewHost: Host = {
   clock: systemClock,
   appState,
   online,
-  openStorage: createAsyncStorage,
+  openStorage: openPreviewStorage,
+  reporter: createFailureReporter(systemClock, openPreviewStorage),
   link: previewLink,
   permissions: {
     check: bluetoothPermission,

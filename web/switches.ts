@@ -13,6 +13,8 @@ const DEFAULTS = {
   bluetoothDenied: false,
   notificationsDenied: false,
   airplane: false,
+  storageFull: false,
+  storageUnreadable: false,
 };
 
 export type Switches = typeof DEFAULTS;

@@ -11,9 +11,10 @@ export async function claimPorts<Name extends string>(
   const servers = [];
   for (const name of Object.keys(wanted) as Name[]) {
     const server = createServer().listen(wanted[name], LOOPBACK);
-    await once(server, 'listening').catch(() => {
+    await once(server, 'listening').catch(cause => {
       throw new Error(
         `Port ${wanted[name]} (${name}) is busy. Stop the program that uses it, or move every port: PORT_OFFSET=100 npm run demo`,
+        { cause },
       );
     });
     claimed[name] = (server.address() as AddressInfo).port;

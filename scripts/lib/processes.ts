@@ -1,6 +1,6 @@
 import { spawn, spawnSync } from 'node:child_process';
 import { once } from 'node:events';
-import { errorMessage } from '../../src/utils/errorMessage';
+import { errorMessage } from '../../src/utils/errors';
 
 const cleanUps: (() => unknown)[] = [];
 let finishing = false;

@@ -2,7 +2,7 @@ import { resolve } from 'node:path';
 import { draftSession } from '../../src/domain/engine/sessionDraft';
 import { encodeSamples } from '../../src/domain/sampleBlob';
 import type { Session } from '../../src/types/records';
-import { errorMessage } from '../../src/utils/errorMessage';
+import { errorMessage } from '../../src/utils/errors';
 import { playTrace } from './playTrace';
 import { readTrace } from './traceFile';
 

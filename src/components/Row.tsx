@@ -7,7 +7,7 @@ import { AppText } from './AppText';
 
 interface Props extends Pick<
   PressableProps,
-  'role' | 'aria-checked' | 'onPress'
+  'role' | 'aria-checked' | 'aria-expanded' | 'onPress'
 > {
   label: string;
   hint?: string;

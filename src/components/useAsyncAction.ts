@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { errorMessage } from '../utils/errorMessage';
+import { errorMessage } from '../utils/errors';
 
 interface AsyncAction {
   busy: boolean;

@@ -1,5 +1,5 @@
 import { selectToday } from '../store/selectors';
-import { formatDay } from '../utils/formatDate';
+import { formatDay } from '../utils/dateFormat';
 import { useAppSelector } from './useStore';
 
 export function useFormatDay(): (day: string) => string {

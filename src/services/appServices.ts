@@ -1,5 +1,8 @@
+import { activeUid } from '../domain/activeUser';
+import { NO_SIGNAL } from '../domain/engine/liveWindow';
 import type { Stoppable } from '../types/system';
-import { errorMessage } from '../utils/errorMessage';
+import type { LiveSignal } from '../types/training';
+import { errorMessage } from '../utils/errors';
 import { type Observable, observable } from '../utils/observable';
 import { serialQueue } from '../utils/serialQueue';
 import {
@@ -9,11 +12,15 @@ import {
 import type { Backend } from './backend/backend';
 import type { Host } from './host';
 import { firestoreRemote } from './sync/remote';
+import type { FailureReporter } from './system/failureReporter';
 import { watchToday } from './system/today';
 import { openUserServices, type UserServices } from './userServices';
 
 export interface AppServices extends Stoppable {
   today: Observable<string>;
+  reporter: FailureReporter;
+  /** Her lift, frame by frame. */
+  liveSignal: Observable<LiveSignal>;
   account: AccountService;
   user: Observable<UserServices | null>;
   /** Why her storage would not open. */
@@ -29,24 +36,17 @@ export function createAppServices(
   backend: Backend,
   remoteFor = firestoreRemote,
 ): AppServices {
-  const account = createAccountService(backend, host.openStorage('steady'));
+  const account = createAccountService(backend, host);
   const user = observable<UserServices | null>(null);
   const openError = observable<string | null>(null);
   const today = watchToday(host.clock, host.appState);
+  const liveSignal = observable(NO_SIGNAL);
   const inTurn = serialQueue();
   let openUid: string | null = null;
 
-  function wantedUid(): string | null {
-    const state = account.state.get();
-    // A running session finishes before she is asked to sign in again.
-    return state.kind === 'signedIn' &&
-      (!state.expired || user.get()?.training.state.get())
-      ? state.uid
-      : null;
-  }
-
   async function switchUser(): Promise<void> {
-    const uid = wantedUid();
+    const inSession = Boolean(user.get()?.training.state.get());
+    const uid = activeUid(account.state.get(), inSession);
     if (uid === openUid) return;
     user.get()?.stop();
     user.set(null);
@@ -54,17 +54,25 @@ export function createAppServices(
     openError.set(null);
     if (!uid) return;
     const opened = await openUserServices(host, uid, remoteFor(backend, uid));
-    opened.training.state.subscribe(state => state ?? followAccount());
+    opened.training.signal.subscribe(liveSignal.set);
+    opened.training.state.subscribe(session => {
+      if (session === null) followAccount();
+    });
     openUid = uid;
     user.set(opened);
   }
 
   const followAccount = (): Promise<void> =>
-    inTurn(switchUser).catch(error => openError.set(errorMessage(error)));
+    inTurn(switchUser).catch(error => {
+      host.reporter.report('storage.open', error);
+      openError.set(errorMessage(error));
+    });
   const unsubscribe = account.state.subscribe(followAccount);
 
   return {
     today,
+    liveSignal,
+    reporter: host.reporter,
     account,
     user,
     openError,

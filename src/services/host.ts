@@ -2,6 +2,7 @@ import type { Clock, KeyValueStorage, AppStatus } from '../types/system';
 import type { Cue } from '../types/training';
 import type { Observable } from '../utils/observable';
 import type { Notifier } from './reminders/reminderService';
+import type { FailureReporter } from './system/failureReporter';
 import type { BluetoothPermissions, TrainerLink } from './trainer/trainerLink';
 import type { Alerts } from './training/cueAlerts';
 
@@ -11,6 +12,7 @@ export interface Host {
   appState: Observable<AppStatus>;
   online: Observable<boolean>;
   openStorage: (name: string) => KeyValueStorage;
+  reporter: FailureReporter;
   link: TrainerLink;
   permissions: BluetoothPermissions;
   notifier: Notifier;

@@ -5,11 +5,14 @@ import {
   createReminderService,
   type ReminderService,
 } from './reminders/reminderService';
+import { openDatabase } from './storage/keyValue';
 import {
   createRecordService,
   type RecordService,
 } from './storage/recordService';
 import { RecordTable } from './storage/recordTable';
+import { upgradeStorage } from './storage/upgrade';
+import { UPGRADE_STEPS } from './storage/upgradeSteps';
 import type { Remote } from './sync/remote';
 import { openJournal } from './sync/syncJournal';
 import { createSyncService, type SyncService } from './sync/syncService';
@@ -40,8 +43,10 @@ export async function openUserServices(
   uid: string,
   remote: Remote,
 ): Promise<UserServices> {
-  const table = await RecordTable.open(host.openStorage(`steady-${uid}`));
-  const records = createRecordService(table, uid, host.clock);
+  const storage = openDatabase(host, `steady-${uid}`);
+  await upgradeStorage(storage, UPGRADE_STEPS);
+  const table = await RecordTable.open(storage);
+  const records = createRecordService(table, uid, host);
   const [journal, recovered] = await Promise.all([
     openJournal(table),
     records.recoverRecordings(),

@@ -17,3 +17,11 @@ export const deleteAccount = (): Pending => (_dispatch, _getState, services) =>
 
 export const retryOpen = (): Pending => (_dispatch, _getState, services) =>
   services.retryOpen();
+
+/** A session cannot go on without its screen, so it ends and keeps its reps. */
+export const reportCrash =
+  (error: unknown): AppThunk<void> =>
+  (_dispatch, _getState, services) => {
+    services.reporter.report('screen.render', error);
+    services.user.get()?.training.end();
+  };

@@ -64,6 +64,7 @@ export function createAppStore(services: AppServices): Store<RootState> {
   }
 
   follow(services.today, mirrors.today);
+  follow(services.reporter.failures, mirrors.failures);
   follow(services.account.state, mirrors.account);
   follow(services.openError, mirrors.openError);
   followUser(services.user.get());

@@ -1,4 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
+import { activeUid } from '../domain/activeUser';
 import { batteryVerdict } from '../domain/battery';
 import { countThisWeek } from '../domain/progress/periods';
 import { completedTests, daysUntilTest } from '../domain/progress/selfTests';
@@ -61,10 +62,9 @@ export function selectFlow({
   openError,
 }: RootState): Flow {
   if (account.kind === 'starting') return 'loading';
-  if (account.kind === 'signedOut' || (account.expired && !training)) {
-    return 'signIn';
-  }
+  if (activeUid(account, training !== null) === null) return 'signIn';
   if (!records) return openError === null ? 'loading' : 'opening';
   if (records.profile) return firstPairing ? 'firstPairing' : 'main';
-  return account.isNew || sync.profileChecked ? 'setup' : 'opening';
+  const isNew = account.kind === 'signedIn' && account.isNew;
+  return isNew || sync.profileChecked ? 'setup' : 'opening';
 }

@@ -6,6 +6,7 @@ import {
   type Reducer,
 } from '@reduxjs/toolkit';
 import type { RecordSnapshot } from '../services/storage/recordIndex';
+import type { Failure } from '../services/system/failureReporter';
 import type { AccountState } from '../types/account';
 import type { Session } from '../types/records';
 import type { ReminderStatus } from '../types/reminders';
@@ -42,6 +43,7 @@ export const mirrors = {
   today: mirror('today', '', 'app'),
   account: mirror<AccountState>('account', { kind: 'starting' }, 'app'),
   openError: mirror<string | null>('openError', null, 'app'),
+  failures: mirror<readonly Failure[]>('failures', [], 'app'),
   /** Null until her storage is open. */
   records: mirror<RecordSnapshot | null>('records', null),
   recovered: mirror<readonly Session[]>('recovered', []),

@@ -1,4 +1,3 @@
-import { decodeSamples } from '../domain/sampleBlob';
 import type { UserServices } from '../services/userServices';
 import type { Preferences } from '../types/records';
 import type { AppThunk } from './appStore';
@@ -28,10 +27,7 @@ export const savePreferences = command(user => user.records.saveProfile);
 export const editNote = command(user => user.records.editNote);
 export const deleteSession = command(user => user.records.deleteSession);
 export const forgetDevice = command(user => user.records.forgetDevice);
-export const loadSamples = command(
-  user => async (id: string) =>
-    decodeSamples((await user.records.readSamples(id)) ?? new Uint8Array()),
-);
+export const loadSamples = command(user => user.records.loadSamples);
 export const syncNow = command(user => user.sync.syncNow);
 export const openNotificationSettings = command(
   user => user.reminders.openSettings,
@@ -53,8 +49,6 @@ export const endSession = command(user => user.training.end);
 export const retrySave = command(user => user.training.retrySave);
 export const discardSession = command(user => user.training.discard);
 export const dismissSession = tidyUp(user => user.training.dismiss());
-/** Hands over the source itself, so that frames never pass through the store. */
-export const liveSignalSource = command(user => () => user.training.signal);
 
 export const acknowledgeRecovery = (): AppThunk<unknown> => dispatch =>
   dispatch(mirrors.recovered.changed([]));

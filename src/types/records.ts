@@ -126,7 +126,10 @@ export type ScoredRep = Omit<Rep, 'sessionId'>;
 export type Unstamped<T> = T extends unknown
   ? Omit<T, 'userId' | 'updatedAt' | 'syncState'>
   : never;
-export type TrainerInfo = Omit<Unstamped<Device>, 'id' | 'pairedAt' | 'state'>;
+export type TrainerDetails = Omit<
+  Unstamped<Device>,
+  'id' | 'pairedAt' | 'state'
+>;
 /** What training produces. */
 export type SessionDraft = Omit<Unstamped<Session>, 'notes' | 'deleted'>;
 

@@ -110,9 +110,9 @@ export class SessionEngine {
         return this.halt('weakSignal');
       }
     }
-    if (this.nowMs >= MAX_SESSION_MS) this.halt(null);
+    if (this.nowMs >= MAX_SESSION_MS) this.complete();
     else if (!this.hasAllReps) this.schedule.advance(this.nowMs);
-    else if (this.schedule.isRestOver(this.nowMs)) this.halt(null);
+    else if (this.schedule.isRestOver(this.nowMs)) this.complete();
   }
 
   startAnyway(uptime: number): void {
@@ -157,18 +157,26 @@ export class SessionEngine {
     this.halt('silence');
   }
 
-  /** Ends the session if there is no reason to pause, or nothing left to resume. */
-  private halt(reason: PauseReason | null): void {
+  private complete(): void {
+    this.closeOpenHold(true);
+    this.halted = { kind: 'ended' };
+  }
+
+  /** Pauses, or ends the session if nothing is left to resume. */
+  private halt(reason: PauseReason): void {
+    this.closeOpenHold(reason !== 'asked');
+    this.halted = this.hasAllReps
+      ? { kind: 'ended' }
+      : { kind: 'paused', reason };
+  }
+
+  private closeOpenHold(interrupted: boolean): void {
     const hold = this.openHold;
     if (hold) this.outcome = null;
     if (hold && this.nowMs >= hold.cueMs + hold.plannedMs) {
-      this.judge(hold, reason !== 'asked');
+      this.judge(hold, interrupted);
     }
     this.schedule.closeHold();
-    this.halted =
-      reason && !this.hasAllReps
-        ? { kind: 'paused', reason }
-        : { kind: 'ended' };
   }
 
   private judge(hold: CuedHold, interrupted: boolean): void {

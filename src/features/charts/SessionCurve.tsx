@@ -62,8 +62,8 @@ export const SessionCurve = memo((session: Props): ReactNode => {
   );
 
   useEffect(() => {
-    dispatch(loadSamples(session.id)).then(setSamples, () =>
-      setSamples('unreadable'),
+    dispatch(loadSamples(session.id)).then(loaded =>
+      setSamples(loaded ?? 'unreadable'),
     );
   }, [dispatch, session.id]);
 

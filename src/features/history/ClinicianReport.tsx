@@ -10,8 +10,8 @@ import { selectSessions, selectToday } from '../../store/selectors';
 import { colors } from '../../theme/colors';
 import { spacing } from '../../theme/spacing';
 import type { Session } from '../../types/records';
+import { formatDay } from '../../utils/dateFormat';
 import { formatDegrees, formatSeconds, pluralize } from '../../utils/format';
-import { formatDay } from '../../utils/formatDate';
 import { TestTrend } from '../charts/TestTrend';
 import { SessionTitle } from './SessionTitle';
 

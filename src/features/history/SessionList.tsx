@@ -18,7 +18,7 @@ import {
 } from '../../store/selectors';
 import { spacing } from '../../theme/spacing';
 import type { SessionType } from '../../types/records';
-import { formatDay } from '../../utils/formatDate';
+import { formatDay } from '../../utils/dateFormat';
 import { TestTrend } from '../charts/TestTrend';
 import { DeleteSessionSheet } from './DeleteSessionSheet';
 import { RestoreNotice } from './RestoreNotice';

@@ -6,7 +6,7 @@ import { dayOf } from '../../domain/progress/calendar';
 import { useFormatDay } from '../../hooks/useFormatDay';
 import { spacing } from '../../theme/spacing';
 import type { Session } from '../../types/records';
-import { formatTime } from '../../utils/formatDate';
+import { formatTime } from '../../utils/dateFormat';
 
 export function SessionTitle({
   session: { routine, localDate, startedAt },

@@ -7,8 +7,8 @@ import { dayOf } from '../../domain/progress/calendar';
 import { useFormatDay } from '../../hooks/useFormatDay';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { syncNow } from '../../store/userThunks';
+import { formatTime } from '../../utils/dateFormat';
 import { pluralize } from '../../utils/format';
-import { formatTime } from '../../utils/formatDate';
 
 export function SyncCard(): ReactNode {
   const dispatch = useAppDispatch();

@@ -1,8 +1,7 @@
-import { useRef, useState, useSyncExternalStore } from 'react';
-import { useAppDispatch } from '../../hooks/useStore';
-import { liveSignalSource } from '../../store/userThunks';
+import { useContext, useRef, useSyncExternalStore } from 'react';
 import type { LiveSignal } from '../../types/training';
 import type { Observable } from '../../utils/observable';
+import { LiveSignalContext } from './LiveSignalContext';
 
 /** Moving a picture is cheap and follows every frame. Repainting one is not. */
 const REPAINT_MS = 250;
@@ -11,7 +10,7 @@ const REPAINT_MS = 250;
 export function useLiveValue<T>(
   pick: (signal: LiveSignal) => T,
 ): Observable<T> {
-  const source = useSource();
+  const source = useContext(LiveSignalContext);
   return {
     get: () => pick(source.get()),
     subscribe: listener => source.subscribe(signal => listener(pick(signal))),
@@ -22,7 +21,7 @@ export function useLiveValue<T>(
 export function useLiveSignal(
   urgent: (signal: LiveSignal) => unknown,
 ): LiveSignal {
-  const source = useSource();
+  const source = useContext(LiveSignalContext);
   const shown = useRef(source.get());
   return useSyncExternalStore(source.subscribe, () => {
     const latest = source.get();
@@ -38,9 +37,4 @@ export function useLiveSignal(
 
 function beatOf({ nowMs }: LiveSignal): number {
   return Math.floor(nowMs / REPAINT_MS);
-}
-
-function useSource(): Observable<LiveSignal> {
-  const dispatch = useAppDispatch();
-  return useState(() => dispatch(liveSignalSource()))[0];
 }

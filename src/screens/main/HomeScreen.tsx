@@ -20,8 +20,8 @@ import {
   selectToday,
   selectWeekCount,
 } from '../../store/selectors';
+import { formatDay } from '../../utils/dateFormat';
 import { pluralize } from '../../utils/format';
-import { formatDay } from '../../utils/formatDate';
 
 export function HomeScreen(): ReactNode {
   const { navigate } = useNavigation();

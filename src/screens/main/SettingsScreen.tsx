@@ -5,6 +5,7 @@ import { AccountCard } from '../../features/settings/AccountCard';
 import { TrainerCard } from '../../features/settings/TrainerCard';
 import { RemindersCard } from '../../features/settings/RemindersCard';
 import { SyncCard } from '../../features/settings/SyncCard';
+import { TechnicalDetailsCard } from '../../features/settings/TechnicalDetailsCard';
 
 export function SettingsScreen(): ReactNode {
   const { navigate } = useNavigation();
@@ -14,6 +15,7 @@ export function SettingsScreen(): ReactNode {
       <RemindersCard />
       <SyncCard />
       <AccountCard />
+      <TechnicalDetailsCard />
     </Screen>
   );
 }

@@ -9,7 +9,7 @@ import {
   settings,
   uidOf,
 } from '../../../testing/emulatorAdmin';
-import { aSession, infoOf, someSamples } from '../../../testing/testPhone';
+import { aSession, detailsOf, someSamples } from '../../../testing/testPhone';
 
 let a, b, uid, email;
 const closed = phone => until(phone.app.user, user => !user);
@@ -61,7 +61,7 @@ test('an expired token erases nothing, and her sessions go up when she is back',
 
 test('a running session finishes before an expired token takes effect', async () => {
   a.network = networks.down;
-  await a.records.pairDevice(infoOf(a.trainer));
+  await a.records.pairDevice(detailsOf(a.trainer));
   await a.clock.advance(500);
   const { training } = a.app.user.get();
   training.start('test');

@@ -9,11 +9,13 @@ import {
 import { httpsCallable } from 'firebase/functions';
 import * as v from 'valibot';
 import type { AccountState } from '../../types/account';
-import type { KeyValueStorage, Stoppable } from '../../types/system';
+import type { Stoppable } from '../../types/system';
+import { codeOf } from '../../utils/errors';
 import { observable, type Observable } from '../../utils/observable';
 import type { Backend } from '../backend/backend';
-import { parseStoredJson } from '../storage/storedEntry';
-import { codeOf, explainAuthError } from './authMessages';
+import type { Host } from '../host';
+import { openDatabase, parseStored } from '../storage/keyValue';
+import { explainAuthError } from './authMessages';
 
 const REMEMBERED_KEY = 'account';
 const DELETE_TIMEOUT_MS = 300_000;
@@ -33,15 +35,19 @@ export interface AccountService extends Stoppable {
 
 export function createAccountService(
   { auth, functions }: Backend,
-  storage: KeyValueStorage,
+  host: Pick<Host, 'openStorage' | 'reporter'>,
 ): AccountService {
+  const storage = openDatabase(host, 'steady');
   const state = observable<AccountState>({ kind: 'starting' });
 
   // She is let in from the remembered uid: on a hanging network Auth takes a minute.
   const watching = storage
     .getMany([REMEMBERED_KEY])
     .then(texts =>
-      v.parse(rememberedSchema, parseStoredJson(texts[REMEMBERED_KEY])),
+      v.parse(
+        rememberedSchema,
+        parseStored(v.unknown(), texts[REMEMBERED_KEY]),
+      ),
     )
     .then(
       remembered =>
@@ -54,7 +60,9 @@ export function createAccountService(
       async () => {
         state.set({ kind: 'signedOut' });
         // The iOS keychain outlives the app, so it may hold an earlier install's token.
-        await Promise.allSettled([signOut(auth)]);
+        await signOut(auth).catch(error =>
+          host.reporter.report('account.signOut', error),
+        );
       },
     )
     .then(() =>
@@ -108,6 +116,7 @@ export function createAccountService(
           codeOf(error) === 'functions/unauthenticated'
             ? 'Sign in again to delete your account. Nothing was removed.'
             : 'The server could not be reached, so nothing was removed from this phone. Check your connection and try again.',
+          { cause: error },
         );
       });
       await eraseLocal();

@@ -1,5 +1,4 @@
-import { FirebaseError } from 'firebase/app';
-import { errorMessage } from '../../utils/errorMessage';
+import { codeOf, errorMessage } from '../../utils/errors';
 
 const NO_MATCH = 'That email and password do not match an account.';
 
@@ -19,13 +18,10 @@ const MESSAGES: Record<string, string> = {
   'auth/user-disabled': 'This account has been disabled.',
 };
 
-export function codeOf(error: unknown): string {
-  return error instanceof FirebaseError ? error.code : '';
-}
-
 export function explainAuthError(error: unknown): never {
   const code = codeOf(error);
   throw new Error(
     MESSAGES[code] ?? `That did not work (${code || errorMessage(error)}).`,
+    { cause: error },
   );
 }

@@ -1,8 +1,9 @@
 import { planReminders, type ReminderPlan } from '../../domain/reminderPlan';
 import type { ReminderStatus } from '../../types/reminders';
-import type { AppStatus, Clock, Stoppable } from '../../types/system';
+import type { Stoppable } from '../../types/system';
 import { type Observable, observable } from '../../utils/observable';
 import { serialQueue } from '../../utils/serialQueue';
+import type { Host } from '../host';
 import type { RecordService } from '../storage/recordService';
 
 export interface Notifier {
@@ -21,14 +22,10 @@ export interface ReminderService extends Stoppable {
   cancelAll: () => Promise<void>;
 }
 
-interface Parts {
-  clock: Clock;
-  appState: Observable<AppStatus>;
-  notifier: Notifier;
-}
+type Parts = Pick<Host, 'clock' | 'appState' | 'notifier' | 'reporter'>;
 
 export function createReminderService(
-  { clock, appState, notifier }: Parts,
+  { clock, appState, notifier, reporter }: Parts,
   { snapshot }: RecordService,
 ): ReminderService {
   const status = observable<ReminderStatus>('off');
@@ -55,9 +52,10 @@ export function createReminderService(
   }
 
   function renew(mayPrompt: boolean): void {
-    inTurn(() => schedule(mayPrompt)).then(status.set, () =>
-      status.set('failed'),
-    );
+    inTurn(() => schedule(mayPrompt)).then(status.set, error => {
+      reporter.report('reminders.schedule', error);
+      status.set('failed');
+    });
   }
 
   let wishes = snapshot.get().profile;

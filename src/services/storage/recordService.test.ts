@@ -1,6 +1,6 @@
 import {
   aSession,
-  infoOf,
+  detailsOf,
   someSamples,
   testPhone,
 } from '../../../testing/testPhone';
@@ -115,7 +115,7 @@ test('a refused change names its cause and alters nothing', async () => {
 });
 
 test('another account sees nothing of hers', async () => {
-  await records.pairDevice(infoOf(phone.trainer));
+  await records.pairDevice(detailsOf(phone.trainer));
   await reopen('someone-else');
   expect(records.snapshot.get()).toMatchObject({ sessions: [], device: null });
 });

@@ -4,6 +4,7 @@ import { DEFAULT_PREFERENCES } from '../../constants/preferences';
 import { finalStatus } from '../../domain/engine/sessionDraft';
 import { editTime, isSession } from '../../domain/records/conflict';
 import { PROFILE_PATH } from '../../domain/records/readRecord';
+import { decodeSamples } from '../../domain/sampleBlob';
 import {
   type AnyRecord,
   noteSchema,
@@ -12,11 +13,12 @@ import {
   type RecordPath,
   type Session,
   type SessionDraft,
-  type TrainerInfo,
+  type TrainerDetails,
   type Unstamped,
 } from '../../types/records';
-import type { Clock } from '../../types/system';
+import type { Sample } from '../../types/training';
 import type { Observable } from '../../utils/observable';
+import type { Host } from '../host';
 import type { RecordSnapshot } from './recordIndex';
 import type { Change, RecordTable } from './recordTable';
 
@@ -26,8 +28,8 @@ export interface RecordService {
   /** Creates the profile if there is none, discreet and without a reminder. */
   saveProfile: (changes: Partial<Preferences>) => Promise<void>;
   /** Forgets the trainer that was paired before. */
-  pairDevice: (info: TrainerInfo) => Promise<void>;
-  updateDevice: (changes: Partial<TrainerInfo>) => Promise<void>;
+  pairDevice: (details: TrainerDetails) => Promise<void>;
+  updateDevice: (changes: Partial<TrainerDetails>) => Promise<void>;
   forgetDevice: () => Promise<void>;
   /** Two phones may each have paired one. The later pairing stays. */
   forgetRivalDevices: () => Promise<void>;
@@ -38,21 +40,23 @@ export interface RecordService {
   editNote: (id: string, notes: string) => Promise<void>;
   deleteSession: (id: string) => Promise<void>;
   readSamples: (id: string) => Promise<Uint8Array | null>;
+  /** Null if they cannot be read. */
+  loadSamples: (id: string) => Promise<Sample[] | null>;
 }
 
 export function createRecordService(
   table: RecordTable,
   userId: string,
-  clock: Clock,
+  { clock, reporter }: Pick<Host, 'clock' | 'reporter'>,
 ): RecordService {
-  const { index, snapshot } = table;
+  const { snapshot } = table;
 
   function edit(
     path: RecordPath,
     fields: Unstamped<AnyRecord>,
     now = clock.now(),
   ): Change {
-    const previous = index.entries.get(path);
+    const previous = table.get(path);
     const updatedAt = editTime(now, previous?.record);
     return {
       path,
@@ -69,13 +73,14 @@ export function createRecordService(
     plan: (session: Session, path: RecordPath) => Change[],
   ): Promise<void> {
     return table.change(() => {
-      const record = index.entries.get(`sessions/${id}`)?.record;
+      const record = table.get(`sessions/${id}`)?.record;
       return isSession(record) ? plan(record, `sessions/${id}`) : [];
     });
   }
 
   const forgetPaired = (keep = 0): Change[] =>
-    index.pairedDevices
+    table
+      .pairedDevices()
       .slice(keep)
       .map(device =>
         edit(`devices/${device.id}`, { ...device, state: 'forgotten' }),
@@ -99,13 +104,13 @@ export function createRecordService(
         ];
       }),
 
-    pairDevice: info =>
+    pairDevice: details =>
       table.change(() => {
         const id = uuid.v4();
         return [
           ...forgetPaired(),
           edit(`devices/${id}`, {
-            ...info,
+            ...details,
             id,
             pairedAt: clock.now(),
             state: 'paired',
@@ -115,8 +120,8 @@ export function createRecordService(
 
     updateDevice: changes =>
       table.change(() => {
-        const [device] = index.pairedDevices;
-        const fields = Object.keys(changes) as (keyof TrainerInfo)[];
+        const [device] = table.pairedDevices();
+        const fields = Object.keys(changes) as (keyof TrainerDetails)[];
         if (
           !device ||
           fields.every(field => changes[field] === device[field])
@@ -155,8 +160,8 @@ export function createRecordService(
       ),
 
     async recoverRecordings() {
-      const recovered = [...index.entries.values()]
-        .map(entry => entry.record)
+      const recovered = table
+        .allRecords()
         .filter(isSession)
         .filter(session => session.status === 'recording')
         .map(session => ({ ...session, status: finalStatus(session) }));
@@ -179,5 +184,16 @@ export function createRecordService(
       ]),
 
     readSamples: id => table.readSamples(`sessions/${id}`),
+
+    async loadSamples(id) {
+      try {
+        return decodeSamples(
+          (await table.readSamples(`sessions/${id}`)) ?? new Uint8Array(),
+        );
+      } catch (error) {
+        reporter.report('storage.samples', error);
+        return null;
+      }
+    },
   };
 }

@@ -1,9 +1,10 @@
 import { fromUint8Array, isValid, toUint8Array } from 'js-base64';
 import { isRecordPath } from '../../domain/records/readRecord';
-import type { RecordPath } from '../../types/records';
+import type { AnyRecord, Device, RecordPath } from '../../types/records';
 import type { KeyValueStorage } from '../../types/system';
 import { observable, type Writable } from '../../utils/observable';
 import { serialQueue } from '../../utils/serialQueue';
+import { readText } from './keyValue';
 import { RecordIndex, type RecordSnapshot } from './recordIndex';
 import {
   type Entry,
@@ -24,12 +25,12 @@ export interface Change {
 
 /** One user's storage: a key for each record and a key for each blob. */
 export class RecordTable {
-  readonly index: RecordIndex;
   readonly snapshot: Writable<RecordSnapshot>;
   /** Counts the changes made on this phone, so that sync hears of each. */
   readonly edits = observable(0);
   /** Runs a task while no change is under way. */
   readonly exclusively = serialQueue();
+  private readonly index: RecordIndex;
   private readonly storage: KeyValueStorage;
   private erased = false;
 
@@ -50,6 +51,32 @@ export class RecordTable {
     this.storage = storage;
     this.index = index;
     this.snapshot = observable(index.snapshot());
+  }
+
+  get(path: RecordPath): Entry | undefined {
+    return this.index.entries.get(path);
+  }
+
+  /** The entry, if it waits to be sent. */
+  getUnsent(path: RecordPath): Entry | undefined {
+    return this.index.unsent.get(path);
+  }
+
+  unsentPaths(): RecordPath[] {
+    return [...this.index.unsent.keys()];
+  }
+
+  isUnreadable(path: RecordPath): boolean {
+    return this.index.unreadable.has(path);
+  }
+
+  allRecords(): AnyRecord[] {
+    return [...this.index.entries.values()].map(entry => entry.record);
+  }
+
+  /** The first is her trainer; any others are to be forgotten. */
+  pairedDevices(): Device[] {
+    return this.index.pairedDevices;
   }
 
   /** `plan` sees every earlier change, so her edit and a pull cannot cross. */
@@ -74,8 +101,8 @@ export class RecordTable {
     return text && isValid(text) ? toUint8Array(text) : null;
   }
 
-  async readText(key: string): Promise<string | null> {
-    return (await this.storage.getMany([key]))[key];
+  readText(key: string): Promise<string | null> {
+    return readText(this.storage, key);
   }
 
   writeText(key: string, text: string): Promise<void> {

@@ -1,11 +1,15 @@
+import * as v from 'valibot';
 import { readRecord } from '../../domain/records/readRecord';
 import type { AnyRecord, RecordPath } from '../../types/records';
+import { parseStored } from './keyValue';
 
 export interface Entry {
   record: AnyRecord;
   /** Some version of it is known to have reached the server. */
   onServer: boolean;
 }
+
+const envelopeSchema = v.object({ onServer: v.boolean(), record: v.unknown() });
 
 export function samplesKey(sessionPath: RecordPath): string {
   return sessionPath.replace('sessions/', 'samples/');
@@ -20,16 +24,7 @@ export function entryFromText(
   path: RecordPath,
   text: string | null,
 ): Entry | null {
-  const stored = parseStoredJson(text) as Record<string, unknown> | null;
+  const stored = parseStored(envelopeSchema, text);
   const record = readRecord(path, stored?.record);
   return record && { record, onServer: stored?.onServer === true };
-}
-
-/** Damaged text reads as null, which every caller's schema then refuses. */
-export function parseStoredJson(text: string | null): unknown {
-  try {
-    return JSON.parse(text ?? 'null');
-  } catch {
-    return null;
-  }
 }

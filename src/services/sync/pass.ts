@@ -21,8 +21,8 @@ export function adoptWinners(
 ): Promise<void> {
   return table.change(() =>
     copies.flatMap(({ path, record: theirs, samples }): Change[] => {
-      if (!theirs || table.index.unreadable.has(path)) return [];
-      const ours = table.index.entries.get(path)?.record;
+      if (!theirs || table.isUnreadable(path)) return [];
+      const ours = table.get(path)?.record;
       if (ours && beatsServerCopy(ours, theirs)) return [];
       if (isDeleted(theirs)) return ours ? [{ path, entry: null }] : [];
       if (ours?.syncState === 'synced' && ours.updatedAt === theirs.updatedAt) {

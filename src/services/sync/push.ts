@@ -5,13 +5,13 @@ import { adoptWinners, type Pass } from './pass';
 import type { Remote } from './remote';
 
 export async function pushUnsent(pass: Pass): Promise<void> {
-  for (const path of [...pass.table.index.unsent.keys()]) {
+  for (const path of pass.table.unsentPaths()) {
     if (await send(pass, path, 'changes')) continue;
 
     const theirs = await pass.ask(remote => remote.get(path));
     if (theirs) await adoptWinners(pass.table, [theirs]);
-    const mayOverwrite = theirs?.record !== null;
-    if (!mayOverwrite || !(await send(pass, path, 'whole'))) {
+    const isUnreadable = theirs !== null && theirs.record === null;
+    if (isUnreadable || !(await send(pass, path, 'whole'))) {
       await markFailed(pass.table, [path]);
     }
   }
@@ -23,7 +23,7 @@ export function markFailed(
 ): Promise<void> {
   return table.change(() =>
     paths.flatMap((path): Change[] => {
-      const entry = table.index.unsent.get(path);
+      const entry = table.getUnsent(path);
       if (entry?.record.syncState !== 'local') return [];
       return [
         {
@@ -43,7 +43,7 @@ async function send(
 ): Promise<boolean> {
   // In one turn, so that a delete cannot come between a record and its samples.
   const outgoing = await table.exclusively(async () => {
-    const entry = table.index.unsent.get(path);
+    const entry = table.getUnsent(path);
     if (!entry) return null;
     const { record, onServer } = entry;
     if (
@@ -74,7 +74,7 @@ function markSent(
   sent: AnyRecord,
 ): Promise<void> {
   return table.change(() => {
-    const record = table.index.entries.get(path)?.record;
+    const record = table.get(path)?.record;
     if (!record) return [];
     const editedMeanwhile = record.updatedAt !== sent.updatedAt;
     if (editedMeanwhile) return [{ path, entry: { record, onServer: true } }];

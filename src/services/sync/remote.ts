@@ -19,7 +19,7 @@ import type {
   RecordPath,
   Session,
 } from '../../types/records';
-import { codeOf } from '../account/authMessages';
+import { codeOf } from '../../utils/errors';
 import type { Backend } from '../backend/backend';
 import {
   type ServerCopy,

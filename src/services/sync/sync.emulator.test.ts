@@ -3,7 +3,7 @@ import {
   overwriteFields,
   serverDocuments,
 } from '../../../testing/emulatorAdmin';
-import { aSession, infoOf, someSamples } from '../../../testing/testPhone';
+import { aSession, detailsOf, someSamples } from '../../../testing/testPhone';
 
 const MINUTE = 60_000;
 const DAY = 86_400_000;
@@ -272,9 +272,9 @@ test('of two pairings the later stays, and a battery reading does not undo Forge
         device.state,
       ]),
     );
-  await a.records.pairDevice({ ...infoOf(a.trainer), serial: 'old' });
+  await a.records.pairDevice({ ...detailsOf(a.trainer), serial: 'old' });
   b.clockErrorMs = MINUTE;
-  await b.records.pairDevice({ ...infoOf(b.trainer), serial: 'new' });
+  await b.records.pairDevice({ ...detailsOf(b.trainer), serial: 'new' });
   await syncInTurn(a, b, b, a);
   expect(await states()).toEqual({ old: 'forgotten', new: 'paired' });
 
@@ -296,4 +296,34 @@ test('a restored profile schedules her reminders on the new phone', async () => 
     a.records.snapshot.get().profile,
   );
   expect(b.reminders.text).toBe('Time for your session');
+});
+
+test('a page that could not be stored is pulled again', async () => {
+  for (const id of ['old', 'new']) await save(a, id);
+  await a.syncNow();
+  await overwriteFields([`users/${uid}/sessions/old`], {
+    syncedAt: { timestampValue: new Date(Date.now() - DAY).toISOString() },
+  });
+  // Only the sessions fail to fit: the small write of a cursor would succeed.
+  b.disk.beforeWrite = texts => (b.disk.full = 'sessions/old' in texts);
+  await b.syncNow();
+  expect(b.sessions()).toEqual([]);
+  b.disk.beforeWrite = () => (b.disk.full = false);
+  await b.syncNow();
+  expect(b.sessions()).toHaveLength(2);
+});
+
+test('each phone keeps its own address for the trainer', async () => {
+  a.trainer.advertising = b.trainer.advertising = false;
+  await a.records.pairDevice({
+    ...detailsOf(a.trainer),
+    bleId: 'as A sees it',
+  });
+  await syncInTurn(a, b);
+  await b.records.updateDevice({ bleId: 'as B sees it', firmware: '2.0' });
+  await syncInTurn(b, a);
+  expect(a.records.snapshot.get().device).toMatchObject({
+    bleId: 'as A sees it',
+    firmware: '2.0',
+  });
 });

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { type Observable, observable } from '../../utils/observable';
+import { parseStored } from '../storage/keyValue';
 import type { RecordTable } from '../storage/recordTable';
-import { parseStoredJson } from '../storage/storedEntry';
 import { SERVER_SCHEMA } from './documents';
 
 // A release with a later schema starts a new journal, and so pulls what this one skipped.
@@ -31,13 +31,12 @@ export interface SyncJournal extends Observable<JournalEntries> {
 }
 
 export async function openJournal(table: RecordTable): Promise<SyncJournal> {
-  const orEmpty = v.fallback(journalSchema, () => ({
-    cursors: {},
-    lastSyncedAt: null,
-    skipped: [],
-  }));
   const entries = observable<JournalEntries>(
-    v.parse(orEmpty, parseStoredJson(await table.readText(JOURNAL_KEY))),
+    parseStored(journalSchema, await table.readText(JOURNAL_KEY)) ?? {
+      cursors: {},
+      lastSyncedAt: null,
+      skipped: [],
+    },
   );
   return {
     ...entries,

@@ -5,6 +5,7 @@ import { withDeadline } from '../../utils/deadline';
 import { type Observable, observable } from '../../utils/observable';
 import type { RecordService } from '../storage/recordService';
 import type { RecordTable } from '../storage/recordTable';
+import type { FailureReporter } from '../system/failureReporter';
 import type { Pass } from './pass';
 import { pullChanges } from './pull';
 import { markFailed, pushUnsent } from './push';
@@ -25,6 +26,7 @@ interface Parts {
   clock: Clock;
   appState: Observable<AppStatus>;
   online: Observable<boolean>;
+  reporter: FailureReporter;
   table: RecordTable;
   records: RecordService;
   journal: SyncJournal;
@@ -35,6 +37,7 @@ export function createSyncService({
   clock,
   appState,
   online,
+  reporter,
   table,
   records,
   journal,
@@ -52,7 +55,7 @@ export function createSyncService({
   const status = observable(describe('idle'));
   let cancelWait: Cancel | null = null;
   let failures = 0;
-  let passWanted = false;
+  let askedDuringPass = false;
   let stopped = false;
 
   function throwIfStopped(): void {
@@ -80,25 +83,33 @@ export function createSyncService({
 
   async function sync(): Promise<void> {
     cancelWait?.();
-    passWanted = status.get().activity === 'syncing';
-    if (passWanted) return;
+    if (status.get().activity === 'syncing') {
+      askedDuringPass = true;
+      return;
+    }
+    askedDuringPass = false;
     status.set(describe('syncing'));
-    // Whatever ended the pass, the remedy is the same: try again, then tell her.
-    const [outcome] = await Promise.allSettled([runPass()]);
+    let succeeded = false;
+    try {
+      await runPass();
+      succeeded = true;
+    } catch (error) {
+      if (!stopped) reporter.report('sync.pass', error);
+    }
     if (stopped) return;
-    if (outcome.status === 'fulfilled' || passWanted) {
-      status.set(describe('idle'));
-    } else backOff();
-    if (passWanted) sync();
+    if (succeeded || askedDuringPass) status.set(describe('idle'));
+    else backOff();
+    if (askedDuringPass) sync();
   }
 
   function backOff(): void {
     const waitMs = BACKOFF_MS[failures++];
     status.set(describe(waitMs ? 'retrying' : 'failed'));
     if (waitMs) syncAfter(waitMs);
-    // If even this cannot be stored, the status above still shows the failure.
     else {
-      Promise.allSettled([markFailed(table, [...table.index.unsent.keys()])]);
+      markFailed(table, table.unsentPaths()).catch(error =>
+        reporter.report('sync.markFailed', error),
+      );
     }
   }
 
@@ -116,7 +127,7 @@ export function createSyncService({
     journal.subscribe(() => status.set(describe(status.get().activity))),
     // On leaving too, because Android stops the timer that would send her last edit.
     appState.subscribe(
-      now => (now === 'active' || table.index.unsent.size > 0) && syncNow(),
+      now => (now === 'active' || table.unsentPaths().length > 0) && syncNow(),
     ),
     online.subscribe(isOnline => isOnline && syncNow()),
     table.edits.subscribe(() => {

@@ -10,6 +10,7 @@ import { phonePermissions } from '../trainer/phonePermissions';
 import { createStandInLink } from '../trainer/standIn/standInLink';
 import { StandInTrainer } from '../trainer/standIn/standInTrainer';
 import { watchAppState } from './appState';
+import { createFailureReporter } from './failureReporter';
 import { systemClock } from './systemClock';
 
 function watchNetwork(): Observable<boolean> {
@@ -41,22 +42,25 @@ function standInTrainer(): Pick<Host, 'link' | 'onCue'> {
 }
 
 export function createPhoneHost(withStandIn: boolean): Host {
+  const reporter = createFailureReporter(systemClock, createAsyncStorage);
   return {
+    reporter,
     clock: systemClock,
     appState: watchAppState(),
     online: watchNetwork(),
     openStorage: createAsyncStorage,
-    ...(withStandIn ? standInTrainer() : { link: createBleLink(systemClock) }),
+    ...(withStandIn
+      ? standInTrainer()
+      : { link: createBleLink(systemClock, reporter) }),
     permissions: phonePermissions,
     notifier: phoneNotifier,
     alerts: {
       buzz,
       announce: text => AccessibilityInfo.announceForAccessibility(text),
     },
-    // Android refuses while it has no window, and then there is no screen to keep awake.
     keepAwake: awake =>
-      Promise.allSettled([
-        awake ? activateKeepAwakeAsync() : deactivateKeepAwake(),
-      ]),
+      (awake ? activateKeepAwakeAsync() : deactivateKeepAwake()).catch(error =>
+        reporter.report('training.keepAwake', error),
+      ),
   };
 }

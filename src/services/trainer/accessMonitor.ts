@@ -1,11 +1,8 @@
-import type { Cancel, AppStatus, Stoppable } from '../../types/system';
+import type { Cancel, Stoppable } from '../../types/system';
 import type { BluetoothAccess, BluetoothProblem } from '../../types/trainer';
 import { type Observable, observable } from '../../utils/observable';
-import type {
-  Permission,
-  BluetoothPermissions,
-  TrainerLink,
-} from './trainerLink';
+import type { Host } from '../host';
+import type { Permission } from './trainerLink';
 
 export interface AccessMonitor extends Stoppable {
   state: Observable<BluetoothAccess>;
@@ -16,11 +13,15 @@ export interface AccessMonitor extends Stoppable {
 }
 
 /** Joins the permission and Bluetooth's state into one answer to "can we use it?". */
-export function monitorAccess(
-  link: TrainerLink,
-  permissions: BluetoothPermissions,
-  appState: Observable<AppStatus>,
-): AccessMonitor {
+export function monitorAccess({
+  link,
+  permissions,
+  appState,
+  reporter,
+}: Pick<
+  Host,
+  'link' | 'permissions' | 'appState' | 'reporter'
+>): AccessMonitor {
   const state = observable<BluetoothAccess>('checking');
   let stopWatching: Cancel | null = null;
   let refused = false;
@@ -37,7 +38,10 @@ export function monitorAccess(
 
   // If the system cannot answer, its settings are still her way forward.
   const recheck = (): Promise<void> =>
-    permissions.check().then(apply, () => apply('denied'));
+    permissions.check().then(apply, error => {
+      reporter.report('bluetooth.permission', error);
+      apply('denied');
+    });
   const stopAppState = appState.subscribe(now => now === 'active' && recheck());
   recheck();
 

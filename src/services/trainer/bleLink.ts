@@ -11,6 +11,9 @@ import { CHARACTERISTICS, TRAINER_SERVICE } from '../../domain/protocol';
 import type { Clock } from '../../types/system';
 import type { BluetoothAccess, BluetoothProblem } from '../../types/trainer';
 import { withDeadline } from '../../utils/deadline';
+import { CodedError } from '../../utils/errors';
+import type { FailureReporter } from '../system/failureReporter';
+import { withBleCode } from './bleErrors';
 import {
   ATTEMPT_MS,
   type TrainerIdentity,
@@ -19,6 +22,11 @@ import {
 
 const RELEASE_WAIT_MS = 1000;
 const MAC_ADDRESS = /^([0-9A-F]{2}:){5}[0-9A-F]{2}$/;
+
+const ALREADY_RELEASED = [
+  BleErrorCode.DeviceNotConnected,
+  BleErrorCode.DeviceNotFound,
+];
 
 const ACCESS_BY_STATE: Record<State, BluetoothAccess> = {
   Unknown: 'checking',
@@ -55,22 +63,29 @@ async function readIdentity(
   };
 }
 
-export function createBleLink(clock: Clock): TrainerLink {
+export function createBleLink(
+  clock: Clock,
+  reporter: FailureReporter,
+): TrainerLink {
   let created: BleManager | undefined;
   // Late, because on iOS creating it raises the permission prompt.
   const manager = (): BleManager => (created ??= new BleManager());
   let released: Promise<unknown> = Promise.resolve();
   let wantedId: string | null = null;
 
+  const report = (step: string, error: unknown): void =>
+    reporter.report(`bluetooth.${step}`, withBleCode(error));
+
   function release(bleId: string): void {
-    // A refusal means that it was not connected, which is what was wanted.
-    released = Promise.allSettled([
-      withDeadline(
-        clock,
-        RELEASE_WAIT_MS,
-        manager().cancelDeviceConnection(bleId),
-      ),
-    ]);
+    released = withDeadline(
+      clock,
+      RELEASE_WAIT_MS,
+      manager().cancelDeviceConnection(bleId),
+    ).catch((error: BleError) => {
+      if (!ALREADY_RELEASED.includes(error.errorCode)) {
+        report('disconnect', error);
+      }
+    });
   }
 
   return {
@@ -85,7 +100,9 @@ export function createBleLink(clock: Clock): TrainerLink {
     scan(onFound, onRefused) {
       let scanning = true;
       const refuse = (error: BleError): void => {
-        if (scanning) onRefused(PROBLEM_BY_CODE[error.errorCode] ?? null);
+        if (!scanning) return;
+        report('scan', error);
+        onRefused(PROBLEM_BY_CODE[error.errorCode] ?? null);
       };
       manager()
         .startDeviceScan(
@@ -106,8 +123,9 @@ export function createBleLink(clock: Clock): TrainerLink {
       return () => {
         if (!scanning) return;
         scanning = false;
-        // This fails only when Bluetooth is off, which has ended the scan already.
-        Promise.allSettled([manager().stopDeviceScan()]);
+        manager()
+          .stopDeviceScan()
+          .catch(error => report('stopScan', error));
       };
     },
 
@@ -119,8 +137,14 @@ export function createBleLink(clock: Clock): TrainerLink {
       let open = true;
       wantedId = bleId;
       const subscriptions: Subscription[] = [];
-      const lose = (): void => {
-        if (open) onLost();
+      let step = 'connect';
+      const lose = (error: unknown): void => {
+        if (!open) return;
+        report(
+          step,
+          error ?? new CodedError('disconnected', 'The trainer disconnected.'),
+        );
+        onLost();
       };
 
       async function establish(): Promise<void> {
@@ -130,19 +154,22 @@ export function createBleLink(clock: Clock): TrainerLink {
         await manager().connectToDevice(bleId, { timeout: ATTEMPT_MS });
         // On Android a connection can begin after it was cancelled.
         if (wantedId !== bleId) release(bleId);
+        step = 'discover';
         if (open) {
           await manager().discoverAllServicesAndCharacteristicsForDevice(bleId);
         }
+        step = 'read';
         const identity = open && (await readIdentity(manager(), bleId));
         if (open && identity) onIdentity(identity);
         if (!open) return;
+        step = 'stream';
         subscriptions.push(
           manager().onDeviceDisconnected(bleId, lose),
           manager().monitorCharacteristicForDevice(
             bleId,
             ...CHARACTERISTICS.frames,
             (error, characteristic) => {
-              if (error) lose();
+              if (error) lose(error);
               else if (open) {
                 onPacket(toUint8Array(characteristic?.value ?? ''));
               }

@@ -1,7 +1,9 @@
 import { decodeFrame } from '../../domain/protocol';
-import type { TrainerInfo } from '../../types/records';
+import type { TrainerDetails } from '../../types/records';
 import type { Cancel, Clock } from '../../types/system';
 import type { Frame } from '../../types/trainer';
+import { CodedError } from '../../utils/errors';
+import type { FailureReporter } from '../system/failureReporter';
 import {
   ATTEMPT_MS,
   type TrainerIdentity,
@@ -11,6 +13,7 @@ import {
 export interface LinkContext {
   link: TrainerLink;
   clock: Clock;
+  reporter: FailureReporter;
 }
 
 /** `dropped` follows `onOpen`; the others come in its place. */
@@ -19,7 +22,7 @@ export type ChannelEnd = 'unreachable' | 'stranger' | 'dropped';
 export interface ChannelListener {
   /** With a serial, any other trainer is turned away before its first frame. */
   serial?: string;
-  onOpen: (info: Omit<TrainerInfo, 'name'>) => void;
+  onOpen: (details: Omit<TrainerDetails, 'name'>) => void;
   /** Null stands for a damaged frame. */
   onFrame?: (frame: Frame | null) => void;
   onEnd: (end: ChannelEnd) => void;
@@ -27,14 +30,20 @@ export interface ChannelListener {
 
 /** One attempt to reach a trainer. It is open from its first valid frame. */
 export function openChannel(
-  { link, clock }: LinkContext,
+  { link, clock, reporter }: LinkContext,
   bleId: string,
   listener: ChannelListener,
 ): Cancel {
   let identity: TrainerIdentity;
   let opened = false;
 
-  const cancelDeadline = clock.after(ATTEMPT_MS, () => end('unreachable'));
+  const cancelDeadline = clock.after(ATTEMPT_MS, () => {
+    reporter.report(
+      'bluetooth.attempt',
+      new CodedError('timeout', 'No frame came in time.'),
+    );
+    end('unreachable');
+  });
   const disconnect = link.connect(bleId, {
     onIdentity(heard) {
       identity = heard;

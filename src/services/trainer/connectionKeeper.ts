@@ -1,5 +1,5 @@
 import { CONNECT_ATTEMPTS, SILENCE_MS } from '../../constants/limits';
-import type { TrainerInfo } from '../../types/records';
+import type { TrainerDetails } from '../../types/records';
 import type { Cancel } from '../../types/system';
 import type { Connection, Frame } from '../../types/trainer';
 import { observable } from '../../utils/observable';
@@ -10,7 +10,7 @@ import { searchBySerial } from './serialSearch';
 
 const RETRY_WAIT_MS = 1000;
 
-type Target = Pick<TrainerInfo, 'bleId' | 'serial'>;
+type Target = Pick<TrainerDetails, 'bleId' | 'serial'>;
 
 /** Holds the connection to her trainer, and wins it back when it goes silent. */
 export class ConnectionKeeper {
@@ -111,11 +111,15 @@ export class ConnectionKeeper {
   private listener(onFailure: () => void): ChannelListener {
     return {
       serial: this.target?.serial,
-      onOpen: info => {
+      onOpen: details => {
         this.maySearch = false;
-        this.target = info;
+        this.target = details;
         // Only a cached reading: if storing it fails, the next connection stores it.
-        Promise.allSettled([this.records.updateDevice(info)]);
+        this.records
+          .updateDevice(details)
+          .catch(error =>
+            this.context.reporter.report('storage.device', error),
+          );
       },
       onFrame: frame => (frame ? this.hear(frame) : this.damagedFrames++),
       onEnd: end => (end === 'dropped' ? this.reopenQuietly() : onFailure()),

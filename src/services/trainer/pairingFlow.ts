@@ -1,8 +1,8 @@
 import type { Cancel } from '../../types/system';
 import type { NearbyTrainer, Pairing } from '../../types/trainer';
-import { errorMessage } from '../../utils/errorMessage';
 import { observable } from '../../utils/observable';
 import { mergeSighting, trainerName } from '../../domain/nearbyTrainers';
+import { errorMessage } from '../../utils/errors';
 import type { RecordService } from '../storage/recordService';
 import type { AccessMonitor } from './accessMonitor';
 import { openChannel, type LinkContext } from './channel';
@@ -72,14 +72,16 @@ export class PairingFlow {
       finish({ kind: 'pairFailed', trainer, message });
     this.show(pairing);
     this.cancelWork = openChannel(this.context, trainer.bleId, {
-      onOpen: info =>
-        this.records.pairDevice({ ...info, name: trainerName(trainer) }).then(
-          () => finish({ kind: 'paired', trainer }),
-          error =>
-            fail(
-              `The phone could not store the pairing. ${errorMessage(error)}`,
-            ),
-        ),
+      onOpen: details =>
+        this.records
+          .pairDevice({ ...details, name: trainerName(trainer) })
+          .then(
+            () => finish({ kind: 'paired', trainer }),
+            error =>
+              fail(
+                `The phone could not store the pairing. ${errorMessage(error)}`,
+              ),
+          ),
       onEnd: end => end !== 'dropped' && fail(NO_ANSWER),
     });
   }

@@ -45,9 +45,9 @@ export function searchBySerial(
     if (bleId === undefined) return;
     closeChannel = openChannel(context, bleId, {
       ...listener,
-      onOpen(info) {
+      onOpen(details) {
         endScan();
-        listener.onOpen(info);
+        listener.onOpen(details);
       },
       onEnd(end) {
         if (end === 'dropped') return listener.onEnd(end);

@@ -1,8 +1,10 @@
 import { air } from '../../../testing/fakeBleModule';
 import { Platform } from 'react-native';
+import { memoryDisk } from '../../../testing/memoryDisk';
 import { simulatedClock } from '../../../testing/simulatedClock';
 import { decodeFrame } from '../../domain/protocol';
 import { observable } from '../../utils/observable';
+import { createFailureReporter } from '../system/failureReporter';
 import { createBleLink } from './bleLink';
 import { createStandInLink } from './standIn/standInLink';
 import { StandInTrainer } from './standIn/standInTrainer';
@@ -10,7 +12,10 @@ import { StandInTrainer } from './standIn/standInTrainer';
 const blePlxOn = os => (clock, trainer) => {
   Platform.OS = os;
   air.reset(clock, [trainer]);
-  return [createBleLink(clock), () => air.setState('PoweredOff')];
+  return [
+    createBleLink(clock, createFailureReporter(clock, memoryDisk().open)),
+    () => air.setState('PoweredOff'),
+  ];
 };
 
 function standIn(clock, trainer) {

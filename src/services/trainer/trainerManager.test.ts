@@ -1,7 +1,7 @@
 import { air } from '../../../testing/fakeBleModule';
 import { NativeModules, Platform } from 'react-native';
 import { BleManager } from 'react-native-ble-plx';
-import { infoOf, testPhone } from '../../../testing/testPhone';
+import { detailsOf, testPhone } from '../../../testing/testPhone';
 import { createBleLink } from './bleLink';
 import { StandInTrainer } from './standIn/standInTrainer';
 
@@ -16,7 +16,7 @@ beforeEach(() => {
     battery: 33,
   });
   air.reset(clock, [neighbour, trainer]);
-  phone.host.link = createBleLink(clock);
+  phone.host.link = createBleLink(clock, phone.host.reporter);
 });
 
 afterEach(async () => {
@@ -106,7 +106,7 @@ test('a new trainer replaces the old one only at its first valid frame', async (
   neighbour.battery = 33;
   app.trainer.pair(neighbour);
   await clock.advance(1000);
-  expect(app.records.snapshot.get().device).toMatchObject(infoOf(neighbour));
+  expect(app.records.snapshot.get().device).toMatchObject(detailsOf(neighbour));
   expect(app.trainer.connection.get()).toMatchObject({
     kind: 'connected',
     battery: 33,
@@ -131,6 +131,14 @@ test.each(['connect', 'discovery', 'read'])(
     ]);
   },
 );
+
+test("a failed attempt records its step and the library's code", async () => {
+  await scanFor(1000);
+  trainer.advertising = false;
+  app.trainer.pair(trainer);
+  await clock.advance(1000);
+  expect(phone.failures()).toContain('bluetooth.connect ble-200');
+});
 
 test('50 drops leave one listener and one subscription, and deliver each frame once', async () => {
   app = await phone.openConnected();
@@ -170,7 +178,7 @@ test("a new phone finds her trainer by serial when she asks, and takes no neighb
   app = await phone.open();
   const batteries = new Set();
   app.trainer.onFrame(frame => batteries.add(frame.battery));
-  await app.records.pairDevice({ ...infoOf(trainer), bleId: iPhoneId });
+  await app.records.pairDevice({ ...detailsOf(trainer), bleId: iPhoneId });
   await clock.advance(5000);
   expect([app.trainer.connection.get().kind, air.scans]).toEqual(['failed', 0]);
 

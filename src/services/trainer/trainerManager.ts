@@ -42,8 +42,8 @@ export function createTrainerManager(
   parts: Parts,
   records: RecordService,
 ): TrainerManager {
-  const { link, permissions, appState } = parts;
-  const access = monitorAccess(link, permissions, appState);
+  const { permissions, appState } = parts;
+  const access = monitorAccess(parts);
   const pairing = new PairingFlow(parts, records, access);
   const keeper = new ConnectionKeeper(parts, records, access);
 

@@ -1,3 +1,4 @@
+import { dequal } from 'dequal/lite';
 import uuid from 'react-native-uuid';
 import { LiveWindow } from '../../domain/engine/liveWindow';
 import {
@@ -6,10 +7,10 @@ import {
 } from '../../domain/engine/sessionDraft';
 import { SessionEngine } from '../../domain/engine/sessionEngine';
 import { encodeSamples } from '../../domain/sampleBlob';
-import type { Routine } from '../../types/records';
+import type { Routine, ScoredRep } from '../../types/records';
 import type { Cancel, Clock } from '../../types/system';
 import type { LiveSignal, Stage, TrainingState } from '../../types/training';
-import { errorMessage } from '../../utils/errorMessage';
+import { errorMessage } from '../../utils/errors';
 import type { RecordService } from '../storage/recordService';
 
 /** While no frame comes, the line still scrolls at this pace. */
@@ -31,8 +32,9 @@ export class LiveSession {
   private cancelTick: Cancel | null = null;
   private ending: Stage = { kind: 'saving' };
   private storageError: string | null = null;
-  private lastStored = '';
-  private lastShown = '';
+  private storedReps: readonly ScoredRep[] = [];
+  private storedAsEnded = false;
+  private shown: TrainingState | null = null;
   private closed = false;
 
   constructor(parts: SessionParts, routine: Routine, deviceId: string) {
@@ -52,9 +54,10 @@ export class LiveSession {
     else this.stopTicking();
     this.parts.onSignal(this.window.read(uptime));
 
-    const milestone = `${engine.reps.length} ${kind === 'ended'}`;
-    if (milestone !== this.lastStored) {
-      this.lastStored = milestone;
+    const ended = kind === 'ended';
+    if (engine.reps !== this.storedReps || ended !== this.storedAsEnded) {
+      this.storedReps = engine.reps;
+      this.storedAsEnded = ended;
       this.store();
     }
     this.show();
@@ -110,14 +113,9 @@ export class LiveSession {
     const { status, routine, reps, lastHold } = this.engine;
     const { storageError } = this;
     const stage = status.kind === 'ended' ? this.ending : status;
-    const summary = JSON.stringify([
-      stage,
-      reps.length,
-      lastHold,
-      storageError,
-    ]);
-    if (this.closed || summary === this.lastShown) return;
-    this.lastShown = summary;
-    this.parts.onState({ routine, stage, reps, lastHold, storageError });
+    const state = { routine, stage, reps, lastHold, storageError };
+    if (this.closed || dequal(state, this.shown)) return;
+    this.shown = state;
+    this.parts.onState(state);
   }
 }

@@ -1,0 +1,44 @@
+import { inspect } from './inspect';
+import { test } from './patient';
+
+test.use({ viewport: { width: 320, height: 568 } });
+
+test('storage that will not open offers Retry, and the failure is on record', async ({
+  she,
+  page,
+}) => {
+  await she.joins();
+  await she.completes('Self-Test');
+  await she.sets('Storage unreadable', true);
+  await page.reload();
+  await inspect(
+    she,
+    'unopened',
+    'Could not open your account',
+    'did not answer',
+  );
+  await she.sets('Storage unreadable', false);
+  await she.taps('Retry');
+  await she.sees('Last session');
+  await she.opens('Settings');
+  await she.taps('Technical details');
+  await she.text('storage.open').scrollIntoViewIfNeeded();
+  await inspect(she, 'technical-details', 'storage.open');
+});
+
+test('a session that does not fit waits behind "Not saved yet" until Retry stores it', async ({
+  she,
+  page,
+}) => {
+  await she.joins();
+  await she.sets('Storage full', true);
+  await she.starts('Self-Test');
+  await she.waits(43);
+  await she.taps('Retry');
+  await inspect(she, 'not-saved', 'Not saved yet', 'The storage is full.');
+  await she.sets('Storage full', false);
+  await she.taps('Retry');
+  await she.sees('Each rep');
+  await page.reload();
+  await she.reads('Reps', '3 of 3');
+});

@@ -1,0 +1,42 @@
+import * as v from 'valibot';
+import type { KeyValueStorage } from '../../types/system';
+import { CodedError, errorMessage } from '../../utils/errors';
+import type { Host } from '../host';
+import type { FailurePlace } from '../system/failureReporter';
+
+export async function readText(
+  storage: KeyValueStorage,
+  key: string,
+): Promise<string | null> {
+  return (await storage.getMany([key]))[key];
+}
+
+/** Null if the text is missing or damaged. */
+export function parseStored<Schema extends v.GenericSchema>(
+  schema: Schema,
+  text: string | null,
+): v.InferOutput<Schema> | null {
+  const result = v.safeParse(v.pipe(v.string(), v.parseJson(), schema), text);
+  return result.success ? result.output : null;
+}
+
+/** A database whose failures are reported, and reach the caller with the code `storage`. */
+export function openDatabase(
+  { openStorage, reporter }: Pick<Host, 'openStorage' | 'reporter'>,
+  name: string,
+): KeyValueStorage {
+  const storage = openStorage(name);
+  const fail =
+    (place: FailurePlace) =>
+    (error: unknown): never => {
+      reporter.report(place, error);
+      throw new CodedError('storage', errorMessage(error), error);
+    };
+  return {
+    getAllKeys: () => storage.getAllKeys().catch(fail('storage.read')),
+    getMany: keys => storage.getMany(keys).catch(fail('storage.read')),
+    setMany: texts => storage.setMany(texts).catch(fail('storage.write')),
+    removeMany: keys => storage.removeMany(keys).catch(fail('storage.remove')),
+    clear: () => storage.clear().catch(fail('storage.remove')),
+  };
+}

@@ -1,0 +1,77 @@
+import * as v from 'valibot';
+import { timeSchema } from '../../types/records';
+import type { Clock, KeyValueStorage } from '../../types/system';
+import { type Observable, observable } from '../../utils/observable';
+import { serialQueue } from '../../utils/serialQueue';
+import { parseStored, readText } from '../storage/keyValue';
+
+const MAX_FAILURES = 50;
+const STORAGE_KEY = 'failures';
+/** Anything longer, or with a space in it, could be a message. */
+const SAFE_CODE = /^[\w./-]{1,64}$/;
+
+const failureSchema = v.object({
+  occurredAt: timeSchema,
+  place: v.string(),
+  code: v.string(),
+});
+
+export type Failure = v.InferOutput<typeof failureSchema>;
+
+/** An area of the app, and the step that failed. */
+export type FailurePlace =
+  `${'account' | 'bluetooth' | 'reminders' | 'screen' | 'storage' | 'sync' | 'training'}.${string}`;
+
+/** Keeps the latest failures on the phone. A message can quote her data, so none is kept. */
+export interface FailureReporter {
+  /** Latest first. */
+  failures: Observable<readonly Failure[]>;
+  report: (place: FailurePlace, error: unknown) => void;
+}
+
+/** The code of the error, then those of its causes. async-storage calls its code `type`. */
+function codesOf(error: unknown, depth = 3): string[] {
+  const { code, type, name, cause } = Object(error);
+  const own = [code, type, name].find(
+    label => typeof label === 'string' && SAFE_CODE.test(label),
+  );
+  return [
+    own ?? 'unknown',
+    ...(cause && depth > 1 ? codesOf(cause, depth - 1) : []),
+  ];
+}
+
+export function createFailureReporter(
+  clock: Clock,
+  openStorage: (name: string) => KeyValueStorage,
+): FailureReporter {
+  const storage = openStorage('steady-failures');
+  const failures = observable<readonly Failure[]>([]);
+  const inTurn = serialQueue();
+  const keep = (all: Failure[]): void =>
+    failures.set(all.slice(0, MAX_FAILURES));
+
+  function add(place: FailurePlace, error: unknown): void {
+    const code = codesOf(error).join(' < ');
+    keep([{ occurredAt: clock.now(), place, code }, ...failures.get()]);
+  }
+
+  async function load(): Promise<void> {
+    const earlier = parseStored(
+      v.array(failureSchema),
+      await readText(storage, STORAGE_KEY),
+    );
+    if (earlier) keep([...failures.get(), ...earlier]);
+  }
+  const save = (): Promise<void> =>
+    storage.setMany({ [STORAGE_KEY]: JSON.stringify(failures.get()) });
+
+  inTurn(load).catch(error => add('storage.failures', error));
+  return {
+    failures,
+    report(place, error) {
+      add(place, error);
+      inTurn(save).catch(saveError => add('storage.failures', saveError));
+    },
+  };
+}
