@@ -68,7 +68,10 @@ service cloud.firestore {
     }
 
     function isRep(r) {
-      return r.size() == 8
+      return r.keys().hasOnly([
+          'sessionId', 'index', 'peakDeg', 'holdSec', 'correct', 'fault', 'cueMs', 'baselineDeg',
+          'onsetSec', 'lowDeg', 'releaseDeg', 'lapse'
+        ])
         && r.sessionId is string
         && isCount(r.index, 19)
         && isAmount(r.peakDeg, 360)
@@ -76,7 +79,11 @@ service cloud.firestore {
         && r.correct is bool
         && r.fault in ['none', 'bearingDown', 'weakHold', 'tooShort']
         && r.cueMs is number
-        && r.baselineDeg is number;
+        && r.baselineDeg is number
+        && isAmount(r.get('onsetSec', 0), 2)
+        && isAmount(-r.get('lowDeg', 0), 360)
+        && isAmount(r.get('releaseDeg', 0), 360)
+        && r.get('lapse', 'late') in ['late', 'faded', 'dropped', 'uneven', 'dipped'];
     }
 
     // A request may evaluate 1,000 expressions, too few for twenty reps.

@@ -28,6 +28,12 @@ export const fullRecords = {
     ...owned,
     notes: 'Easier today',
     deleted: false,
-    reps: Array(20).fill({ ...reps[0] }),
+    reps: Array(20).fill({
+      ...reps[0],
+      onsetSec: 1.2,
+      lowDeg: -0.4,
+      releaseDeg: 0.3,
+      lapse: 'faded',
+    }),
   },
 };

@@ -175,6 +175,17 @@ test.each([
     [{ ...rep, fault: 'other' }],
     [{ ...rep, fault: 'tooShort' }],
   ],
+  ...[
+    ['onsetSec', 2.1, 2],
+    ['lowDeg', 0.1, -4],
+    ['releaseDeg', -0.1, 4],
+    ['lapse', 'other', 'dipped'],
+  ].map(([field, wrong, right]) => [
+    SESSION,
+    'reps',
+    [{ ...rep, [field]: wrong }],
+    [{ ...rep, [field]: right }],
+  ]),
   [SESSION, 'deleted', true, false],
   [PROFILE, 'nickname', 'x'.repeat(41), 'x'.repeat(40)],
   [PROFILE, 'reminderTime', '24:00', '23:59'],

@@ -6,9 +6,13 @@ import { errorMessage } from '../../src/utils/errors';
 import { playTrace } from './playTrace';
 import { readTrace } from './traceFile';
 
-function replay(
-  path: string,
-): (Session & { sampleCount: number; sampleBytes: number }) | null {
+interface Replayed extends Session {
+  cues: [liftMs: number, relaxMs: number][];
+  sampleCount: number;
+  sampleBytes: number;
+}
+
+function replay(path: string): Replayed | null {
   const engine = playTrace(readTrace(path));
   // A trace has no owner or date. Fixed ones keep the output the same each run.
   const draft = draftSession(engine, {
@@ -24,6 +28,7 @@ function replay(
       syncState: 'local',
       updatedAt: 0,
       deleted: false,
+      cues: engine.scoreboard.fullHolds.map(hold => [hold.fromMs, hold.toMs]),
       sampleCount: engine.samples.length,
       sampleBytes: encodeSamples(engine.samples).length,
     }

@@ -2,6 +2,12 @@ export const TARGET_DEG = 5;
 export const BEARING_DOWN_DEG = -3;
 /** A peak under this is no lift at all. */
 export const MIN_LIFT_DEG = 1;
+/** A lift counts as held at this share of its peak. */
+export const HOLD_LEVEL_PCT = 70;
+/** A correct rep is held for this share of the planned time. */
+export const CORRECT_HOLD_PCT = 80;
+/** Further than this from the baseline is not at rest. */
+export const REST_TOLERANCE_DEG = 2;
 
 /** Longer than this between two frames is a gap in the signal. */
 export const GAP_MS = 500;

@@ -12,3 +12,6 @@ export const ROUTINES: Record<Routine, RoutinePlan> = {
 };
 
 export const REST_MS = 10_000;
+
+/** The longest that a hold waits for her to start. */
+export const MAX_ONSET_MS = 2000;

@@ -17,6 +17,10 @@ export const FRAME_INTERVAL_MS = 50;
 const FRAME_BYTES = 9;
 const MAX_ANGLE_TENTHS = 1800;
 
+export function framesIn(ms: number): number {
+  return Math.round(ms / FRAME_INTERVAL_MS);
+}
+
 /** Null for bytes that cannot be a reading. */
 export function decodeFrame(bytes: Uint8Array): Frame | null {
   if (bytes.length !== FRAME_BYTES) return null;

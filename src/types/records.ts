@@ -71,6 +71,15 @@ export const repSchema = v.object({
   /** When Lift was cued, on the samples' timeline. */
   cueMs: v.number(),
   baselineDeg: v.number(),
+  /** From the cue to her first movement. Relax came the planned hold after that. */
+  onsetSec: v.optional(v.number()),
+  lowDeg: v.optional(v.number()),
+  /** What she did not let go in the rest. Absent if the rest was cut short. */
+  releaseDeg: v.optional(v.number()),
+  /** How a lift fell short. Absent if it was held, or was no lift. */
+  lapse: v.optional(
+    v.picklist(['late', 'faded', 'dropped', 'uneven', 'dipped']),
+  ),
 });
 
 export const noteSchema = v.pipe(
@@ -120,6 +129,7 @@ export type SyncState = Session['syncState'];
 export type Routine = Session['routine'];
 export type SessionType = Session['type'];
 export type Fault = Rep['fault'];
+export type Lapse = NonNullable<Rep['lapse']>;
 export type ScoredRep = Omit<Rep, 'sessionId'>;
 
 /** A record without what storage adds to each one. */

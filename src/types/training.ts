@@ -19,6 +19,8 @@ export interface Prompt {
   /** Whole seconds left of the hold or the rest; null during a baseline. */
   secondsLeft: number | null;
   canStartAnyway: boolean;
+  /** Well into a rest, she has not let go. */
+  stillLifted: boolean;
 }
 
 export type Stage =

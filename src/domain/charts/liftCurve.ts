@@ -1,6 +1,7 @@
 import { GAP_MS } from '../../constants/limits';
-import type { ScoredRep } from '../../types/records';
-import type { LiftPoint, Sample } from '../../types/training';
+import { ROUTINES } from '../../constants/routines';
+import type { Routine, ScoredRep } from '../../types/records';
+import type { LiftPoint, Sample, Span } from '../../types/training';
 import type { Scale } from '../../utils/scale';
 import { BASELINE_MS } from '../engine/restingAngle';
 
@@ -14,6 +15,17 @@ export function liftPoints(
     if (reps[rep + 1] && tMs >= reps[rep + 1].cueMs - BASELINE_MS) rep++;
     return { tMs, liftDeg: angleTenths / 10 - (reps[rep]?.baselineDeg ?? 0) };
   });
+}
+
+/** From Lift to Relax. */
+export function holdSpan(
+  { cueMs, onsetSec = 0 }: ScoredRep,
+  routine: Routine,
+): Span {
+  return {
+    fromMs: cueMs,
+    toMs: cueMs + onsetSec * 1000 + ROUTINES[routine].holdMs,
+  };
 }
 
 /** An SVG path with a break at each gap. Points that share a pixel keep their extremes. */

@@ -1,169 +1,153 @@
-import { REST_MS } from '../../constants/routines';
+import { MIN_LIFT_DEG } from '../../constants/limits';
 import type { Cue, Prompt, Sample, Span } from '../../types/training';
-import { Baseline, BASELINE_MS, isBackAtRest, isSteady } from './restingAngle';
-import type { CuedHold } from './scoring';
+import { CuedRep } from './cuedRep';
+import {
+  BASELINE_MS,
+  isSameRest,
+  isSteady,
+  levelSoFar,
+  secondBefore,
+  settledLevel,
+} from './restingAngle';
 
 const LIFT_CUE_MS = 1000;
 const COUNTDOWN_MS = 3000;
 const START_ANYWAY_MS = 15_000;
+/** She has this long after Relax to let go before she is reminded. */
+const LET_GO_MS = 4000;
 
 interface Settling {
-  kind: 'settling';
   cue: Cue;
   sinceMs: number;
   blockFromMs: number;
 }
 
-interface Repetition {
-  kind: 'rep';
-  cueMs: number;
-  baseline: Baseline;
-  firstBaseline: Baseline;
-  judged: boolean;
-  backAtRest: boolean;
-}
-
 /** Decides what she is asked to do, from a start or resume to the next pause. */
 export class CueSchedule {
+  /** The latest rep to be cued. */
+  rep: CuedRep | null = null;
   private readonly samples: readonly Sample[];
   private readonly holdMs: number;
-  private step: Settling | Repetition;
-  private latestRep: Repetition | null = null;
+  private readonly firstCueMs: number;
+  /** Set while the next cue waits for a steady block. */
+  private settling: Settling | null;
+  private backAtRest = false;
+  private stillLifted = false;
+  private liftCheckedMs = 0;
 
-  constructor(samples: readonly Sample[], holdMs: number, originMs: number) {
+  /** The first cue waits until `restLeftMs` have passed. */
+  constructor(
+    samples: readonly Sample[],
+    holdMs: number,
+    originMs: number,
+    restLeftMs: number,
+  ) {
     this.samples = samples;
     this.holdMs = holdMs;
-    this.step = settling('keepStill', originMs);
-  }
-
-  get baselineTenths(): number | null {
-    return this.latestRep?.baseline.tenths ?? null;
-  }
-
-  /** The hold that has been cued and has no verdict yet. */
-  get openHold(): CuedHold | null {
-    const rep = this.latestRep;
-    if (!rep || rep.judged) return null;
-    return {
-      cueMs: rep.cueMs,
-      plannedMs: this.holdMs,
-      baselineTenths: rep.baseline.tenths,
-      // Letting go after a tense rest is not a push.
-      floorTenths: Math.min(rep.baseline.tenths, rep.firstBaseline.tenths),
+    this.firstCueMs = originMs + restLeftMs;
+    this.settling = {
+      cue: 'keepStill',
+      sinceMs: originMs,
+      blockFromMs: Math.max(originMs, this.firstCueMs - BASELINE_MS),
     };
   }
 
-  closeHold(): void {
-    if (this.latestRep) this.latestRep.judged = true;
+  /** When her rest is over. The cue comes later if she is not steady by then. */
+  get nextCueMs(): number {
+    return this.rep?.nextCueMs ?? this.firstCueMs;
   }
 
-  /** The clock proved to be behind, so she saw the cue that much later. */
-  delayOpenHold(byMs: number): void {
-    if (this.latestRep && !this.latestRep.judged) this.latestRep.cueMs += byMs;
-  }
-
-  isRestOver(nowMs: number): boolean {
-    return this.step.kind === 'rep' && nowMs >= this.restEndMs(this.step);
-  }
-
-  /** Every step changes on a whole second from its own start. */
+  /** A prompt changes on whole seconds: from Relax in a hold, else from the next cue. */
   msToNextChange(nowMs: number): number {
-    const { step } = this;
-    return (
-      1000 -
-      ((nowMs - (step.kind === 'rep' ? step.cueMs : step.sinceMs)) % 1000)
-    );
+    const { rep } = this;
+    const beatMs = rep && nowMs < rep.relaxMs ? rep.relaxMs : this.nextCueMs;
+    return (((beatMs - nowMs) % 1000) + 1000) % 1000 || 1000;
   }
 
-  /** Moves toward the next lift. */
+  /** Moves toward the next lift, once the latest rep has its verdict. */
   advance(nowMs: number): void {
-    if (this.step.kind === 'rep' && this.step.judged) {
-      this.rest(this.step, nowMs);
-    }
-    if (this.step.kind === 'settling') this.settle(this.step, nowMs);
+    if (this.rep && !this.settling) this.rest(this.rep, nowMs);
+    if (this.settling) this.settle(this.settling, nowMs);
   }
 
   startAnyway(nowMs: number): void {
     if (!this.prompt(nowMs).canStartAnyway) return;
     const toMs = this.samples[this.samples.length - 1].tMs + 1;
-    this.cueLift(
-      nowMs,
-      new Baseline(this.samples, { fromMs: toMs - BASELINE_MS, toMs }),
-    );
+    this.cueLift(nowMs, { fromMs: toMs - BASELINE_MS, toMs });
   }
 
   prompt(nowMs: number): Prompt {
-    const { step } = this;
-    if (step.kind === 'settling') {
+    const { rep, settling, stillLifted } = this;
+    if (settling || !rep) {
       return {
-        cue: step.cue,
+        cue: settling?.cue ?? 'keepStill',
         secondsLeft: null,
-        canStartAnyway: nowMs - step.sinceMs >= START_ANYWAY_MS,
+        canStartAnyway:
+          settling !== null && nowMs - settling.sinceMs >= START_ANYWAY_MS,
+        stillLifted: false,
       };
     }
-    const until = (cue: Cue, endMs: number): Prompt => ({
+    const prompt = (cue: Cue, leftMs: number): Prompt => ({
       cue,
-      secondsLeft: Math.max(1, Math.ceil((endMs - nowMs) / 1000)),
+      secondsLeft: Math.max(1, Math.ceil(leftMs / 1000)),
       canStartAnyway: false,
+      stillLifted,
     });
-    const holdEndMs = step.cueMs + this.holdMs;
-    if (nowMs < holdEndMs) {
-      return until(
-        nowMs < step.cueMs + LIFT_CUE_MS ? 'lift' : 'hold',
-        holdEndMs,
+    if (nowMs >= rep.relaxMs) {
+      return prompt(
+        this.backAtRest ? 'stayRelaxed' : 'relax',
+        rep.nextCueMs - nowMs,
       );
     }
-    return until(
-      step.backAtRest ? 'stayRelaxed' : 'relax',
-      this.restEndMs(step),
+    return prompt(
+      nowMs < Math.max(rep.cueMs + LIFT_CUE_MS, rep.onsetMs) ? 'lift' : 'hold',
+      Math.min(this.holdMs, rep.relaxMs - nowMs),
     );
   }
 
-  private restEndMs(rep: Repetition): number {
-    return rep.cueMs + this.holdMs + REST_MS;
-  }
-
-  private rest(rep: Repetition, nowMs: number): void {
-    const countdownMs = this.restEndMs(rep) - COUNTDOWN_MS;
-    if (!rep.backAtRest) {
-      const second = { fromMs: countdownMs - 1000, toMs: countdownMs };
-      const atRest = isBackAtRest(this.samples, second, rep.baseline.tenths);
-      if (atRest === false) this.step = settling('letGo', countdownMs);
-      rep.backAtRest = atRest === true;
+  private rest(rep: CuedRep, nowMs: number): void {
+    // Once a second, so that the reminder does not flicker.
+    if (nowMs >= Math.max(rep.relaxMs + LET_GO_MS, this.liftCheckedMs + 1000)) {
+      this.liftCheckedMs = nowMs;
+      this.stillLifted =
+        levelSoFar(this.samples, secondBefore(nowMs)) - rep.baselineTenths >
+        MIN_LIFT_DEG * 10;
     }
-    if (this.isRestOver(nowMs)) this.cueLift(nowMs, rep.baseline);
-  }
-
-  private settle(step: Settling, nowMs: number): void {
-    for (
-      ;
-      step.blockFromMs + BASELINE_MS <= nowMs;
-      step.blockFromMs += BASELINE_MS
-    ) {
-      const block: Span = {
-        fromMs: step.blockFromMs,
-        toMs: step.blockFromMs + BASELINE_MS,
-      };
-      if (isSteady(this.samples, block)) {
-        return this.cueLift(nowMs, new Baseline(this.samples, block));
+    if (!this.backAtRest) {
+      const countdownMs = rep.nextCueMs - COUNTDOWN_MS;
+      const level = settledLevel(this.samples, secondBefore(countdownMs));
+      if (level !== null && !isSameRest(level, rep.baselineTenths)) {
+        this.settling = {
+          cue: 'letGo',
+          sinceMs: countdownMs,
+          blockFromMs: countdownMs,
+        };
+        return;
       }
+      this.backAtRest = level !== null;
+    }
+    if (nowMs >= rep.nextCueMs) {
+      this.cueLift(nowMs, { fromMs: nowMs - BASELINE_MS, toMs: nowMs });
     }
   }
 
-  private cueLift(cueMs: number, baseline: Baseline): void {
-    const firstBaseline = this.latestRep?.firstBaseline ?? baseline;
-    this.latestRep = {
-      kind: 'rep',
-      cueMs,
-      baseline,
-      firstBaseline,
-      judged: false,
-      backAtRest: false,
-    };
-    this.step = this.latestRep;
+  private settle(settling: Settling, nowMs: number): void {
+    while (settling.blockFromMs + BASELINE_MS <= nowMs) {
+      const block = {
+        fromMs: settling.blockFromMs,
+        toMs: settling.blockFromMs + BASELINE_MS,
+      };
+      if (isSteady(this.samples, block)) return this.cueLift(nowMs, block);
+      settling.blockFromMs = block.toMs;
+    }
   }
-}
 
-function settling(cue: Cue, sinceMs: number): Settling {
-  return { kind: 'settling', cue, sinceMs, blockFromMs: sinceMs };
+  private cueLift(cueMs: number, steadyBlock: Span): void {
+    const start = this.rep
+      ? { previousTenths: this.rep.baselineTenths }
+      : { steadyBlock };
+    this.rep = new CuedRep(this.samples, cueMs, this.holdMs, start);
+    this.settling = null;
+    this.backAtRest = this.stillLifted = false;
+  }
 }

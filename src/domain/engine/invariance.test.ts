@@ -93,7 +93,7 @@ test('a cue is never placed in the past, even if the first 4 s arrive at once', 
   for (let ms = 0; ms <= 4000; ms += 50) {
     engine.frame(asFrame([0, ms, 300, 90]), 4000);
   }
-  expect(engine.openHold.cueMs).toBe(4000);
+  expect(engine.openRep.cueMs).toBe(4000);
 });
 
 test('no order of frames and commands throws or yields NaN', () => {

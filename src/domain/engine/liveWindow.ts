@@ -39,13 +39,13 @@ export class LiveWindow {
   }
 
   private followSamples(oldestMs: number): void {
-    const { samples, baselineTenths } = this.engine;
-    if (samples.length === this.samplesSeen || baselineTenths === null) return;
+    const { samples } = this.engine;
+    if (samples.length === this.samplesSeen) return;
     const added = samples
       .slice(this.samplesSeen)
       .map(({ tMs, angleTenths }) => ({
         tMs,
-        liftDeg: (angleTenths - baselineTenths) / 10,
+        liftDeg: this.engine.gaugeTenths(angleTenths) / 10,
       }));
     this.samplesSeen = samples.length;
     const points = this.points.concat(added);
@@ -54,15 +54,17 @@ export class LiveWindow {
   }
 
   private followHolds(oldestMs: number): void {
-    const { openHold, nowMs } = this.engine;
+    const { openRep, nowMs } = this.engine;
     const drawn = this.openBand;
-    if (openHold?.cueMs === drawn?.fromMs) return;
+    if (openRep?.cueMs === drawn?.fromMs && openRep?.relaxMs === drawn?.toMs) {
+      return;
+    }
     const earlier = this.holds.filter(
       hold => hold !== drawn && hold.toMs >= oldestMs,
     );
-    this.openBand = openHold && {
-      fromMs: openHold.cueMs,
-      toMs: openHold.cueMs + openHold.plannedMs,
+    this.openBand = openRep && {
+      fromMs: openRep.cueMs,
+      toMs: openRep.relaxMs,
     };
     if (this.openBand) this.holds = [...earlier, this.openBand];
     else if (drawn && drawn.toMs > nowMs) {

@@ -1,5 +1,6 @@
+import { REST_TOLERANCE_DEG } from '../../constants/limits';
 import { ROUTINES } from '../../constants/routines';
-import type { SessionDraft } from '../../types/records';
+import type { ScoredRep, SessionDraft } from '../../types/records';
 import { dayOf } from '../progress/calendar';
 import type { SessionEngine } from './sessionEngine';
 
@@ -12,15 +13,24 @@ export function finalStatus({
   return repsDone === repsPlanned ? 'completed' : 'aborted';
 }
 
+/** The rebound from a push, or a hip movement that stayed, must not stand as her best lift. */
+function trustedLifts(reps: readonly ScoredRep[]): ScoredRep[] {
+  const upward = reps.filter(rep => rep.fault !== 'bearingDown');
+  const released = upward.filter(
+    ({ releaseDeg = 0 }) => releaseDeg <= REST_TOLERANCE_DEG,
+  );
+  return released.length > 0 ? released : upward;
+}
+
 /** The session as it stands, or null while it has no rep to save. */
 export function draftSession(
-  { reps, routine, nowMs, status }: SessionEngine,
+  { scoreboard, routine, nowMs, status }: SessionEngine,
   origin: SessionOrigin,
 ): SessionDraft | null {
+  const reps = scoreboard.finishedReps;
   if (reps.length === 0) return null;
   const counts = { repsPlanned: ROUTINES[routine].reps, repsDone: reps.length };
-  // The rebound from a push would otherwise stand as her best lift.
-  const lifts = reps.filter(rep => rep.fault !== 'bearingDown');
+  const lifts = trustedLifts(reps);
   const totalPeakTenths = reps.reduce(
     (total, rep) => total + Math.round(rep.peakDeg * 10),
     0,

@@ -3,6 +3,7 @@ import {
   goodLift,
   level,
   sessionOf,
+  together,
   traceOf,
 } from '../../../testing/traces';
 import { LiveWindow } from './liveWindow';
@@ -41,6 +42,66 @@ test('cues follow the timetable', () => {
     'stayRelaxed 3',
     'lift 5',
   ]);
+});
+
+test('the hold waits for her, and the next cue does not', () => {
+  const { until } = begin(traceOf([level(3, 1600, 8200), goodLift]));
+  expect(
+    [4550, 5000, 9550, 9600, 17_950, 18_000]
+      .map(until)
+      .map(s => `${s.cue} ${s.secondsLeft}`),
+  ).toEqual([
+    'lift 5',
+    'hold 5',
+    'hold 1',
+    'relax 9',
+    'stayRelaxed 1',
+    'lift 5',
+  ]);
+});
+
+test('a pause never shortens a rest, however often she resumes', () => {
+  const { engine, until } = begin(goodLifts(2));
+  for (const ms of [9000, 11_000]) {
+    until(ms);
+    engine.pause('asked', ms);
+    until(ms + 500);
+    engine.resume(ms + 500);
+  }
+  expect([until(17_950).cue, until(18_150).cue]).toEqual(['keepStill', 'lift']);
+});
+
+describe('after a shift of 6° in a rest', () => {
+  const shifted = movement =>
+    begin(
+      traceOf([goodLift, movement], { posture: ms => (ms < 11_000 ? 30 : 36) }),
+    );
+
+  test('the verdict waits for the fourth second after Relax', () => {
+    const { engine, until } = shifted(level(3));
+    until(26_950);
+    expect(engine.reps).toHaveLength(1);
+    until(27_000);
+    expect(engine.reps[1]).toMatchObject({ peakDeg: 3, baselineDeg: 36 });
+  });
+
+  test('a pause during that wait keeps the rep, by the latest second', () => {
+    const { engine, until } = shifted(
+      together(level(3), level(-6, 5000, 15_000)),
+    );
+    until(24_500);
+    engine.pause('leftApp', 24_500);
+    expect(engine.reps[1]).toMatchObject({ peakDeg: 9, baselineDeg: 30 });
+    expect(engine.reps[1]).not.toHaveProperty('releaseDeg');
+  });
+
+  test('the gauge shows a return to the previous level as rest', () => {
+    const { engine, until } = shifted(level(3));
+    until(19_000);
+    expect(
+      [390, 330, 300, 260].map(angle => engine.gaugeTenths(angle)),
+    ).toEqual([30, 0, 0, -40]);
+  });
 });
 
 test('the baseline waits for a steady block', () => {
@@ -87,11 +148,13 @@ test('every third unmeasured rep pauses for a weak signal', () => {
 });
 
 test.each([
-  [7950, []],
-  [8000, [{ holdSec: 4.5 }]],
-  [8300, [{ holdSec: 4.8 }]],
+  [8450, []],
+  [8500, [{ holdSec: 4.5 }]],
+  [8800, [{ holdSec: 4.8 }]],
 ])('End at %d ms closes the window there', (ms, reps) => {
-  const { engine, until } = begin(traceOf([level(8, 500, 5500)]));
+  const { engine, until } = begin(
+    traceOf([together(level(2, 500, 6000), level(6, 1000, 6000))]),
+  );
   until(ms);
   engine.end(ms);
   expect(engine.reps).toMatchObject(reps);
@@ -104,8 +167,12 @@ test('an interruption in the grace second keeps a settled verdict and repeats an
     engine.pause('leftApp', 6050);
     return engine.reps.map(rep => rep.fault);
   };
-  expect(repsAfterCall(level(8, 200, 3200))).toEqual(['none']);
-  expect(repsAfterCall(level(8, 800, 3800))).toEqual([]);
+  expect(
+    repsAfterCall(together(level(2, 0, 3200), level(6, 200, 3200))),
+  ).toEqual(['none']);
+  expect(
+    repsAfterCall(together(level(2, 0, 3800), level(6, 800, 3800))),
+  ).toEqual([]);
 });
 
 test('paused time is left out, and the hold that was cut off is repeated', () => {

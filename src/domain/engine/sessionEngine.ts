@@ -9,15 +9,11 @@ import type {
   Sample,
 } from '../../types/training';
 import { FRAME_INTERVAL_MS } from '../protocol';
+import type { CuedRep } from './cuedRep';
 import { CueSchedule } from './cueSchedule';
 import { FrameTimeline } from './frameTimeline';
-import {
-  canMeasureUntil,
-  type CuedHold,
-  faultOf,
-  GRACE_MS,
-  measureHold,
-} from './scoring';
+import { BASELINE_MS, levelSoFar } from './restingAngle';
+import { Scoreboard } from './scoreboard';
 
 const UNMEASURED_PER_PAUSE = 3;
 
@@ -29,16 +25,15 @@ export type EngineStatus =
 /** One session. The caller reads the phone's `uptime` and hands it in. */
 export class SessionEngine {
   readonly routine: Routine;
-  /** Replaced, never changed, so that a new verdict shows in its identity. */
-  reps: readonly ScoredRep[] = [];
+  readonly scoreboard = new Scoreboard();
   readonly samples: Sample[] = [];
   /** On the samples' timeline, which stands still during a pause. */
   nowMs = 0;
   private timeline!: FrameTimeline;
   private schedule!: CueSchedule;
   private halted: Exclude<EngineStatus, { kind: 'running' }> | null = null;
-  private outcome: HoldOutcome = null;
-  private unmeasuredCount = 0;
+  private closedRep: CuedRep | null = null;
+  private restEndUptime = -Infinity;
 
   constructor(routine: Routine, uptime: number) {
     this.routine = routine;
@@ -51,20 +46,30 @@ export class SessionEngine {
     );
   }
 
-  get baselineTenths(): number | null {
-    return (
-      this.schedule.baselineTenths ??
-      this.timeline.samples[0]?.angleTenths ??
-      null
-    );
+  get reps(): readonly ScoredRep[] {
+    return this.scoreboard.reps;
   }
 
-  get openHold(): CuedHold | null {
-    return this.schedule.openHold;
+  /** The rep that has been cued and has no verdict yet. */
+  get openRep(): CuedRep | null {
+    const { rep } = this.schedule;
+    return rep === this.closedRep ? null : rep;
   }
 
   get lastHold(): HoldOutcome {
-    return this.openHold ? null : this.outcome;
+    return this.openRep ? null : this.scoreboard.lastHold;
+  }
+
+  /** An angle as the gauge shows it. Before the first cue, it is measured from where she lies now. */
+  gaugeTenths(angleTenths: number): number {
+    return (
+      this.schedule.rep?.gaugeTenths(angleTenths) ??
+      angleTenths -
+        levelSoFar(this.samples, {
+          fromMs: this.nowMs - BASELINE_MS,
+          toMs: Infinity,
+        })
+    );
   }
 
   hasSignal(uptime: number): boolean {
@@ -90,7 +95,10 @@ export class SessionEngine {
     const assumedMs = this.timeline.msFor(uptime);
     this.timeline.add(frame, uptime);
     this.samples.push(...this.timeline.samples.slice(known));
-    this.schedule.delayOpenHold(this.timeline.msFor(uptime) - assumedMs);
+    // If the clock proved to be behind, she saw the cue that much later.
+    if (this.openRep) {
+      this.openRep.cueMs += this.timeline.msFor(uptime) - assumedMs;
+    }
     this.tick(uptime);
     if (this.timeline.trainerRestarted) this.pause('trainerRestarted', uptime);
   }
@@ -100,19 +108,16 @@ export class SessionEngine {
     if (this.halted) return;
     this.nowMs = this.timeline.msFor(uptime);
 
-    const hold = this.openHold;
-    if (hold && canMeasureUntil(this.timeline.samples, windowEndMs(hold))) {
-      this.judge(hold, false);
-      if (
-        this.lastHold === 'unmeasured' &&
-        this.unmeasuredCount % UNMEASURED_PER_PAUSE === 0
-      ) {
-        return this.halt('weakSignal');
-      }
+    this.scoreboard.noteRelease(false);
+    if (this.openRep) this.follow(this.openRep, uptime);
+    if (this.halted) return;
+
+    const isRestOver = this.nowMs >= this.schedule.nextCueMs;
+    if (this.nowMs >= MAX_SESSION_MS || (this.hasAllReps && isRestOver)) {
+      this.complete();
+    } else if (!this.openRep && !this.hasAllReps) {
+      this.schedule.advance(this.nowMs);
     }
-    if (this.nowMs >= MAX_SESSION_MS) this.complete();
-    else if (!this.hasAllReps) this.schedule.advance(this.nowMs);
-    else if (this.schedule.isRestOver(this.nowMs)) this.complete();
   }
 
   startAnyway(uptime: number): void {
@@ -122,7 +127,7 @@ export class SessionEngine {
 
   pause(reason: PauseReason, uptime: number): void {
     this.tick(uptime);
-    if (!this.halted) this.halt(reason);
+    if (!this.halted) this.halt(reason, uptime);
   }
 
   resume(uptime: number): void {
@@ -146,75 +151,60 @@ export class SessionEngine {
       this.timeline.samples,
       ROUTINES[this.routine].holdMs,
       this.nowMs,
+      Math.max(0, Math.round(this.restEndUptime - uptime)),
     );
     this.halted = null;
+  }
+
+  private follow(rep: CuedRep, uptime: number): void {
+    const { scoreboard, nowMs } = this;
+    rep.update();
+    if (rep.canBeJudged) {
+      this.closedRep = rep;
+      scoreboard.judge(rep, nowMs, false);
+      if (
+        scoreboard.lastHold === 'unmeasured' &&
+        scoreboard.unmeasuredCount % UNMEASURED_PER_PAUSE === 0
+      ) {
+        this.halt('weakSignal', uptime);
+      }
+    } else if (rep.isInDoubt && nowMs >= rep.relaxMs) {
+      scoreboard.keepWaiting(rep, nowMs);
+    }
   }
 
   private noticeSilence(uptime: number): void {
     const silentUptime = this.timeline.heardUptime + SILENCE_MS;
     if (this.halted || uptime <= silentUptime) return;
     this.nowMs = this.timeline.msFor(silentUptime);
-    this.halt('silence');
+    this.halt('silence', silentUptime);
   }
 
   private complete(): void {
-    this.closeOpenHold(true);
+    this.closeRep(true);
     this.halted = { kind: 'ended' };
   }
 
   /** Pauses, or ends the session if nothing is left to resume. */
-  private halt(reason: PauseReason): void {
-    this.closeOpenHold(reason !== 'asked');
+  private halt(reason: PauseReason, uptime: number): void {
+    const { rep, nextCueMs } = this.schedule;
+    // Time spent paused counts as rest, and a pause never shortens one.
+    if (!rep || this.nowMs >= rep.relaxMs) {
+      this.restEndUptime = uptime + nextCueMs - this.nowMs;
+    }
+    this.closeRep(reason !== 'asked');
     this.halted = this.hasAllReps
       ? { kind: 'ended' }
       : { kind: 'paused', reason };
   }
 
-  private closeOpenHold(interrupted: boolean): void {
-    const hold = this.openHold;
-    if (hold) this.outcome = null;
-    if (hold && this.nowMs >= hold.cueMs + hold.plannedMs) {
-      this.judge(hold, interrupted);
-    }
-    this.schedule.closeHold();
+  /** A rep that has reached Relax is judged now. One that has not is repeated. */
+  private closeRep(interrupted: boolean): void {
+    const { openRep, scoreboard, nowMs } = this;
+    scoreboard.noteRelease(true);
+    if (!openRep) return;
+    this.closedRep = openRep;
+    if (nowMs >= openRep.relaxMs) scoreboard.judge(openRep, nowMs, interrupted);
+    else scoreboard.lastHold = null;
   }
-
-  private judge(hold: CuedHold, interrupted: boolean): void {
-    this.schedule.closeHold();
-    const unseenMs = Math.max(0, windowEndMs(hold) - this.nowMs);
-    const measure = measureHold(
-      this.timeline.samples,
-      hold,
-      windowEndMs(hold) - unseenMs,
-    );
-    this.outcome = 'unmeasured';
-    if (!measure) {
-      this.unmeasuredCount++;
-      return;
-    }
-    const fault = faultOf(measure, hold.plannedMs);
-    const faultHadSheHeldOn = faultOf(
-      { ...measure, heldMs: measure.heldMs + unseenMs },
-      hold.plannedMs,
-    );
-    // A phone call must not turn a late, good hold into a fault: she repeats it.
-    if (interrupted && fault !== faultHadSheHeldOn) return;
-    this.outcome = 'scored';
-    this.reps = [
-      ...this.reps,
-      {
-        index: this.reps.length,
-        peakDeg: measure.peakTenths / 10,
-        holdSec: measure.heldMs / 1000,
-        correct: fault === 'none',
-        fault,
-        cueMs: hold.cueMs,
-        baselineDeg: hold.baselineTenths / 10,
-      },
-    ];
-  }
-}
-
-function windowEndMs(hold: CuedHold): number {
-  return hold.cueMs + hold.plannedMs + GRACE_MS;
 }

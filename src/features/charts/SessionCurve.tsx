@@ -5,8 +5,7 @@ import { Card } from '../../components/Card';
 import { MeasuredView } from '../../components/MeasuredView';
 import { Notice } from '../../components/Notice';
 import { AppText } from '../../components/AppText';
-import { ROUTINES } from '../../constants/routines';
-import { liftPath, liftPoints } from '../../domain/charts/liftCurve';
+import { holdSpan, liftPath, liftPoints } from '../../domain/charts/liftCurve';
 import { rangeAround } from '../../domain/charts/liftRange';
 import { useAppDispatch } from '../../hooks/useStore';
 import { loadSamples } from '../../store/userThunks';
@@ -34,10 +33,7 @@ function Plot({
   const range = rangeAround(Math.max(...reps.map(rep => rep.peakDeg)));
   const x = scale([0, samples[samples.length - 1]?.tMs ?? 0], [0, width]);
   const y = scale(range, [size.height - 2, 8]);
-  const holds = reps.map(({ cueMs }) => ({
-    fromMs: cueMs,
-    toMs: cueMs + ROUTINES[routine].holdMs,
-  }));
+  const holds = reps.map(rep => holdSpan(rep, routine));
   return (
     <Svg {...size}>
       <HoldBands holds={holds} x={x} height={size.height} />

@@ -55,8 +55,9 @@ export class LiveSession {
     this.parts.onSignal(this.window.read(uptime));
 
     const ended = kind === 'ended';
-    if (engine.reps !== this.storedReps || ended !== this.storedAsEnded) {
-      this.storedReps = engine.reps;
+    const { finishedReps } = engine.scoreboard;
+    if (finishedReps !== this.storedReps || ended !== this.storedAsEnded) {
+      this.storedReps = finishedReps;
       this.storedAsEnded = ended;
       this.store();
     }

@@ -56,7 +56,7 @@ test.each([
   ],
 ])('the %s script is told "%s", until the next cue', async (script, words) => {
   phone.trainer.setScript(LIFT_SCRIPTS[script]());
-  await trainFor(10_000);
+  await trainFor(12_000);
   expect(latestFeedback(app.training.state.get()).words).toBe(words);
   await clock.advance(9000);
   expect(latestFeedback(app.training.state.get())).toBeNull();

@@ -1,0 +1,245 @@
+import { GAP_MS, MIN_LIFT_DEG } from '../../constants/limits';
+import { MAX_ONSET_MS, REST_MS } from '../../constants/routines';
+import type { Fault, ScoredRep } from '../../types/records';
+import type { Sample, Span } from '../../types/training';
+import { lapseOf } from './lapse';
+import {
+  isSameRest,
+  levelSoFar,
+  secondBefore,
+  settledLevel,
+} from './restingAngle';
+import {
+  afterStrain,
+  faultOf,
+  GRACE_MS,
+  heldSteps,
+  holdLevelTenths,
+  peakOf,
+} from './scoring';
+import {
+  liftSteps,
+  lowestTenths,
+  smoothedUntilMs,
+  stepsWithin,
+  totalMs,
+} from './smoothing';
+
+/** A rest is read until this long before a cue, because she may start early. */
+const EARLY_START_MS = 500;
+const OWN_REST_MS = 2000;
+/** Even a slow woman has let go by the second that ends this long after Relax. */
+const RELEASED_MS = 4000;
+
+export type RepScore = Omit<ScoredRep, 'index'>;
+
+/** The first rep after a start or resume has a steady block. A later one has a rep before it. */
+export type RepStart = { steadyBlock: Span } | { previousTenths: number };
+
+/** One rep, from its Lift cue to the end of its rest, read from the samples as they come. */
+export class CuedRep {
+  cueMs: number;
+  private readonly samples: readonly Sample[];
+  private readonly plannedMs: number;
+  private readonly start: RepStart;
+  private movedMs: number | null = null;
+  private searchedMs = -Infinity;
+  private settledRest: number | null = null;
+  private settledBaseline: number | null = null;
+
+  constructor(
+    samples: readonly Sample[],
+    cueMs: number,
+    plannedMs: number,
+    start: RepStart,
+  ) {
+    this.samples = samples;
+    this.cueMs = cueMs;
+    this.plannedMs = plannedMs;
+    this.start = start;
+  }
+
+  /** When she started to move. Until she has, the latest that the hold will wait. */
+  get onsetMs(): number {
+    return Math.max(this.cueMs, this.movedMs ?? this.cueMs + MAX_ONSET_MS);
+  }
+
+  get relaxMs(): number {
+    return this.onsetMs + this.plannedMs;
+  }
+
+  get nextCueMs(): number {
+    return this.cueMs + this.plannedMs + REST_MS;
+  }
+
+  /** Her own rest, until her release shows that the previous baseline is the true one. */
+  get baselineTenths(): number {
+    return this.settledBaseline ?? this.restTenths;
+  }
+
+  /** Her rest may be a new posture, or a lift or a push that she has not let go. */
+  get isInDoubt(): boolean {
+    return (
+      this.settledBaseline === null &&
+      !isSameRest(this.restTenths, this.previousTenths)
+    );
+  }
+
+  get canBeJudged(): boolean {
+    return (
+      !this.isInDoubt &&
+      smoothedUntilMs(this.samples) >= this.relaxMs + GRACE_MS
+    );
+  }
+
+  /** Reads the samples that have come since the last call. */
+  update(): void {
+    if (this.movedMs === null) this.searchOnset();
+    if (this.isInDoubt) {
+      const released = settledLevel(
+        this.samples,
+        secondBefore(this.relaxMs + RELEASED_MS),
+      );
+      if (released !== null) {
+        this.settledBaseline = this.nearerBaseline(released);
+      }
+    }
+  }
+
+  /** In doubt, a return to the previous level shows as rest and not as a push. */
+  gaugeTenths(angleTenths: number): number {
+    const lift = angleTenths - this.baselineTenths;
+    if (!this.isInDoubt) return lift;
+    return Math.max(lift, Math.min(0, angleTenths - this.previousTenths));
+  }
+
+  /** The level that her peak so far obliges her to keep. */
+  holdLevelSoFar(): number | null {
+    const toMs = Math.min(this.relaxMs, smoothedUntilMs(this.samples));
+    return holdLevelTenths(
+      peakOf(
+        liftSteps(
+          this.samples,
+          { fromMs: this.cueMs, toMs },
+          this.baselineTenths,
+        ),
+      ),
+    );
+  }
+
+  /** The score as it stands at `nowMs`, from Relax on. Null if she must repeat the rep. */
+  score(nowMs: number, interrupted: boolean): RepScore | null {
+    const { cueMs, relaxMs, plannedMs, samples } = this;
+    const baseline = this.isInDoubt
+      ? this.nearerBaseline(
+          levelSoFar(samples, secondBefore(this.heardUntilMs + 1)),
+        )
+      : this.baselineTenths;
+    const toMs = Math.min(nowMs, relaxMs + GRACE_MS);
+    const steps = liftSteps(samples, { fromMs: cueMs, toMs }, baseline);
+    if (steps.some(step => step.toMs - step.fromMs > GAP_MS)) return null;
+
+    const hold = stepsWithin(steps, cueMs, relaxMs);
+    const peakTenths = peakOf(hold);
+    const lowTenths = Math.min(
+      0,
+      lowestTenths(afterStrain(hold, this.restTenths - baseline)),
+    );
+    const held = heldSteps(steps, peakTenths, plannedMs);
+    const heldMs = totalMs(held);
+    const faultWith = (extraMs: number): Fault =>
+      faultOf({ peakTenths, lowTenths, heldMs: heldMs + extraMs }, plannedMs);
+    const fault = faultWith(0);
+    // A phone call must not turn a late, good hold into a fault.
+    if (interrupted && fault !== faultWith(relaxMs + GRACE_MS - toMs)) {
+      return null;
+    }
+
+    const lapse = lapseOf({
+      steps,
+      held,
+      peakTenths,
+      fault,
+      relaxMs,
+      plannedMs,
+    });
+    return {
+      peakDeg: peakTenths / 10,
+      holdSec: heldMs / 1000,
+      correct: fault === 'none',
+      fault,
+      cueMs,
+      baselineDeg: baseline / 10,
+      onsetSec: (this.onsetMs - cueMs) / 1000,
+      lowDeg: lowTenths / 10,
+      ...(lapse && { lapse }),
+    };
+  }
+
+  /** What she did not let go. Null until the whole rest has been heard. */
+  releaseDeg(hasStopped: boolean): number | null {
+    const rest = {
+      fromMs: this.relaxMs,
+      toMs: this.nextCueMs - EARLY_START_MS,
+    };
+    const knownMs = hasStopped
+      ? this.heardUntilMs
+      : smoothedUntilMs(this.samples);
+    if (knownMs < rest.toMs) return null;
+    return (
+      Math.max(
+        0,
+        lowestTenths(liftSteps(this.samples, rest, this.baselineTenths)),
+      ) / 10
+    );
+  }
+
+  private get heardUntilMs(): number {
+    return this.samples[this.samples.length - 1].tMs;
+  }
+
+  private get previousTenths(): number {
+    return 'previousTenths' in this.start
+      ? this.start.previousTenths
+      : this.restTenths;
+  }
+
+  /** Where she lay before the cue. It counts frames that arrive after the cue. */
+  private get restTenths(): number {
+    if (this.settledRest !== null) return this.settledRest;
+    const span =
+      'steadyBlock' in this.start
+        ? this.start.steadyBlock
+        : {
+            fromMs: this.cueMs - OWN_REST_MS,
+            toMs: this.cueMs - EARLY_START_MS,
+          };
+    const level = levelSoFar(this.samples, span);
+    if (this.heardUntilMs >= span.toMs) this.settledRest = level;
+    return level;
+  }
+
+  private nearerBaseline(releasedTenths: number): number {
+    const { restTenths, previousTenths } = this;
+    return Math.abs(releasedTenths - previousTenths) <
+      Math.abs(releasedTenths - restTenths)
+      ? previousTenths
+      : restTenths;
+  }
+
+  private searchOnset(): void {
+    const fromMs = Math.max(this.cueMs, this.searchedMs);
+    this.searchedMs = Math.min(
+      smoothedUntilMs(this.samples),
+      this.cueMs + MAX_ONSET_MS,
+    );
+    const steps = liftSteps(
+      this.samples,
+      { fromMs, toMs: this.searchedMs },
+      this.restTenths,
+    );
+    this.movedMs =
+      steps.find(step => Math.abs(step.tenths) >= MIN_LIFT_DEG * 10)?.fromMs ??
+      null;
+  }
+}
