@@ -62,7 +62,7 @@ test('acceptance 4: ten 8° lifts move the gauge and are saved as 100% correct',
   await she.sees(/^8°$/);
   expect(await levelTop()).toBeLessThan(target);
   await she.waits(6);
-  await she.sees('Relax', 'Good lift: 8°');
+  await she.sees('Relax', 'Correct lift', '8°, held 5 s');
   expect(await levelTop()).toBeGreaterThan(target);
 
   await she.waits(145);
@@ -82,7 +82,7 @@ test('acceptance 5: −4° during Lift is flagged as bearing down', async ({
   await she.joins();
   await she.starts();
   await she.waits(9.5);
-  await she.sees('That went down');
+  await she.sees('Do not push');
   await she.taps('End');
   await expect(she.app.getByRole('cell')).toHaveText([
     '1',

@@ -107,7 +107,7 @@ test('Back asks before it ends a session, and a reload recovers the finished rep
   await she.sees('Carry on, or end this session?');
   await she.taps('Resume');
   await she.waits(10);
-  await she.sees('Rep 3 of 10', 'Good lift');
+  await she.sees('Rep 3 of 10', 'Correct lift');
   await page.reload();
   await she.sees('saved with its 3 finished reps', 'Ended early');
 });
@@ -138,4 +138,20 @@ test('History groups by week and filters', async ({ she }) => {
   await she.chooses('Test');
   await expect(she.button(/^Self-Test .*3 of 3/)).toHaveCount(12);
   await expect(she.button(/training/)).toHaveCount(0);
+});
+
+test('a Self-Test that measured no lift is saved, says why, and is no result', async ({
+  she,
+}) => {
+  await she.joins();
+  await she.completes('Self-Test');
+  await she.comesBackAfter(7);
+  await she.sets('Still', true);
+  await she.completes('Self-Test');
+  await she.sees('measured no clear lift');
+  await she.taps('Back');
+  await she.reads('Next Self-Test', 'Due now');
+  await she.opens('History');
+  await she.sees('A second test starts the trend');
+  await expect(she.button(/^Self-Test .*3 of 3/)).toHaveCount(2);
 });

@@ -76,7 +76,7 @@ test('training is accessible on a small phone', async ({ she }) => {
   await she.waits(4);
   await inspect(she, 'bearing-down', '−4°');
   await she.waits(4);
-  await inspect(she, 'verdict', 'That went down');
+  await inspect(she, 'verdict', 'Do not push');
   await she.taps('Pause');
   await inspect(she, 'paused', 'Resume');
   await she.panel.getByText('Stop for 10 s').click();

@@ -34,7 +34,7 @@ async function takeScreenshots() {
   await she.waits(50.5);
   await shoot('live', 'Hold');
   await she.waits(4);
-  await shoot('verdict', 'Good lift');
+  await shoot('verdict', 'Correct lift');
   await browser.close();
 }
 

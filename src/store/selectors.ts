@@ -2,7 +2,7 @@ import { createSelector } from '@reduxjs/toolkit';
 import { activeUid } from '../domain/activeUser';
 import { batteryVerdict } from '../domain/battery';
 import { countThisWeek } from '../domain/progress/periods';
-import { completedTests, daysUntilTest } from '../domain/progress/selfTests';
+import { testResults, daysUntilTest } from '../domain/progress/selfTests';
 import type { Device, Profile, Routine, Session } from '../types/records';
 import type { RootState } from './slices';
 
@@ -38,7 +38,7 @@ export const selectIsUnreachable = ({ sync }: RootState): boolean =>
 export const selectIsRestoring = ({ account, sync }: RootState): boolean =>
   account.kind === 'signedIn' && !account.isNew && sync.lastSyncedAt === null;
 
-export const selectTests = createSelector(selectSessions, completedTests);
+export const selectTests = createSelector(selectSessions, testResults);
 export const selectWeekCount = createSelector(
   selectSessions,
   selectToday,

@@ -1,11 +1,12 @@
 import { inCalendarOrder, reportOn } from './periods';
-import { completedTests, daysUntilTest } from './selfTests';
+import { testResults, daysUntilTest } from './selfTests';
 
 const TODAY = '2027-01-06';
 const on = (localDate, fields) => ({
   localDate,
   status: 'completed',
   type: 'test',
+  maxPeakDeg: 3,
   ...fields,
 });
 
@@ -50,12 +51,13 @@ test("after a flight west, a session dated tomorrow is today's", () => {
   ]);
 });
 
-test('neither a test that ended early nor one from a wrong clock puts off the next', () => {
+test('a test that ended early, measured no lift or came from a wrong clock does not put off the next', () => {
   const sessions = [
     on('2028-01-06'),
     on(TODAY, { status: 'aborted' }),
     on(TODAY, { type: 'training' }),
+    on(TODAY, { maxPeakDeg: 0.9 }),
     on('2027-01-01'),
   ];
-  expect(daysUntilTest(completedTests(sessions), TODAY)).toBe(2);
+  expect(daysUntilTest(testResults(sessions), TODAY)).toBe(2);
 });

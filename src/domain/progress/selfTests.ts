@@ -1,15 +1,21 @@
+import { MIN_LIFT_DEG } from '../../constants/limits';
 import type { Session } from '../../types/records';
 import { daysBetween } from './calendar';
 
 const TEST_INTERVAL_DAYS = 7;
 
-export function completedTests(sessions: readonly Session[]): Session[] {
-  return sessions.filter(
-    session => session.type === 'test' && session.status === 'completed',
+/** A test that ended early, or measured no lift, is no result. */
+export function isTestResult({ type, status, maxPeakDeg }: Session): boolean {
+  return (
+    type === 'test' && status === 'completed' && maxPeakDeg >= MIN_LIFT_DEG
   );
 }
 
-/** 0 when a test is due. `tests` are the completed ones, latest first. */
+export function testResults(sessions: readonly Session[]): Session[] {
+  return sessions.filter(isTestResult);
+}
+
+/** 0 when a test is due. `tests` are her results, latest first. */
 export function daysUntilTest(
   tests: readonly Session[],
   today: string,

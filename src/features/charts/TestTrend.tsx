@@ -63,13 +63,13 @@ function Plot({
   );
 }
 
-/** `tests` are completed ones, latest first. */
+/** `tests` are her results, latest first. */
 export function TestTrend({ tests }: { tests: readonly Session[] }): ReactNode {
   const formatDay = useFormatDay();
   if (tests.length === 0) {
     return (
       <Card title="Self-Test peak">
-        <AppText color="softText">No completed Self-Test to show.</AppText>
+        <AppText color="softText">No Self-Test result to show.</AppText>
       </Card>
     );
   }

@@ -4,7 +4,7 @@ import { Card } from '../../components/Card';
 import { StatRow } from '../../components/StatRow';
 import { AppText } from '../../components/AppText';
 import { type Adherence, reportOn } from '../../domain/progress/periods';
-import { completedTests } from '../../domain/progress/selfTests';
+import { testResults } from '../../domain/progress/selfTests';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectSessions, selectToday } from '../../store/selectors';
 import { colors } from '../../theme/colors';
@@ -63,7 +63,7 @@ export function ClinicianReport({ weeks }: { weeks: number }): ReactNode {
           }}
         />
       </Card>
-      <TestTrend tests={completedTests(report.sessions)} />
+      <TestTrend tests={testResults(report.sessions)} />
       <AppText variant="small" color="softText">
         Angles are the probe’s tilt from its resting position, not a measure of
         muscle strength.

@@ -1,31 +1,23 @@
 import { memo, type ReactNode } from 'react';
 import { Card } from '../../components/Card';
 import { Table } from '../../components/Table';
-import { FAULT_LABELS } from '../../constants/labels';
 import { feedbackFor } from '../../domain/repFeedback';
-import type { ColorName } from '../../theme/colors';
-import type { Fault, Rep } from '../../types/records';
+import type { Session } from '../../types/records';
 import { formatDegrees, formatSeconds } from '../../utils/format';
-
-const FAULT_COLORS: Record<Fault, ColorName> = {
-  none: 'good',
-  bearingDown: 'bad',
-  weakHold: 'accent',
-  tooShort: 'accent',
-};
+import { TONE_MARKS } from '../training/toneMarks';
 
 export const RepTable = memo(
-  ({ reps }: { reps: readonly Rep[] }): ReactNode => {
-    const rows = reps.map(rep => {
-      const { kind, words } = feedbackFor(rep);
+  (session: Pick<Session, 'reps' | 'routine'>): ReactNode => {
+    const rows = session.reps.map((rep, i) => {
+      const { tone, headline } = feedbackFor(session, i);
       return {
         cells: [
-          String(rep.index + 1),
+          String(i + 1),
           formatDegrees(rep.peakDeg),
           formatSeconds(rep.holdSec),
-          kind === 'nothing' ? words : FAULT_LABELS[rep.fault],
+          headline,
         ],
-        lastCellColor: FAULT_COLORS[rep.fault],
+        lastCellColor: TONE_MARKS[tone].color,
       };
     });
     return (

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Card } from '../../components/Card';
 import { AppText } from '../../components/AppText';
-import { peakChangeDeg } from '../../domain/progress/selfTests';
+import { isTestResult, peakChangeDeg } from '../../domain/progress/selfTests';
 import { useFormatDay } from '../../hooks/useFormatDay';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectTests } from '../../store/selectors';
@@ -19,20 +19,24 @@ function meaningOf(changeDeg: number): string {
     : 'Results vary from day to day. The trend over several weeks says more.';
 }
 
+function whyNotCompared(test: Session): string {
+  if (isTestResult(test)) {
+    return 'This is your first test. The next one will be compared with it.';
+  }
+  return test.status === 'completed'
+    ? 'This test measured no clear lift, so it is not counted as a result. Check the trainer’s position and try again.'
+    : 'This test ended early, so it is not compared with the others.';
+}
+
 export function TestComparison({ test }: { test: Session }): ReactNode {
   const formatDay = useFormatDay();
   const previous = useAppSelector(selectTests).find(
     other => other.startedAt < test.startedAt,
   );
-  const completed = test.status === 'completed';
-  if (!completed || !previous) {
+  if (!isTestResult(test) || !previous) {
     return (
       <Card>
-        <AppText color="softText">
-          {completed
-            ? 'This is your first test. The next one will be compared with it.'
-            : 'This test ended early, so it is not compared with the others.'}
-        </AppText>
+        <AppText color="softText">{whyNotCompared(test)}</AppText>
       </Card>
     );
   }

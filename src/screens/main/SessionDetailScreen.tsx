@@ -55,7 +55,7 @@ export function SessionDetailScreen({
         />
       </Card>
       <SessionCurve id={id} reps={session.reps} routine={session.routine} />
-      <RepTable reps={session.reps} />
+      <RepTable reps={session.reps} routine={session.routine} />
       <NoteField session={session} />
       <HStack>
         <Button

@@ -1,5 +1,6 @@
 import { CUE_LABELS } from '../../constants/labels';
-import { latestFeedback } from '../../domain/repFeedback';
+import { coachingFor } from '../../domain/coaching';
+import { feedbackDetail, latestFeedback } from '../../domain/repFeedback';
 import type { Cue, TrainingState } from '../../types/training';
 import type { Observable, Unsubscribe } from '../../utils/observable';
 
@@ -34,7 +35,14 @@ export function alertOnCues(
       alerts.announce(CUE_LABELS[cue]);
     }
     const feedback = latestFeedback(state);
-    if (feedback && !before?.lastHold) alerts.announce(feedback.words);
+    const coaching = coachingFor(state);
+    if (feedback && !before?.lastHold) {
+      alerts.announce(
+        `${feedback.headline}. ${coaching ?? feedbackDetail(feedback)}`,
+      );
+    } else if (coaching && before && coaching !== coachingFor(before)) {
+      alerts.announce(coaching);
+    }
     if (
       state.stage.kind === 'paused' &&
       state.stage.reason !== 'asked' &&

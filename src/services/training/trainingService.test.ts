@@ -46,18 +46,15 @@ test('a Quick routine is saved whole, with the screen awake until it is put away
 });
 
 test.each([
-  ['good', 'Good lift: 8°, held 5 s'],
-  ['weak', 'Right direction: 3°, held 5 s'],
-  ['short', 'Reached 8°, then eased off. Aim for a steady hold.'],
-  ['still', 'No lift seen'],
-  [
-    'bearingDown',
-    'That went down (a cough does too). Relax, then lift up and in.',
-  ],
+  ['good', 'Correct lift'],
+  ['weak', 'Right way'],
+  ['short', 'Stopped early'],
+  ['still', 'No lift'],
+  ['bearingDown', 'Bearing down'],
 ])('the %s script is told "%s", until the next cue', async (script, words) => {
   phone.trainer.setScript(LIFT_SCRIPTS[script]());
   await trainFor(12_000);
-  expect(latestFeedback(app.training.state.get()).words).toBe(words);
+  expect(latestFeedback(app.training.state.get()).headline).toBe(words);
   await clock.advance(9000);
   expect(latestFeedback(app.training.state.get())).toBeNull();
 });
@@ -80,7 +77,7 @@ test('frames stop while connected: a grey gauge at 0.5 s, a pause after 5 s, eac
     'Hold',
     2,
     'Relax',
-    'Good lift: 8°, held 5 s',
+    'Correct lift. 8°, held 5 s.',
     3,
     'Paused',
   ]);
