@@ -9,8 +9,8 @@ import { items as keychain } from 'react-native-keychain';
 import DateTimePicker from 'react-native-modal-datetime-picker';
 import { EMULATORS } from './src/services/backend/backendSettings';
 import { systemClock } from './src/services/system/systemClock';
-import { LIFT_SCRIPTS } from './src/services/trainer/standIn/liftScripts';
 import { StandInTrainer } from './src/services/trainer/standIn/standInTrainer';
+import { WEARER_SCRIPTS } from './src/services/trainer/standIn/wearerScripts';
 import {
   newEmail,
   PASSWORD,
@@ -65,12 +65,12 @@ test(`the whole app starts, pairs over ble-plx, trains and syncs as ${Platform.O
     ports: { auth, firestore, functions },
   });
   const trainer = new StandInTrainer(systemClock);
-  trainer.setScript(LIFT_SCRIPTS.lifelike(9));
+  trainer.wearer.settings = WEARER_SCRIPTS.lifelike(9);
   air.reset(systemClock, [trainer]);
   // She follows the vibrations alone: one buzz is Lift.
   const oneBuzz = Platform.select({ ios: '0', android: '0,400' });
   Vibration.vibrate.mockImplementation(pattern =>
-    trainer.followCue(String(pattern) === oneBuzz ? 'lift' : 'relax'),
+    trainer.follow({ cue: String(pattern) === oneBuzz ? 'lift' : 'relax' }),
   );
 
   const registered = jest.spyOn(AppRegistry, 'registerComponent');

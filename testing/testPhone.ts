@@ -97,7 +97,7 @@ export function testPhone({ clock = simulatedClock(), seed = 1 } = {}) {
       announce: words => phone.felt.push(words),
     },
     keepAwake: awake => (phone.awake = awake),
-    onCue: cue => trainer.followCue(cue),
+    onPrompt: prompt => trainer.follow(prompt),
   };
   return phone;
 }

@@ -16,6 +16,7 @@ import { flip, type Switches, switches } from './switches';
 const SCRIPTS: [Switches['script'], string][] = [
   ['good', 'Good'],
   ['lifelike', 'Lifelike'],
+  ['beginner', 'Beginner'],
   ['bearingDown', 'Bearing down'],
   ['weak', 'Weak'],
   ['short', 'Short'],

@@ -68,5 +68,5 @@ export const previewHost: Host = {
     buzz: times => navigator.vibrate?.(Array(times * 2 - 1).fill(150)),
     announce: lastAnnouncement.set,
   },
-  onCue: cue => trainer.followCue(cue),
+  onPrompt: prompt => trainer.follow(prompt),
 };

@@ -1,7 +1,7 @@
 import { systemClock } from '../src/services/system/systemClock';
-import { LIFT_SCRIPTS } from '../src/services/trainer/standIn/liftScripts';
 import { createStandInLink } from '../src/services/trainer/standIn/standInLink';
 import { StandInTrainer } from '../src/services/trainer/standIn/standInTrainer';
+import { WEARER_SCRIPTS } from '../src/services/trainer/standIn/wearerScripts';
 import type { TrainerLink } from '../src/services/trainer/trainerLink';
 import { observable } from '../src/utils/observable';
 import { switched, type Switches, switches } from './switches';
@@ -16,7 +16,7 @@ function setUpTrainer({
   battery,
   advertising,
 }: Switches): void {
-  trainer.setScript(LIFT_SCRIPTS[script](strengthDeg));
+  trainer.wearer.settings = WEARER_SCRIPTS[script](strengthDeg);
   Object.assign(trainer, { battery, advertising });
 }
 setUpTrainer(switches.get());

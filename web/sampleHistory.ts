@@ -1,14 +1,11 @@
 import { subDays } from 'date-fns/subDays';
 import { draftSession } from '../src/domain/engine/sessionDraft';
-import { SessionEngine } from '../src/domain/engine/sessionEngine';
-import { decodeFrame, FRAME_INTERVAL_MS } from '../src/domain/protocol';
 import { atTimeOfDay } from '../src/domain/reminderPlan';
 import { encodeSamples } from '../src/domain/sampleBlob';
 import type { RecordService } from '../src/services/storage/recordService';
-import { systemClock } from '../src/services/system/systemClock';
-import { LIFT_SCRIPTS } from '../src/services/trainer/standIn/liftScripts';
-import { StandInTrainer } from '../src/services/trainer/standIn/standInTrainer';
+import { WEARER_SCRIPTS } from '../src/services/trainer/standIn/wearerScripts';
 import type { Routine, SessionDraft } from '../src/types/records';
+import { perform } from '../testing/perform';
 
 const DAYS = 84;
 
@@ -20,7 +17,6 @@ interface Rehearsal {
   endAfterMs?: number;
 }
 
-/** Runs the stand-in through the engine, as fast as it will go. */
 export function rehearse({
   seed,
   routine,
@@ -28,28 +24,12 @@ export function rehearse({
   startedAt,
   endAfterMs = Infinity,
 }: Rehearsal): [SessionDraft, Uint8Array] {
-  let uptime = 0;
-  const trainer = new StandInTrainer(
-    { ...systemClock, uptime: () => uptime },
+  const { engine } = perform({
     seed,
-  );
-  // The weaker she is, the more often she pushes by mistake.
-  trainer.setScript((random, reps) =>
-    LIFT_SCRIPTS.lifelike(random() < 2 / strengthDeg ** 2 ? -4.5 : strengthDeg)(
-      random,
-      reps,
-    ),
-  );
-  const engine = new SessionEngine(routine, uptime);
-  for (
-    ;
-    engine.status.kind === 'running' && uptime < endAfterMs;
-    uptime += FRAME_INTERVAL_MS
-  ) {
-    trainer.followCue(engine.status.cue);
-    engine.frame(decodeFrame(trainer.packetFor(uptime))!, uptime);
-  }
-  engine.end(uptime);
+    routine,
+    endAfterMs,
+    settings: { ...WEARER_SCRIPTS.beginner(), strengthDeg },
+  });
   return [
     draftSession(engine, {
       id: `sample-${startedAt}`,

@@ -1,10 +1,10 @@
-import type { LIFT_SCRIPTS } from '../src/services/trainer/standIn/liftScripts';
+import type { WEARER_SCRIPTS } from '../src/services/trainer/standIn/wearerScripts';
 import { type Observable, observable } from '../src/utils/observable';
 
 const STORAGE_KEY = 'preview';
 
 const DEFAULTS = {
-  script: 'good' as keyof typeof LIFT_SCRIPTS,
+  script: 'good' as keyof typeof WEARER_SCRIPTS,
   strengthDeg: 8,
   battery: 86,
   advertising: true,

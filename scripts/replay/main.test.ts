@@ -26,7 +26,10 @@ test('replay scores the good files, and names each bad one with its cause', () =
       .trim()
       .split('\n')
       .map(line => JSON.parse(line)),
-  ).toMatchObject([{ repsDone: 1, correctPct: 100, sampleCount: 361 }, null]);
+  ).toMatchObject([
+    { repsDone: 1, correctPct: 100, cues: [[3000, 8000]], sampleCount: 361 },
+    null,
+  ]);
   expect(run.stderr).toMatch(/cut\.json: .*JSON/);
   expect(run.stderr).toContain(
     'degrees.json: frames.0.2: angleTenths must be a whole number',

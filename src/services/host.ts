@@ -1,5 +1,5 @@
 import type { Clock, KeyValueStorage, AppStatus } from '../types/system';
-import type { Cue } from '../types/training';
+import type { Prompt } from '../types/training';
 import type { Observable } from '../utils/observable';
 import type { Notifier } from './reminders/reminderService';
 import type { FailureReporter } from './system/failureReporter';
@@ -19,5 +19,5 @@ export interface Host {
   alerts: Alerts;
   keepAwake?: (awake: boolean) => void;
   /** For the stand-in trainer, whose wearer has to see the cues. */
-  onCue?: (cue: Cue | null) => void;
+  onPrompt?: (prompt: Prompt | null) => void;
 }

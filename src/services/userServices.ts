@@ -1,3 +1,4 @@
+import { promptOf } from '../domain/cues';
 import type { Session } from '../types/records';
 import type { Stoppable } from '../types/system';
 import type { Host } from './host';
@@ -20,7 +21,7 @@ import {
   createTrainerManager,
   type TrainerManager,
 } from './trainer/trainerManager';
-import { alertOnCues, cueOf } from './training/cueAlerts';
+import { alertOnCues } from './training/cueAlerts';
 import {
   createTrainingService,
   type TrainingService,
@@ -58,7 +59,7 @@ export async function openUserServices(
   const reminders = createReminderService(host, records);
   const subscriptions = [
     alertOnCues(training.state, host.alerts),
-    training.state.subscribe(state => host.onCue?.(cueOf(state))),
+    training.state.subscribe(state => host.onPrompt?.(promptOf(state))),
   ];
 
   return {

@@ -1,30 +1,35 @@
 import assert from 'node:assert/strict';
 import { ROUTINES } from '../../src/constants/routines';
-import { LIFT_SCRIPTS } from '../../src/services/trainer/standIn/liftScripts';
+import { WEARER_SCRIPTS } from '../../src/services/trainer/standIn/wearerScripts';
 import { dice } from '../dice';
 import { testPhone } from '../testPhone';
 import { roughLink } from './roughLink';
 import { runSoak } from './runSoak';
 
 const TROUBLE_ENDS_MS = 600_000;
+const GRACE_AND_SMOOTHING_MS = 2000;
 const MUST_END_MS = 1_100_000;
 
 /** A rep gains `releaseDeg` after its verdict. */
 const verdictOf = rep => ({ ...rep, sessionId: null, releaseDeg: null });
 
 /** Keeps its own account of the holds that she was cued through, and of the verdicts shown. */
-function witness(clock, holdMs) {
-  const seen = { fullHolds: [], verdicts: [], troubles: [] };
-  let [cue, liftUptime] = [null, 0];
+function witness({ clock, trainer }, holdMs) {
+  const seen = { fullHolds: [], verdicts: [], troubles: [], afterShift: [] };
+  let [cue, liftUptime, restDeg] = [null, 0, 0];
   return Object.assign(seen, {
     watch: app =>
       app.training.state.subscribe(state => {
         const next = state?.stage.cue;
         const now = clock.uptime();
         if (cue === 'hold' && next !== 'hold' && now - liftUptime >= holdMs) {
-          seen.fullHolds.push(liftUptime);
+          seen.fullHolds.push([liftUptime, now]);
         }
-        if (next === 'lift' && cue !== 'lift') liftUptime = now;
+        if (next === 'lift' && cue !== 'lift') {
+          const angleDeg = trainer.wearer.angleFor(now - 1000);
+          seen.afterShift[state.reps.length] = Math.abs(angleDeg - restDeg) > 1;
+          [liftUptime, restDeg] = [now, angleDeg];
+        }
         cue = next;
         if (!state) return;
         assert.deepEqual(
@@ -35,9 +40,9 @@ function witness(clock, holdMs) {
         seen.verdicts = state.reps.map(verdictOf);
       }),
     untroubledHolds: () =>
-      seen.fullHolds.filter(uptime =>
+      seen.fullHolds.filter(([lift, relax]) =>
         seen.troubles.every(
-          ([from, to]) => to < uptime || from > uptime + holdMs + 2000,
+          ([from, to]) => to < lift || from > relax + GRACE_AND_SMOOTHING_MS,
         ),
       ),
   });
@@ -50,8 +55,13 @@ async function soakSession(seed) {
   const { clock, trainer, host } = phone;
   const link = (host.link = roughLink(host.link, clock, rolls));
   const routine = oneOf(['quick', 'quick', 'test', 'test', 'standard']);
-  const seen = witness(clock, ROUTINES[routine].holdMs);
-  trainer.setScript(LIFT_SCRIPTS.lifelike(between(8, 15)));
+  const seen = witness(phone, ROUTINES[routine].holdMs);
+  const restless = chance(0.4);
+  trainer.wearer.settings = {
+    ...WEARER_SCRIPTS.lifelike(between(8, 15)),
+    reactionMs: between(-700, 1700),
+    shiftDeg: restless ? 8 : 0,
+  };
   let app = await phone.openConnected();
   seen.watch(app);
   Object.assign(link, {
@@ -126,8 +136,11 @@ async function soakSession(seed) {
     reps.length >= seen.untroubledHolds().length,
     'a finished rep was lost',
   );
+  // After a shift, a second shift or a stop can hide the release that settles the verdict.
   assert.deepEqual(
-    reps.filter(rep => !rep.correct),
+    reps.filter(
+      rep => !rep.correct && !(restless && seen.afterShift[rep.index]),
+    ),
     [],
   );
 

@@ -1,5 +1,5 @@
 import { GAP_MS, MAX_SESSION_MS, SILENCE_MS } from '../../constants/limits';
-import { ROUTINES } from '../../constants/routines';
+import { REST_MS, ROUTINES } from '../../constants/routines';
 import type { Routine, ScoredRep } from '../../types/records';
 import type { Frame } from '../../types/trainer';
 import type {
@@ -187,11 +187,9 @@ export class SessionEngine {
 
   /** Pauses, or ends the session if nothing is left to resume. */
   private halt(reason: PauseReason, uptime: number): void {
-    const { rep, nextCueMs } = this.schedule;
     // Time spent paused counts as rest, and a pause never shortens one.
-    if (!rep || this.nowMs >= rep.relaxMs) {
-      this.restEndUptime = uptime + nextCueMs - this.nowMs;
-    }
+    this.restEndUptime =
+      uptime + Math.min(REST_MS, this.schedule.nextCueMs - this.nowMs);
     this.closeRep(reason !== 'asked');
     this.halted = this.hasAllReps
       ? { kind: 'ended' }

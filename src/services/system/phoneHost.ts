@@ -33,11 +33,11 @@ function buzz(times: number): void {
   );
 }
 
-function standInTrainer(): Pick<Host, 'link' | 'onCue'> {
+function standInTrainer(): Pick<Host, 'link' | 'onPrompt'> {
   const trainer = new StandInTrainer(systemClock);
   return {
     link: createStandInLink(systemClock, [trainer]),
-    onCue: cue => trainer.followCue(cue),
+    onPrompt: prompt => trainer.follow(prompt),
   };
 }
 

@@ -1,5 +1,6 @@
 import { CUE_LABELS } from '../../constants/labels';
 import { coachingFor } from '../../domain/coaching';
+import { promptOf } from '../../domain/cues';
 import { feedbackDetail, latestFeedback } from '../../domain/repFeedback';
 import type { Cue, TrainingState } from '../../types/training';
 import type { Observable, Unsubscribe } from '../../utils/observable';
@@ -13,10 +14,6 @@ export interface Alerts {
 const BUZZES: Partial<Record<Cue, number>> = { lift: 1, relax: 2 };
 const PAUSE_BUZZES = 3;
 
-export function cueOf(state: TrainingState | null): Cue | null {
-  return state?.stage.kind === 'running' ? state.stage.cue : null;
-}
-
 /** Lets her follow a session without looking at it. */
 export function alertOnCues(
   training: Observable<TrainingState | null>,
@@ -28,8 +25,8 @@ export function alertOnCues(
     previous = state;
     if (!state) return;
 
-    const cue = cueOf(state);
-    if (cue && cue !== cueOf(before)) {
+    const cue = promptOf(state)?.cue;
+    if (cue && cue !== promptOf(before)?.cue) {
       const buzzes = BUZZES[cue];
       if (buzzes) alerts.buzz(buzzes);
       alerts.announce(CUE_LABELS[cue]);
@@ -46,7 +43,7 @@ export function alertOnCues(
     if (
       state.stage.kind === 'paused' &&
       state.stage.reason !== 'asked' &&
-      cueOf(before)
+      promptOf(before)
     ) {
       alerts.buzz(PAUSE_BUZZES);
       alerts.announce('Paused');

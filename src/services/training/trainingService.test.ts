@@ -1,7 +1,8 @@
 import { testPhone } from '../../../testing/testPhone';
+import { coachingFor } from '../../domain/coaching';
 import { latestFeedback } from '../../domain/repFeedback';
 import { decodeSamples } from '../../domain/sampleBlob';
-import { LIFT_SCRIPTS } from '../trainer/standIn/liftScripts';
+import { WEARER_SCRIPTS } from '../trainer/standIn/wearerScripts';
 
 let phone, clock, app;
 const stage = () => app.training.state.get().stage;
@@ -52,7 +53,7 @@ test.each([
   ['still', 'No lift'],
   ['bearingDown', 'Bearing down'],
 ])('the %s script is told "%s", until the next cue', async (script, words) => {
-  phone.trainer.setScript(LIFT_SCRIPTS[script]());
+  phone.trainer.wearer.settings = WEARER_SCRIPTS[script]();
   await trainFor(12_000);
   expect(latestFeedback(app.training.state.get()).headline).toBe(words);
   await clock.advance(9000);
@@ -112,6 +113,32 @@ test.each([
     expect(sessions()).toMatchObject([{ repsDone, status }]);
   },
 );
+
+test('killed while a verdict waits for her release, the rep is kept', async () => {
+  await trainFor(11_000);
+  phone.trainer.extraLiftDeg = 6;
+  await clock.advance(cueOfRep(2) + 7000 - 11_000);
+  expect(app.training.state.get().reps).toHaveLength(1);
+  await killAndRelaunch();
+  expect(sessions()).toMatchObject([
+    { repsDone: 2, correctPct: 100, maxPeakDeg: 8 },
+  ]);
+});
+
+test('she is asked to let go while she stays up, and the next cue is on time', async () => {
+  const coachingAfter = async ms => {
+    await clock.advance(ms);
+    return coachingFor(app.training.state.get());
+  };
+  await trainFor(8000);
+  phone.trainer.extraLiftDeg = 1.5;
+  expect(await coachingAfter(2000)).toBeNull();
+  expect(await coachingAfter(3000)).toBe('Let go a little more.');
+  phone.trainer.extraLiftDeg = 1;
+  expect(await coachingAfter(2000)).toBeNull();
+  await clock.advance(3100);
+  expect(stage().cue).toBe('lift');
+});
 
 test('a session without a rep is not saved', async () => {
   await trainFor(7000);
