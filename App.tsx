@@ -7,6 +7,7 @@ import {
   SafeAreaProvider,
 } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
+import { TapShield } from './src/components/TapShield';
 import { LiveSignalContext } from './src/features/training/LiveSignalContext';
 import { AppNavigator } from './src/navigation/AppNavigator';
 import { CrashBoundary } from './src/navigation/CrashBoundary';
@@ -42,6 +43,7 @@ export function App({ runtime }: { runtime: AppRuntime | null }): ReactNode {
         ) : (
           <UnconfiguredScreen />
         )}
+        <TapShield />
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );

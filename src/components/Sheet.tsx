@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors } from '../theme/colors';
 import { radius } from '../theme/radius';
 import { sizes, spacing } from '../theme/spacing';
+import { TapShield } from './TapShield';
 
 interface Props {
   label: string;
@@ -33,6 +34,7 @@ export function Sheet({ label, onClose, children }: Props): ReactNode {
           {children}
         </ScrollView>
       </View>
+      <TapShield coversOnMount />
     </Modal>
   );
 }

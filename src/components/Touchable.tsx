@@ -7,16 +7,21 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { sizes } from '../theme/spacing';
+import { shieldTap } from './TapShield';
 
 interface Props extends PressableProps {
   style?: StyleProp<ViewStyle>;
 }
 
 /** The base of every control: big enough for a thumb, and it shows a press. */
-export function Touchable({ style, ...pressable }: Props): ReactNode {
+export function Touchable({ style, onPress, ...pressable }: Props): ReactNode {
   return (
     <Pressable
       role="button"
+      onPress={event => {
+        shieldTap(event);
+        onPress?.(event);
+      }}
       style={({ pressed }) => [
         styles.target,
         style,

@@ -55,7 +55,7 @@ const SCREENS: Record<Exclude<Flow, 'loading'>, ReactNode> = {
       <Stack.Screen
         name="Share"
         component={ShareScreen}
-        options={{ presentation: 'fullScreenModal' }}
+        options={{ animation: 'slide_from_bottom', gestureEnabled: false }}
       />
     </>
   ),
