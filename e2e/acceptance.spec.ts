@@ -66,7 +66,9 @@ test('acceptance 4: ten 8° lifts move the gauge and are saved as 100% correct',
   expect(await levelTop()).toBeGreaterThan(target);
 
   await she.waits(145);
-  await expect(she.app.getByRole('cell', { name: 'Correct' })).toHaveCount(10);
+  await expect(she.app.getByRole('cell', { name: 'Correct lift' })).toHaveCount(
+    10,
+  );
   await page.reload();
   await she.reads('Reps', '10 of 10');
   await she.reads('Correct', '100%');
@@ -83,7 +85,7 @@ test('acceptance 5: −4° during Lift is flagged as bearing down', async ({
   await she.starts();
   await she.waits(9.5);
   await she.sees('Do not push');
-  await she.taps('End');
+  await she.taps('End', 'End session');
   await expect(she.app.getByRole('cell')).toHaveText([
     '1',
     '0°',
@@ -120,7 +122,9 @@ test('acceptance 6: a 10 s stop pauses, retries 3 times, and saves the partial r
   await page.clock.resume();
   await she.taps('Save as aborted');
   await she.sees('Ended early');
-  await expect(she.app.getByRole('cell', { name: 'Correct' })).toHaveCount(2);
+  await expect(she.app.getByRole('cell', { name: 'Correct lift' })).toHaveCount(
+    2,
+  );
   await expect
     .poll(() => she.onServer('sessions'))
     .toMatchObject([{ repsDone: 2, status: 'aborted' }]);

@@ -44,6 +44,13 @@ export function patientAt(page, email = newEmail()) {
     opens: name => app.getByRole('tab', { name }).click(),
     chooses: name => app.getByRole('radio', { name, exact: true }).click(),
     waits: seconds => page.clock.runFor(seconds * 1000),
+    async withClockPaused(steps) {
+      await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 2000);
+      // The frames that the jump skipped catch up.
+      await she.waits(0.5);
+      await steps();
+      await page.clock.resume();
+    },
     sets: (label, value) =>
       typeof value === 'boolean'
         ? panel.getByLabel(label).setChecked(value)

@@ -68,7 +68,7 @@ test('training is accessible on a small phone', async ({ she }) => {
   await she.sets('Battery', 60);
   await she.chooses('Standard');
   await inspect(she, 'ready', 'Insert the trainer');
-  await she.taps('Ready', 'End');
+  await she.taps('Ready', 'End', 'End session');
   await inspect(she, 'nothing-saved', 'Nothing to save');
   await she.taps('OK');
   await she.sets('Bearing down', true);

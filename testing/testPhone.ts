@@ -64,6 +64,7 @@ export function testPhone({ clock = simulatedClock(), seed = 1 } = {}) {
     reminders: null,
     awake: false,
     felt: [],
+    heard: [],
     failures: () =>
       phone.host.reporter.failures
         .get()
@@ -94,6 +95,7 @@ export function testPhone({ clock = simulatedClock(), seed = 1 } = {}) {
     },
     alerts: {
       buzz: times => phone.felt.push(times),
+      speak: text => phone.heard.push(text),
       announce: words => phone.felt.push(words),
     },
     keepAwake: awake => (phone.awake = awake),

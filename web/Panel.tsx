@@ -17,6 +17,7 @@ const SCRIPTS: [Switches['script'], string][] = [
   ['good', 'Good'],
   ['lifelike', 'Lifelike'],
   ['beginner', 'Beginner'],
+  ['mistakes', 'Mistakes'],
   ['bearingDown', 'Bearing down'],
   ['weak', 'Weak'],
   ['short', 'Short'],

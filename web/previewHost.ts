@@ -67,6 +67,10 @@ export const previewHost: Host = {
   alerts: {
     buzz: times => navigator.vibrate?.(Array(times * 2 - 1).fill(150)),
     announce: lastAnnouncement.set,
+    speak(text) {
+      speechSynthesis.cancel();
+      speechSynthesis.speak(new SpeechSynthesisUtterance(text));
+    },
   },
   onPrompt: prompt => trainer.follow(prompt),
 };

@@ -16,6 +16,7 @@ interface Props extends TextProps {
 // Type that is large already would outgrow the screen at the largest text setting.
 const MAX_FONT_SCALE: Partial<Record<Variant, number>> = {
   giant: 1,
+  display: 1,
   large: 1.2,
   pageTitle: 1.4,
   heading: 1.5,

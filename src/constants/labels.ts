@@ -1,5 +1,8 @@
 import type { Routine } from '../types/records';
 import type { Cue } from '../types/training';
+import { formatDegrees, formatSeconds } from '../utils/format';
+import { CORRECT_HOLD_PCT, TARGET_DEG } from './limits';
+import { ROUTINES } from './routines';
 
 export const CUE_LABELS: Record<Cue, string> = {
   keepStill: 'Keep still',
@@ -15,3 +18,11 @@ export const ROUTINE_LABELS: Record<Routine, string> = {
   standard: 'Standard training',
   test: 'Self-Test',
 };
+
+export function correctHoldLabel(routine: Routine): string {
+  return formatSeconds((ROUTINES[routine].holdMs * CORRECT_HOLD_PCT) / 100_000);
+}
+
+export function correctMeaning(routine: Routine): string {
+  return `Correct means ${formatDegrees(TARGET_DEG)} or more, held for ${correctHoldLabel(routine)}`;
+}

@@ -1,10 +1,14 @@
-import type { Cue, Prompt, TrainingState } from '../types/training';
+import type { PauseReason, Prompt, TrainingState } from '../types/training';
 
-export function isHoldCue(cue: Cue): boolean {
-  return cue === 'lift' || cue === 'hold';
+export function isHolding(prompt: Pick<Prompt, 'cue'> | null): boolean {
+  return prompt?.cue === 'lift' || prompt?.cue === 'hold';
 }
 
 /** Null unless a session is running. */
 export function promptOf(training: TrainingState | null): Prompt | null {
   return training?.stage.kind === 'running' ? training.stage : null;
+}
+
+export function isHerOwnPause(reason: PauseReason): boolean {
+  return reason === 'asked' || reason === 'ending';
 }

@@ -7,11 +7,13 @@ import {
   type ReminderService,
 } from './reminders/reminderService';
 import { openDatabase } from './storage/keyValue';
+import { openPhoneSettings, type PhoneSettings } from './storage/phoneSettings';
 import {
   createRecordService,
   type RecordService,
 } from './storage/recordService';
 import { RecordTable } from './storage/recordTable';
+import type { StoredValue } from './storage/storedValue';
 import { upgradeStorage } from './storage/upgrade';
 import { UPGRADE_STEPS } from './storage/upgradeSteps';
 import type { Remote } from './sync/remote';
@@ -21,7 +23,7 @@ import {
   createTrainerManager,
   type TrainerManager,
 } from './trainer/trainerManager';
-import { alertOnCues } from './training/cueAlerts';
+import { alertOnCues, type Alerts } from './training/cueAlerts';
 import {
   createTrainingService,
   type TrainingService,
@@ -30,6 +32,8 @@ import {
 /** Everything that belongs to one signed-in user, and ends when she signs out. */
 export interface UserServices extends Stoppable {
   records: RecordService;
+  phoneSettings: StoredValue<PhoneSettings>;
+  alerts: Alerts;
   sync: SyncService;
   trainer: TrainerManager;
   training: TrainingService;
@@ -48,8 +52,9 @@ export async function openUserServices(
   await upgradeStorage(storage, UPGRADE_STEPS);
   const table = await RecordTable.open(storage);
   const records = createRecordService(table, uid, host);
-  const [journal, recovered] = await Promise.all([
+  const [journal, phoneSettings, recovered] = await Promise.all([
     openJournal(table),
+    openPhoneSettings(table),
     records.recoverRecordings(),
   ]);
 
@@ -58,12 +63,14 @@ export async function openUserServices(
   const training = createTrainingService(host, records, trainer);
   const reminders = createReminderService(host, records);
   const subscriptions = [
-    alertOnCues(training.state, host.alerts),
+    alertOnCues(training.state, host.alerts, phoneSettings),
     training.state.subscribe(state => host.onPrompt?.(promptOf(state))),
   ];
 
   return {
     records,
+    phoneSettings,
+    alerts: host.alerts,
     sync,
     trainer,
     training,

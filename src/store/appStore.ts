@@ -54,6 +54,7 @@ export function createAppStore(services: AppServices): Store<RootState> {
     store.dispatch(mirrors.recovered.changed(user.recovered));
     following = [
       follow(user.records.snapshot, mirrors.records),
+      follow(user.phoneSettings, mirrors.phoneSettings),
       follow(user.sync.status, mirrors.sync),
       follow(user.trainer.access, mirrors.access),
       follow(user.trainer.connection, mirrors.connection),

@@ -1,6 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { activeUid } from '../domain/activeUser';
 import { batteryVerdict } from '../domain/battery';
+import { usualLiftDeg } from '../domain/charts/liftRange';
 import { countThisWeek } from '../domain/progress/periods';
 import { testResults, daysUntilTest } from '../domain/progress/selfTests';
 import type { Device, Profile, Routine, Session } from '../types/records';
@@ -38,6 +39,7 @@ export const selectIsUnreachable = ({ sync }: RootState): boolean =>
 export const selectIsRestoring = ({ account, sync }: RootState): boolean =>
   account.kind === 'signedIn' && !account.isNew && sync.lastSyncedAt === null;
 
+export const selectUsualLift = createSelector(selectSessions, usualLiftDeg);
 export const selectTests = createSelector(selectSessions, testResults);
 export const selectWeekCount = createSelector(
   selectSessions,

@@ -5,6 +5,7 @@ import {
   createSlice,
   type Reducer,
 } from '@reduxjs/toolkit';
+import { DEFAULT_PHONE_SETTINGS } from '../services/storage/phoneSettings';
 import type { RecordSnapshot } from '../services/storage/recordIndex';
 import type { Failure } from '../services/system/failureReporter';
 import type { AccountState } from '../types/account';
@@ -46,6 +47,7 @@ export const mirrors = {
   failures: mirror<readonly Failure[]>('failures', [], 'app'),
   /** Null until her storage is open. */
   records: mirror<RecordSnapshot | null>('records', null),
+  phoneSettings: mirror('phoneSettings', DEFAULT_PHONE_SETTINGS),
   recovered: mirror<readonly Session[]>('recovered', []),
   sync: mirror<SyncStatus>('sync', {
     activity: 'idle',

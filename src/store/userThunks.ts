@@ -41,10 +41,19 @@ export const pairWith = command(user => user.trainer.pair);
 export const leavePairing = tidyUp(user => user.trainer.leavePairing());
 export const connectTrainer = command(user => user.trainer.connect);
 
+export const setSpokenCues = command(user => async (spokenCues: boolean) => {
+  await user.phoneSettings.update({ spokenCues });
+  // So that she can set the volume before she lies down.
+  if (spokenCues) user.alerts.speak('Spoken cues are on');
+});
+export const tryBuzz = command(user => user.alerts.buzz);
+export const startPractice = command(user => user.training.startPractice);
+export const stopPractice = tidyUp(user => user.training.stopPractice());
 export const startSession = command(user => user.training.start);
 export const startAnyway = command(user => user.training.startAnyway);
 export const pauseSession = command(user => user.training.pause);
 export const resumeSession = command(user => user.training.resume);
+export const askToEndSession = command(user => user.training.askToEnd);
 export const endSession = command(user => user.training.end);
 export const retrySave = command(user => user.training.retrySave);
 export const discardSession = command(user => user.training.discard);

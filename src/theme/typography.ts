@@ -7,6 +7,12 @@ const HEAVY = 'Inter-ExtraBold';
 
 export const typography = StyleSheet.create({
   giant: { fontFamily: HEAVY, fontSize: 64, lineHeight: 72, letterSpacing: -2 },
+  display: {
+    fontFamily: HEAVY,
+    fontSize: 44,
+    lineHeight: 52,
+    letterSpacing: -1.2,
+  },
   large: {
     fontFamily: HEAVY,
     fontSize: 32,

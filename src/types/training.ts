@@ -12,7 +12,13 @@ export type Cue =
   | 'letGo';
 
 export type PauseReason =
-  'asked' | 'leftApp' | 'silence' | 'weakSignal' | 'trainerRestarted';
+  | 'asked'
+  /** She tapped End, and is asked to confirm. */
+  | 'ending'
+  | 'leftApp'
+  | 'silence'
+  | 'weakSignal'
+  | 'trainerRestarted';
 
 export interface Prompt {
   cue: Cue;
@@ -64,6 +70,8 @@ export interface Span {
 export interface LiveSignal {
   /** Unsmoothed. Null after 0.5 s without a frame. */
   liftDeg: number | null;
+  /** During a hold, the level that she must stay above. Null until she has lifted. */
+  holdLevelDeg: number | null;
   nowMs: number;
   /** The last `LIVE_WINDOW_MS`, oldest first. A point never changes once added. */
   points: readonly LiftPoint[];

@@ -1,6 +1,10 @@
+export function roundToTenth(value: number): number {
+  return Math.round(value * 10) / 10;
+}
+
 /** At most one decimal, and a true minus sign. */
 export function formatDegrees(value: number): string {
-  return `${Math.round(value * 10) / 10}°`.replace('-', '−');
+  return `${roundToTenth(value)}°`.replace('-', '−');
 }
 
 export function formatSignedDegrees(value: number): string {

@@ -1,6 +1,8 @@
+import { level, sessionOf, traceOf } from '../../../testing/traces';
 import { formatDegrees, formatSeconds } from '../../utils/format';
+import { spreadLabels } from './labelLayout';
 import { liftPath, liftPoints } from './liftCurve';
-import { gaugeRange } from './liftRange';
+import { gaugePeakDeg, rangeAround, usualLiftDeg } from './liftRange';
 
 const points = pairs => pairs.map(([tMs, liftDeg]) => ({ tMs, liftDeg }));
 const same = value => value;
@@ -48,10 +50,29 @@ test('the saved curve follows a new baseline', () => {
 });
 
 test('the gauge fits her usual lift, whatever one wild session did', () => {
-  const rangeFor = peaks =>
-    gaugeRange(peaks.map(maxPeakDeg => ({ maxPeakDeg })));
-  expect(rangeFor([2, 60, 2])).toEqual([-5, 7]);
-  expect(rangeFor([20, 20])).toEqual([-9, 27]);
+  const sessions = [2, 60, 3].map(deg => sessionOf(traceOf([level(deg)])));
+  expect(usualLiftDeg(sessions)).toBe(3);
+  expect([rangeAround(3), rangeAround(20)]).toEqual([
+    [-4, 6],
+    [-8, 24],
+  ]);
+});
+
+test('the gauge grows when a rep reaches its top, and never shrinks', () => {
+  const topAfter = peaks =>
+    rangeAround(
+      gaugePeakDeg(
+        3,
+        peaks.map(peakDeg => ({ peakDeg })),
+      ),
+    )[1];
+  expect([[5.9], [9], [9, 10, 2]].map(topAfter)).toEqual([6, 11, 11]);
+});
+
+test('labels move apart only where they would touch', () => {
+  expect(spreadLabels([10, 12, 60, 98, 99], 14, 100)).toEqual([
+    10, 24, 60, 86, 100,
+  ]);
 });
 
 test('figures never round across a threshold, or show a minus zero', () => {

@@ -1,23 +1,32 @@
-import { TARGET_DEG } from '../../constants/limits';
-import type { Session } from '../../types/records';
-import { median } from '../engine/statistics';
+import { BEARING_DOWN_DEG, TARGET_DEG } from '../../constants/limits';
+import type { ScoredRep, Session } from '../../types/records';
+import { typicalLiftOf } from '../progress/repStats';
 
 const RECENT_SESSIONS = 5;
-const FIRST_GUESS_DEG = 8;
-const HEADROOM = 1.35;
+const FIRST_GUESS_DEG = 7;
+const HEADROOM = 1.2;
 
 export type LiftRange = readonly [lowestDeg: number, highestDeg: number];
 
 /** Always shows the target and the bearing-down zone. */
 export function rangeAround(peakDeg: number): LiftRange {
   const highest = Math.ceil(Math.max(peakDeg, TARGET_DEG) * HEADROOM);
-  return [Math.min(-5, -highest / 3), highest];
+  return [Math.min(BEARING_DOWN_DEG - 1, -highest / 3), highest];
 }
 
-/** From the median, so that one wild session does not shrink her lifts. */
-export function gaugeRange(sessions: readonly Session[]): LiftRange {
-  const peaks = sessions
-    .slice(0, RECENT_SESSIONS)
-    .map(session => session.maxPeakDeg);
-  return rangeAround(peaks.length ? median(peaks) : FIRST_GUESS_DEG);
+/** Null until she has lifted. `sessions` are latest first. */
+export function usualLiftDeg(sessions: readonly Session[]): number | null {
+  return typicalLiftOf(sessions.slice(0, RECENT_SESSIONS));
+}
+
+/** The lift that the gauge is sized for: her usual one, until a rep reaches the top. */
+export function gaugePeakDeg(
+  usualDeg: number | null,
+  reps: readonly ScoredRep[],
+): number {
+  return reps.reduce(
+    (sizedFor, { peakDeg }) =>
+      peakDeg >= rangeAround(sizedFor)[1] ? peakDeg : sizedFor,
+    usualDeg ?? FIRST_GUESS_DEG,
+  );
 }

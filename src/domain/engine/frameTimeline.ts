@@ -2,12 +2,10 @@ import { GAP_MS } from '../../constants/limits';
 import type { Frame } from '../../types/trainer';
 import type { Sample } from '../../types/training';
 import { trainerElapsed } from '../protocol';
-import { SMOOTHING_SAMPLES } from './smoothing';
-import { anglesOf, median } from './statistics';
+import { unwrapAngle } from './smoothing';
 
 const STRAY_MS = 5000;
 const STRAYS_IN_A_RESTART = 5;
-const TURN_TENTHS = 3600;
 const TRUSTED_LEAD_MS = 250;
 
 /** Puts the frames between two pauses on the session's timeline. */
@@ -62,16 +60,6 @@ export class FrameTimeline {
       : this.originMs;
   }
 
-  /** A lift that passes 180° reads on as 181°, not as −179°. */
-  private unwrap(angleTenths: number): number {
-    if (this.samples.length === 0) return angleTenths;
-    const recent = median(anglesOf(this.samples.slice(-SMOOTHING_SAMPLES)));
-    return (
-      angleTenths +
-      TURN_TENTHS * Math.round((recent - angleTenths) / TURN_TENTHS)
-    );
-  }
-
   private accept(frame: Frame, uptime: number): void {
     const tMs = this.place(frame);
     this.latest = { tMs, trainerMs: frame.tMs };
@@ -79,7 +67,10 @@ export class FrameTimeline {
     this.early = null;
     // A delayed frame and a clock that has slipped look alike, and a slip would put
     // her lift beside its cue. A frame on time proves that it was only a delay.
-    this.late.push({ tMs, angleTenths: this.unwrap(frame.angleTenths) });
+    this.late.push({
+      tMs,
+      angleTenths: unwrapAngle(frame.angleTenths, this.samples),
+    });
     if (this.msFor(uptime) - tMs > GAP_MS) return;
     this.samples.push(...this.late.splice(0));
     this.heardUptime = uptime;

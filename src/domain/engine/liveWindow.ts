@@ -4,10 +4,13 @@ import type { SessionEngine } from './sessionEngine';
 
 export const NO_SIGNAL: LiveSignal = {
   liftDeg: null,
+  holdLevelDeg: null,
   nowMs: 0,
   points: [],
   holds: [],
 };
+
+const HOLD_LEVEL_EVERY_MS = 250;
 
 /** Follows an engine and keeps its last few seconds, at a constant cost a frame. */
 export class LiveWindow {
@@ -16,6 +19,8 @@ export class LiveWindow {
   private points: readonly LiftPoint[] = [];
   private holds: readonly Span[] = [];
   private openBand: Span | null = null;
+  private holdLevelDeg: number | null = null;
+  private holdLevelMs = 0;
   private shown = NO_SIGNAL;
 
   constructor(engine: SessionEngine) {
@@ -26,14 +31,15 @@ export class LiveWindow {
     const { nowMs } = this.engine;
     this.followSamples(nowMs - LIVE_WINDOW_MS);
     this.followHolds(nowMs - LIVE_WINDOW_MS);
+    this.followHoldLevel();
     const latestDeg = this.points[this.points.length - 1]?.liftDeg ?? 0;
-    const { points, holds, shown } = this;
+    const { points, holds, holdLevelDeg, shown } = this;
     const liftDeg = this.engine.hasSignal(uptime) ? latestDeg : null;
     // Frames move the line. The clock moves it only while there are none.
     const moved =
       points !== shown.points || (liftDeg === null && nowMs !== shown.nowMs);
     if (moved || liftDeg !== shown.liftDeg || holds !== shown.holds) {
-      this.shown = { liftDeg, nowMs, points, holds };
+      this.shown = { liftDeg, holdLevelDeg, nowMs, points, holds };
     }
     return this.shown;
   }
@@ -51,6 +57,16 @@ export class LiveWindow {
     const points = this.points.concat(added);
     while (points[0]?.tMs < oldestMs) points.shift();
     this.points = points;
+  }
+
+  private followHoldLevel(): void {
+    const { openRep, nowMs } = this.engine;
+    if (!openRep || nowMs >= openRep.relaxMs) this.holdLevelDeg = null;
+    else if (nowMs >= this.holdLevelMs + HOLD_LEVEL_EVERY_MS) {
+      const tenths = openRep.holdLevelSoFar();
+      this.holdLevelDeg = tenths === null ? null : tenths / 10;
+      this.holdLevelMs = nowMs;
+    }
   }
 
   private followHolds(oldestMs: number): void {

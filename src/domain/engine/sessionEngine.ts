@@ -8,6 +8,7 @@ import type {
   Prompt,
   Sample,
 } from '../../types/training';
+import { isHerOwnPause } from '../cues';
 import { FRAME_INTERVAL_MS } from '../protocol';
 import type { CuedRep } from './cuedRep';
 import { CueSchedule } from './cueSchedule';
@@ -190,7 +191,7 @@ export class SessionEngine {
     // Time spent paused counts as rest, and a pause never shortens one.
     this.restEndUptime =
       uptime + Math.min(REST_MS, this.schedule.nextCueMs - this.nowMs);
-    this.closeRep(reason !== 'asked');
+    this.closeRep(!isHerOwnPause(reason));
     this.halted = this.hasAllReps
       ? { kind: 'ended' }
       : { kind: 'paused', reason };

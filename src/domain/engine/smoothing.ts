@@ -2,6 +2,7 @@ import type { Sample, Span } from '../../types/training';
 import { framesIn } from '../protocol';
 import { anglesOf, firstIndexFrom, median } from './statistics';
 
+const TURN_TENTHS = 3600;
 /** A jolt this long or shorter leaves no trace. */
 const JOLT_MS = 250;
 const REACH = framesIn(JOLT_MS);
@@ -66,4 +67,16 @@ export function totalMs(spans: readonly Span[]): number {
 
 export function lowestTenths(steps: readonly LiftStep[]): number {
   return Math.min(...steps.map(step => step.tenths));
+}
+
+/** A lift that passes 180° reads on as 181°, not as −179°. */
+export function unwrapAngle(
+  angleTenths: number,
+  earlier: readonly Sample[],
+): number {
+  if (earlier.length === 0) return angleTenths;
+  const recent = median(anglesOf(earlier.slice(-SMOOTHING_SAMPLES)));
+  return (
+    angleTenths + TURN_TENTHS * Math.round((recent - angleTenths) / TURN_TENTHS)
+  );
 }

@@ -1,5 +1,6 @@
 import { MIN_LIFT_DEG } from '../../constants/limits';
 import type { Session } from '../../types/records';
+import { roundToTenth } from '../../utils/format';
 import { daysBetween } from './calendar';
 
 const TEST_INTERVAL_DAYS = 7;
@@ -29,5 +30,5 @@ export function daysUntilTest(
 }
 
 export function peakChangeDeg(test: Session, previous: Session): number {
-  return Math.round((test.maxPeakDeg - previous.maxPeakDeg) * 10) / 10;
+  return roundToTenth(test.maxPeakDeg - previous.maxPeakDeg);
 }

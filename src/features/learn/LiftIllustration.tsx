@@ -2,8 +2,8 @@ import { type ReactNode, useEffect, useState } from 'react';
 import { Easing, StyleSheet } from 'react-native';
 import { HStack } from '../../components/HStack';
 import { AppText } from '../../components/AppText';
+import { useReducedMotion } from '../../hooks/useReducedMotion';
 import { FloorPicture } from './FloorPicture';
-import { useReducedMotion } from './useReducedMotion';
 
 const PHASE_MS = 1600;
 const STEP_MS = 40;

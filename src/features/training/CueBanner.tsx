@@ -1,30 +1,44 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { HStack } from '../../components/HStack';
 import { AppText } from '../../components/AppText';
+import { HStack } from '../../components/HStack';
 import { CUE_LABELS } from '../../constants/labels';
+import { isHolding } from '../../domain/cues';
 import { typography } from '../../theme/typography';
 import type { Stage } from '../../types/training';
 
-const LONGEST_GIANT_WORD = 6;
+const LONGEST_GIANT_CUE = 6;
+const LONGEST_LARGE_CUE = 12;
 
-export function CueBanner({ stage }: { stage: Stage }): ReactNode {
+interface Props {
+  stage: Stage;
+  compact: boolean;
+}
+
+export function CueBanner({ stage, compact }: Props): ReactNode {
   const prompt = stage.kind === 'running' ? stage : null;
-  const stoppedWords = stage.kind === 'paused' ? 'Paused' : 'Done';
-  const words = prompt ? CUE_LABELS[prompt.cue] : stoppedWords;
-  const working = prompt?.cue === 'lift' || prompt?.cue === 'hold';
+  const stoppedLabel = stage.kind === 'paused' ? 'Paused' : 'Done';
+  const label = prompt ? CUE_LABELS[prompt.cue] : stoppedLabel;
+  const largest = compact ? 'display' : 'giant';
+  const smaller =
+    compact && label.length > LONGEST_LARGE_CUE ? 'heading' : 'large';
   return (
-    <HStack style={styles.banner}>
+    <HStack style={{ minHeight: typography[largest].lineHeight }}>
       <AppText
         testID="cue"
-        variant={words.length > LONGEST_GIANT_WORD ? 'large' : 'giant'}
-        color={working ? 'accent' : 'text'}
+        variant={label.length > LONGEST_GIANT_CUE ? smaller : largest}
+        color={isHolding(prompt) ? 'accent' : 'text'}
+        maxFontSizeMultiplier={1}
         fill
       >
-        {words}
+        {label}
       </AppText>
       {prompt?.secondsLeft && (
-        <AppText variant="giant" color="faintText" style={styles.countdown}>
+        <AppText
+          variant={largest}
+          color={isHolding(prompt) ? 'accent' : 'info'}
+          style={styles.countdown}
+        >
           {prompt.secondsLeft}
         </AppText>
       )}
@@ -33,6 +47,5 @@ export function CueBanner({ stage }: { stage: Stage }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  banner: { minHeight: typography.giant.lineHeight },
   countdown: { fontVariant: ['tabular-nums'] },
 });

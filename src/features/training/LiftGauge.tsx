@@ -1,98 +1,137 @@
 import { memo, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import Svg, { Line, Path } from 'react-native-svg';
-import { MeasuredView } from '../../components/MeasuredView';
 import { AppText } from '../../components/AppText';
+import { MeasuredView } from '../../components/MeasuredView';
 import { BEARING_DOWN_DEG } from '../../constants/limits';
-import type { LiftRange } from '../../domain/charts/liftRange';
+import { spreadLabels } from '../../domain/charts/labelLayout';
+import { rangeAround } from '../../domain/charts/liftRange';
 import { colors } from '../../theme/colors';
 import { radius } from '../../theme/radius';
 import { spacing } from '../../theme/spacing';
-import { scale } from '../../utils/scale';
-import { LIFT_MARKS } from '../charts/liftMarks';
-import { GaugeLevel, GaugeReading } from './GaugeLevel';
+import { typography } from '../../theme/typography';
+import { formatDegrees } from '../../utils/format';
+import { scale, type Size } from '../../utils/scale';
+import { LIFT_MARKS, type LiftMark } from '../charts/liftMarks';
+import { GaugeFill } from './GaugeFill';
+import { GaugeReading } from './GaugeReading';
+import { HoldLevelMark } from './HoldLevelMark';
 
-const TRACK_WIDTH = 112;
+const LABELS_WIDTH = 84;
+const LABEL_HEIGHT = typography.tag.lineHeight;
+/** Dimmed this far from Rest, so that breathing does not look like a lift or a push. */
+const REST_ZONE_DEG = 0.5;
 const HATCH_GAP = 14;
 
-function hatching(top: number, depth: number): string {
-  const count = Math.ceil((TRACK_WIDTH + depth) / HATCH_GAP);
+interface Props {
+  /** The lift that the gauge is sized for. */
+  peakDeg: number;
+  usualDeg: number | null;
+}
+
+function hatching(top: number, { width, height }: Size): string {
+  const depth = height - top;
   return Array.from(
-    { length: count },
+    { length: Math.ceil((width + depth) / HATCH_GAP) },
     (_, i) => `M${i * HATCH_GAP} ${top}l${-depth} ${depth}`,
   ).join('');
 }
 
-function Dial({
-  range,
-  height,
-}: {
-  range: LiftRange;
-  height: number;
-}): ReactNode {
-  const y = scale(range, [height - spacing.sm, spacing.sm]);
-  const zoneTop = y(BEARING_DOWN_DEG);
+function marksFor(usualDeg: number | null): LiftMark[] {
+  if (usualDeg === null) return LIFT_MARKS;
+  const usual: LiftMark = [
+    usualDeg,
+    `Usual ${formatDegrees(usualDeg)}`,
+    'accent',
+  ];
+  return [...LIFT_MARKS, usual].sort(([a], [b]) => b - a);
+}
+
+function Dial({ peakDeg, usualDeg, size }: Props & { size: Size }): ReactNode {
+  const track = {
+    width: size.width - LABELS_WIDTH - spacing.md,
+    height: size.height,
+  };
+  const y = scale(rangeAround(peakDeg), [size.height, 0]);
+  const marks = marksFor(usualDeg);
+  const labelTops = spreadLabels(
+    marks.map(([deg]) => y(deg) - LABEL_HEIGHT / 2),
+    LABEL_HEIGHT,
+    size.height - LABEL_HEIGHT,
+  );
   return (
-    <View style={styles.columns}>
-      <View style={styles.side}>
-        {LIFT_MARKS.map(([deg, words, color]) => (
-          <AppText
-            key={deg}
-            variant="tag"
-            color={color}
-            maxFontSizeMultiplier={1}
-            style={[styles.label, { top: y(deg) }]}
-          >
-            {words}
-          </AppText>
-        ))}
-      </View>
+    <>
+      {marks.map(([, label, color], i) => (
+        <AppText
+          key={label}
+          variant="tag"
+          color={color}
+          maxFontSizeMultiplier={1}
+          style={[styles.label, { top: labelTops[i] }]}
+        >
+          {label}
+        </AppText>
+      ))}
       <View style={styles.track}>
-        <Svg width={TRACK_WIDTH} height={height}>
+        <Svg {...track}>
           <Path
-            d={hatching(zoneTop, height - zoneTop)}
+            d={hatching(y(BEARING_DOWN_DEG), track)}
             stroke={colors.bad}
             strokeOpacity={0.55}
           />
-          {LIFT_MARKS.map(([deg, , color]) => (
+          {marks.map(([deg, label, color]) => (
             <Line
-              key={deg}
-              x2={TRACK_WIDTH}
+              key={label}
+              x2={track.width}
               y1={y(deg)}
               y2={y(deg)}
               stroke={colors[color]}
-              strokeWidth={2}
+              strokeWidth={3}
+              strokeDasharray={color === 'accent' ? '10 6' : undefined}
             />
           ))}
         </Svg>
-        <GaugeLevel y={y} />
-      </View>
-      <View style={styles.side}>
+        <View style={styles.fill}>
+          <GaugeFill y={y} />
+        </View>
+        <View
+          style={[
+            styles.restZone,
+            {
+              top: y(REST_ZONE_DEG),
+              height: y(-REST_ZONE_DEG) - y(REST_ZONE_DEG),
+            },
+          ]}
+        >
+          <View style={styles.restLine} />
+        </View>
         <GaugeReading />
+        <HoldLevelMark y={y} />
       </View>
-    </View>
+    </>
   );
 }
 
-export const LiftGauge = memo(({ range }: { range: LiftRange }): ReactNode => (
-  <MeasuredView label="Lift gauge" style={styles.gauge}>
-    {({ height }) => <Dial range={range} height={height} />}
-  </MeasuredView>
-));
+export const LiftGauge = memo(
+  ({ style, ...dial }: Props & { style: StyleProp<ViewStyle> }): ReactNode => (
+    <MeasuredView label="Lift gauge" style={[styles.gauge, style]}>
+      {size => <Dial {...dial} size={size} />}
+    </MeasuredView>
+  ),
+);
 
 const styles = StyleSheet.create({
-  gauge: { flexGrow: 5, minHeight: 150 },
-  columns: { flex: 1, flexDirection: 'row' },
-  side: { flex: 1, justifyContent: 'center' },
-  label: {
+  restZone: {
     position: 'absolute',
-    right: spacing.sm + spacing.xs,
-    marginTop: -9,
+    left: 0,
+    right: 0,
+    justifyContent: 'center',
+    backgroundColor: colors.restZone,
   },
-  track: {
-    width: TRACK_WIDTH,
-    overflow: 'hidden',
-    borderRadius: radius.tabBar,
-    backgroundColor: colors.raised,
-  },
+  restLine: { height: 3, backgroundColor: colors.softText },
+  gauge: { borderRadius: radius.card, backgroundColor: colors.page },
+  label: { position: 'absolute', left: spacing.sm },
+  track: { flex: 1, marginLeft: LABELS_WIDTH, marginRight: spacing.md },
+  // The marks stick out beside the fill, so that it never hides them.
+  fill: { position: 'absolute', top: 0, bottom: 0, left: 10, right: 10 },
 });

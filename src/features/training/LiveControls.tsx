@@ -5,6 +5,7 @@ import { Notice } from '../../components/Notice';
 import { ROUTINES } from '../../constants/routines';
 import { useAppDispatch } from '../../hooks/useStore';
 import {
+  askToEndSession,
   endSession,
   pauseSession,
   retrySave,
@@ -53,7 +54,7 @@ export function LiveControls({
             variant="secondary"
             icon="square"
             label="End"
-            onPress={() => dispatch(endSession())}
+            onPress={() => dispatch(askToEndSession())}
           />
         </HStack>
       )}

@@ -5,7 +5,7 @@ import { MeasuredView } from '../../components/MeasuredView';
 import { TranslateView } from '../../components/TranslateView';
 import { LIVE_WINDOW_MS } from '../../constants/limits';
 import { liftPath } from '../../domain/charts/liftCurve';
-import type { LiftRange } from '../../domain/charts/liftRange';
+import { type LiftRange, rangeAround } from '../../domain/charts/liftRange';
 import { colors } from '../../theme/colors';
 import { radius } from '../../theme/radius';
 import { spacing } from '../../theme/spacing';
@@ -81,14 +81,14 @@ function Recorder({
   );
 }
 
-export const LiveLine = memo(({ range }: { range: LiftRange }): ReactNode => (
+export const LiveLine = memo(({ peakDeg }: { peakDeg: number }): ReactNode => (
   <MeasuredView label="Your lift over the last 15 seconds" style={styles.line}>
-    {size => <Recorder range={range} size={size} />}
+    {size => <Recorder range={rangeAround(peakDeg)} size={size} />}
   </MeasuredView>
 ));
 
 const styles = StyleSheet.create({
-  line: { flexGrow: 1, minHeight: 56, overflow: 'hidden' },
+  line: { flexGrow: 1, minHeight: 32, overflow: 'hidden' },
   ink: { position: 'absolute' },
   pen: {
     position: 'absolute',

@@ -10,6 +10,7 @@ import { Reconnect } from '../trainer/Reconnect';
 
 const LABELS: Record<PauseReason, { title: string; message: string }> = {
   asked: { title: 'Paused', message: 'Carry on, or end this session?' },
+  ending: { title: 'End this session?', message: 'Some reps are still to do.' },
   leftApp: {
     title: 'Paused while you were away',
     message: 'Settle back into position, then resume.',
@@ -50,6 +51,7 @@ export function PauseOptions({
       {connected ? (
         <StatusMessage icon="pause" {...LABELS[reason]}>
           <Button
+            large
             icon="play"
             label="Resume"
             onPress={() => dispatch(resumeSession())}

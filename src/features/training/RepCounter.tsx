@@ -1,51 +1,56 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { HStack } from '../../components/HStack';
+import Svg, { Path } from 'react-native-svg';
 import { AppText } from '../../components/AppText';
 import { ROUTINES } from '../../constants/routines';
+import { feedbackFor } from '../../domain/repFeedback';
 import { colors } from '../../theme/colors';
-import { radius } from '../../theme/radius';
-import { spacing } from '../../theme/spacing';
 import type { TrainingState } from '../../types/training';
+import { TONE_MARKS } from './toneMarks';
 
-export function RepCounter({
-  training: { routine, reps, lastHold },
-}: {
-  training: TrainingState;
-}): ReactNode {
-  const planned = ROUTINES[routine].reps;
-  // A rep's rest belongs to it, so the count moves on at the next lift.
-  const current = lastHold === 'scored' ? reps.length : reps.length + 1;
-  return (
-    <View style={styles.counter}>
-      <AppText variant="heading">
-        Rep {current} of {planned}
-      </AppText>
-      <HStack style={styles.segments}>
-        {Array.from({ length: planned }, (_, i) => (
-          <View
-            key={i}
-            style={[
-              styles.segment,
-              i < current && styles.current,
-              i < reps.length && styles.done,
-            ]}
-          />
-        ))}
-      </HStack>
-    </View>
-  );
-}
+const SEGMENT_PITCH = 14;
+
+type Props = Pick<TrainingState, 'routine' | 'reps' | 'lastHold'>;
+
+export const RepCounter = memo(
+  ({ routine, reps, lastHold }: Props): ReactNode => {
+    const planned = ROUTINES[routine].reps;
+    // A rep's rest belongs to it, so the count moves on at the next lift.
+    const current = lastHold === 'scored' ? reps.length : reps.length + 1;
+    const marks = Array.from({ length: planned }, (_, i) =>
+      i < reps.length
+        ? TONE_MARKS[feedbackFor({ reps, routine }, i).tone]
+        : ({
+            ...TONE_MARKS.unmeasured,
+            color: i < current ? 'text' : 'faintText',
+          } as const),
+    );
+    return (
+      <View style={styles.counter}>
+        <AppText variant="heading" maxFontSizeMultiplier={1.2}>
+          Rep {current} of {planned}
+        </AppText>
+        <Svg
+          aria-hidden
+          width="100%"
+          height={16}
+          viewBox={`0 0 ${planned * SEGMENT_PITCH} 10`}
+          preserveAspectRatio="xMinYMid meet"
+        >
+          {marks.map(({ segment, color }, i) => (
+            <Path
+              key={i}
+              d={segment}
+              fill={colors[color]}
+              transform={`translate(${i * SEGMENT_PITCH} 0)`}
+            />
+          ))}
+        </Svg>
+      </View>
+    );
+  },
+);
 
 const styles = StyleSheet.create({
-  counter: { flex: 1, gap: spacing.sm },
-  segments: { gap: 3 },
-  segment: {
-    flex: 1,
-    height: 5,
-    borderRadius: radius.round,
-    backgroundColor: colors.line,
-  },
-  current: { backgroundColor: colors.accent },
-  done: { backgroundColor: colors.text },
+  counter: { flex: 1, gap: 2 },
 });

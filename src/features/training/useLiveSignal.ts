@@ -13,7 +13,14 @@ export function useLiveValue<T>(
   const source = useContext(LiveSignalContext);
   return {
     get: () => pick(source.get()),
-    subscribe: listener => source.subscribe(signal => listener(pick(signal))),
+    subscribe(listener) {
+      let previous = pick(source.get());
+      return source.subscribe(signal => {
+        const value = pick(signal);
+        if (value !== previous) listener(value);
+        previous = value;
+      });
+    },
   };
 }
 

@@ -1,11 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
-import { Card } from '../../components/Card';
 import { Screen } from '../../components/Screen';
 import { AsyncButton } from '../../components/AsyncButton';
-import { AppText } from '../../components/AppText';
+import { CueSettingsCard } from '../../features/training/CueSettingsCard';
 import { RoutineChoice } from '../../features/training/RoutineChoice';
 import { TrainerGate } from '../../features/training/TrainerGate';
+import { TryLiftCard } from '../../features/training/TryLiftCard';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { selectCanStart, selectUsualRoutine } from '../../store/selectors';
 import { startSession } from '../../store/userThunks';
@@ -33,7 +33,7 @@ export function GetReadyScreen({
       kicker="Get ready"
       title={isTest ? 'Self-Test' : 'Training'}
       onBack={navigation.goBack}
-      dock={canStart && <AsyncButton label="Ready" onPress={start} />}
+      dock={canStart && <AsyncButton large label="Ready" onPress={start} />}
     >
       <TrainerGate
         mayInterrupt={focused}
@@ -41,12 +41,8 @@ export function GetReadyScreen({
         onGiveUp={navigation.goBack}
       >
         <RoutineChoice routine={routine} onChoose={setRoutine} />
-        <Card title="Before you start">
-          <AppText variant="strong">
-            Insert the trainer as its leaflet shows. Use the same position each
-            time. Keep your hips still and relax: the first lift comes in 3 s.
-          </AppText>
-        </Card>
+        <TryLiftCard />
+        <CueSettingsCard />
       </TrainerGate>
     </Screen>
   );

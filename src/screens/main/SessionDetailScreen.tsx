@@ -1,14 +1,17 @@
 import { type ReactNode, useState } from 'react';
+import { AppText } from '../../components/AppText';
 import { HStack } from '../../components/HStack';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { StatusMessage } from '../../components/StatusMessage';
 import { StatRow } from '../../components/StatRow';
 import { Screen } from '../../components/Screen';
+import { correctMeaning } from '../../constants/labels';
 import { SessionCurve } from '../../features/charts/SessionCurve';
 import { DeleteSessionSheet } from '../../features/history/DeleteSessionSheet';
 import { NoteField } from '../../features/history/NoteField';
 import { RepTable } from '../../features/history/RepTable';
+import { SessionReviewCard } from '../../features/history/SessionReviewCard';
 import { SessionSummary } from '../../features/history/SessionSummary';
 import { SessionTitle } from '../../features/history/SessionTitle';
 import { TestComparison } from '../../features/history/TestComparison';
@@ -25,7 +28,7 @@ export function SessionDetailScreen({
   navigation,
   route,
 }: AppScreenProps<'SessionDetail'>): ReactNode {
-  const { id } = route.params;
+  const { id, justFinished } = route.params;
   const session = useAppSelector(state =>
     selectSessions(state).find(candidate => candidate.id === id),
   );
@@ -39,12 +42,24 @@ export function SessionDetailScreen({
     );
   }
   return (
-    <Screen title="Session" onBack={navigation.goBack}>
+    <Screen
+      title="Session"
+      onBack={navigation.goBack}
+      dock={
+        justFinished && (
+          <Button large label="Done" onPress={navigation.goBack} />
+        )
+      }
+    >
+      <SessionReviewCard session={session} />
+      {session.type === 'test' && <TestComparison test={session} />}
       <Card>
         <SessionTitle session={session} />
         <SessionSummary session={session} />
+        <AppText variant="small" color="softText">
+          {correctMeaning(session.routine)}.
+        </AppText>
       </Card>
-      {session.type === 'test' && <TestComparison test={session} />}
       <Card>
         <StatRow
           values={{

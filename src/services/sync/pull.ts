@@ -48,7 +48,7 @@ export async function pullChanges(
       if (record) skipped.delete(path);
       else skipped.add(path);
     }
-    await journal.write({
+    await journal.update({
       cursors: { ...journal.get().cursors, [name]: cursor },
       skipped: [...skipped],
     });

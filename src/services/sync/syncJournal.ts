@@ -1,7 +1,6 @@
 import * as v from 'valibot';
-import { type Observable, observable } from '../../utils/observable';
-import { parseStored } from '../storage/keyValue';
 import type { RecordTable } from '../storage/recordTable';
+import { openStoredValue, type StoredValue } from '../storage/storedValue';
 import { SERVER_SCHEMA } from './documents';
 
 // A release with a later schema starts a new journal, and so pulls what this one skipped.
@@ -26,24 +25,12 @@ export type Cursor = v.InferOutput<typeof cursorSchema>;
 type JournalEntries = v.InferOutput<typeof journalSchema>;
 
 /** How far this phone has got. Losing it costs one whole pull, and nothing else. */
-export interface SyncJournal extends Observable<JournalEntries> {
-  write: (changes: Partial<JournalEntries>) => Promise<void>;
-}
+export type SyncJournal = StoredValue<JournalEntries>;
 
-export async function openJournal(table: RecordTable): Promise<SyncJournal> {
-  const entries = observable<JournalEntries>(
-    parseStored(journalSchema, await table.readText(JOURNAL_KEY)) ?? {
-      cursors: {},
-      lastSyncedAt: null,
-      skipped: [],
-    },
-  );
-  return {
-    ...entries,
-    async write(changes) {
-      const next = { ...entries.get(), ...changes };
-      await table.writeText(JOURNAL_KEY, JSON.stringify(next));
-      entries.set(next);
-    },
-  };
+export function openJournal(table: RecordTable): Promise<SyncJournal> {
+  return openStoredValue(table, JOURNAL_KEY, journalSchema, {
+    cursors: {},
+    lastSyncedAt: null,
+    skipped: [],
+  });
 }

@@ -78,7 +78,7 @@ export function createSyncService({
       await pullChanges(pass, name, journal, clock);
     }
     await records.forgetRivalDevices();
-    await journal.write({ lastSyncedAt: clock.now() });
+    await journal.update({ lastSyncedAt: clock.now() });
   }
 
   async function sync(): Promise<void> {

@@ -1,7 +1,6 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
-import { AccessibilityInfo, Platform, Vibration } from 'react-native';
 import { type Observable, observable } from '../../utils/observable';
 import type { Host } from '../host';
 import { phoneNotifier } from '../reminders/phoneNotifier';
@@ -9,6 +8,7 @@ import { createBleLink } from '../trainer/bleLink';
 import { phonePermissions } from '../trainer/phonePermissions';
 import { createStandInLink } from '../trainer/standIn/standInLink';
 import { StandInTrainer } from '../trainer/standIn/standInTrainer';
+import { createPhoneAlerts } from '../training/phoneAlerts';
 import { watchAppState } from './appState';
 import { createFailureReporter } from './failureReporter';
 import { systemClock } from './systemClock';
@@ -21,16 +21,6 @@ function watchNetwork(): Observable<boolean> {
     online.set(isConnected !== false),
   );
   return online;
-}
-
-function buzz(times: number): void {
-  const waits = Array.from({ length: times }, (_, i) => (i === 0 ? 0 : 150));
-  // iOS takes only the waits, counted from the start of each fixed 400 ms buzz.
-  Vibration.vibrate(
-    Platform.OS === 'ios'
-      ? waits.map(wait => wait && wait + 400)
-      : waits.flatMap(wait => [wait, times === 1 ? 400 : 150]),
-  );
 }
 
 function standInTrainer(): Pick<Host, 'link' | 'onPrompt'> {
@@ -54,10 +44,7 @@ export function createPhoneHost(withStandIn: boolean): Host {
       : { link: createBleLink(systemClock, reporter) }),
     permissions: phonePermissions,
     notifier: phoneNotifier,
-    alerts: {
-      buzz,
-      announce: text => AccessibilityInfo.announceForAccessibility(text),
-    },
+    alerts: createPhoneAlerts(systemClock, reporter),
     keepAwake: awake =>
       (awake ? activateKeepAwakeAsync() : deactivateKeepAwake()).catch(error =>
         reporter.report('training.keepAwake', error),

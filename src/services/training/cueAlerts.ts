@@ -1,24 +1,31 @@
+import { BUZZES } from '../../constants/buzzes';
 import { CUE_LABELS } from '../../constants/labels';
 import { coachingFor } from '../../domain/coaching';
-import { promptOf } from '../../domain/cues';
+import { isHerOwnPause, promptOf } from '../../domain/cues';
 import { feedbackDetail, latestFeedback } from '../../domain/repFeedback';
-import type { Cue, TrainingState } from '../../types/training';
+import type { TrainingState } from '../../types/training';
 import type { Observable, Unsubscribe } from '../../utils/observable';
+import type { PhoneSettings } from '../storage/phoneSettings';
 
 export interface Alerts {
   buzz: (times: number) => void;
-  announce: (words: string) => void;
+  /** For a screen reader, if one is on. */
+  announce: (text: string) => void;
+  /** Aloud, at once or not at all. Silent while a screen reader is on. */
+  speak: (text: string) => void;
 }
-
-// iOS fixes the length of a buzz, so they differ in number.
-const BUZZES: Partial<Record<Cue, number>> = { lift: 1, relax: 2 };
-const PAUSE_BUZZES = 3;
 
 /** Lets her follow a session without looking at it. */
 export function alertOnCues(
   training: Observable<TrainingState | null>,
   alerts: Alerts,
+  settings: Observable<PhoneSettings>,
 ): Unsubscribe {
+  function tell(headline: string, detail?: string): void {
+    alerts.announce(detail ? `${headline}. ${detail}` : headline);
+    if (settings.get().spokenCues) alerts.speak(headline);
+  }
+
   let previous = training.get();
   return training.subscribe(state => {
     const before = previous;
@@ -27,26 +34,23 @@ export function alertOnCues(
 
     const cue = promptOf(state)?.cue;
     if (cue && cue !== promptOf(before)?.cue) {
-      const buzzes = BUZZES[cue];
-      if (buzzes) alerts.buzz(buzzes);
-      alerts.announce(CUE_LABELS[cue]);
+      if (cue === 'lift' || cue === 'relax') alerts.buzz(BUZZES[cue]);
+      tell(CUE_LABELS[cue]);
     }
+
     const feedback = latestFeedback(state);
     const coaching = coachingFor(state);
     if (feedback && !before?.lastHold) {
-      alerts.announce(
-        `${feedback.headline}. ${coaching ?? feedbackDetail(feedback)}`,
-      );
+      tell(feedback.headline, coaching ?? feedbackDetail(feedback));
     } else if (coaching && before && coaching !== coachingFor(before)) {
       alerts.announce(coaching);
     }
-    if (
-      state.stage.kind === 'paused' &&
-      state.stage.reason !== 'asked' &&
-      promptOf(before)
-    ) {
-      alerts.buzz(PAUSE_BUZZES);
-      alerts.announce('Paused');
+
+    if (!promptOf(before)) return;
+    if (state.stage.kind === 'saving') tell('Done');
+    if (state.stage.kind === 'paused' && !isHerOwnPause(state.stage.reason)) {
+      alerts.buzz(BUZZES.attention);
+      tell('Paused');
     }
   });
 }

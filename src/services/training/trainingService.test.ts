@@ -140,6 +140,52 @@ test('she is asked to let go while she stays up, and the next cue is on time', a
   expect(stage().cue).toBe('lift');
 });
 
+test('cues are spoken only once she asks, and this phone remembers', async () => {
+  await trainFor(10_000);
+  expect(phone.heard).toEqual([]);
+  await app.phoneSettings.update({ spokenCues: true });
+  await killAndRelaunch();
+  await clock.advance(500);
+  await trainFor(10_000);
+  expect(phone.heard).toEqual([
+    'Keep still',
+    'Lift',
+    'Hold',
+    'Relax',
+    'Correct lift',
+  ]);
+});
+
+test('a trial lift shows from wherever she settles, and stores nothing', async () => {
+  const shownAfter = async (extraLiftDeg, ms) => {
+    phone.trainer.extraLiftDeg = extraLiftDeg;
+    await clock.advance(ms);
+    return app.training.signal.get().liftDeg;
+  };
+  const stored = new Map(phone.disk.contents('steady-her'));
+  app.training.startPractice();
+  expect([
+    await shownAfter(0, 1500),
+    await shownAfter(50, 1500),
+    await shownAfter(53, 5000),
+    await shownAfter(48, 500),
+    await shownAfter(44, 11_000),
+    await shownAfter(45.5, 6000),
+  ]).toEqual([0, 0, 3, -2, 0, 1.5]);
+  phone.trainer.stopFor(2000);
+  expect(await shownAfter(0, 600)).toBeNull();
+  expect(phone.disk.contents('steady-her')).toEqual(stored);
+});
+
+test('during a hold the gauge marks 70% of her peak so far', async () => {
+  const levelAfter = ms =>
+    clock.advance(ms).then(() => app.training.signal.get().holdLevelDeg);
+  app.training.start('quick');
+  expect([await levelAfter(3200), await levelAfter(1300)]).toEqual([null, 5.6]);
+  phone.trainer.extraLiftDeg = 2;
+  expect([await levelAfter(1500), await levelAfter(2500)]).toEqual([7, null]);
+});
+
 test('a session without a rep is not saved', async () => {
   await trainFor(7000);
   app.training.end();

@@ -1,7 +1,10 @@
+import { GAP_MS } from '../../constants/limits';
 import { batteryVerdict } from '../../domain/battery';
 import { NO_SIGNAL } from '../../domain/engine/liveWindow';
+import { Practice } from '../../domain/engine/practice';
 import type { Routine } from '../../types/records';
-import type { AppStatus, Clock, Stoppable } from '../../types/system';
+import type { AppStatus, Cancel, Clock, Stoppable } from '../../types/system';
+import type { Frame } from '../../types/trainer';
 import type { LiveSignal, TrainingState } from '../../types/training';
 import { type Observable, observable } from '../../utils/observable';
 import type { RecordService } from '../storage/recordService';
@@ -12,9 +15,14 @@ export interface TrainingService extends Stoppable {
   /** Null between sessions. */
   state: Observable<TrainingState | null>;
   signal: Observable<LiveSignal>;
+  /** Shows her lift in `signal`, unscored and unstored. Calling it again finds her rest afresh. */
+  startPractice: () => void;
+  stopPractice: () => void;
   start: (routine: Routine) => void;
   startAnyway: () => void;
   pause: () => void;
+  /** Pauses, so that she can confirm. */
+  askToEnd: () => void;
   resume: () => void;
   /** Saves the finished reps, from a running or a paused session. */
   end: () => void;
@@ -40,10 +48,29 @@ export function createTrainingService(
   const signal = observable(NO_SIGNAL);
   let session: LiveSession | null = null;
 
+  let practice: Practice | null = null;
+  let cancelSignalLoss: Cancel | null = null;
+
+  function onFrame(frame: Frame): void {
+    if (session) session.drive((engine, uptime) => engine.frame(frame, uptime));
+    else if (practice) {
+      signal.set({
+        ...NO_SIGNAL,
+        nowMs: clock.uptime(),
+        liftDeg: practice.liftDeg(frame, clock.uptime()),
+      });
+      cancelSignalLoss?.();
+      cancelSignalLoss = clock.after(GAP_MS, () => signal.set(NO_SIGNAL));
+    }
+  }
+
+  function stopPractice(): void {
+    practice = null;
+    cancelSignalLoss?.();
+  }
+
   const subscriptions = [
-    trainer.onFrame(frame =>
-      session?.drive((engine, uptime) => engine.frame(frame, uptime)),
-    ),
+    trainer.onFrame(onFrame),
     appState.subscribe(
       now =>
         now !== 'active' &&
@@ -62,6 +89,10 @@ export function createTrainingService(
   return {
     state,
     signal,
+    startPractice() {
+      practice = new Practice();
+    },
+    stopPractice,
     start(routine) {
       if (session) return;
       const { device } = records.snapshot.get();
@@ -72,6 +103,7 @@ export function createTrainingService(
       if (batteryVerdict(connection.battery) === 'block') {
         throw new Error('Charge the trainer before you start.');
       }
+      stopPractice();
       session = new LiveSession(
         { clock, records, onState: state.set, onSignal: signal.set },
         routine,
@@ -84,6 +116,8 @@ export function createTrainingService(
       session?.drive((engine, uptime) => engine.startAnyway(uptime)),
     pause: () =>
       session?.drive((engine, uptime) => engine.pause('asked', uptime)),
+    askToEnd: () =>
+      session?.drive((engine, uptime) => engine.pause('ending', uptime)),
     resume: () => session?.drive((engine, uptime) => engine.resume(uptime)),
     end: () => session?.drive((engine, uptime) => engine.end(uptime)),
     retrySave() {
@@ -99,6 +133,7 @@ export function createTrainingService(
     },
     stop() {
       subscriptions.forEach(unsubscribe => unsubscribe());
+      stopPractice();
       putAway();
     },
   };

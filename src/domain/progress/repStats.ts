@@ -1,0 +1,38 @@
+import type { ScoredRep, Session } from '../../types/records';
+import { isLift, isSlightPush } from '../repFeedback';
+
+export interface RepStats {
+  /** Reps that went the right way: up by 1° or more, with no push. */
+  liftCount: number;
+  boreDownCount: number;
+  /** Of the reps that went the right way. Null if none did. */
+  typicalLiftDeg: number | null;
+  typicalHoldSec: number | null;
+}
+
+/** The median of the values that exist: halfway between the middle two of an even number. */
+export function typical(values: readonly (number | null)[]): number | null {
+  const sorted = values.filter(value => value !== null).sort((a, b) => a - b);
+  const middle = (sorted.length - 1) / 2;
+  return sorted.length
+    ? (sorted[Math.floor(middle)] + sorted[Math.ceil(middle)]) / 2
+    : null;
+}
+
+export function repStats(reps: readonly ScoredRep[]): RepStats {
+  const upward = reps.filter(rep => rep.fault !== 'bearingDown');
+  const lifts = upward.filter(rep => isLift(rep) && !isSlightPush(rep));
+  return {
+    liftCount: lifts.length,
+    boreDownCount: reps.length - upward.length,
+    typicalLiftDeg: typical(lifts.map(rep => rep.peakDeg)),
+    typicalHoldSec: typical(lifts.map(rep => rep.holdSec)),
+  };
+}
+
+/** Each session counts once, so that one wild session does not decide it. */
+export function typicalLiftOf(sessions: readonly Session[]): number | null {
+  return typical(
+    sessions.map(session => repStats(session.reps).typicalLiftDeg),
+  );
+}

@@ -1,0 +1,72 @@
+import type { Session } from '../../types/records';
+import { formatDegrees, pluralize, roundToTenth } from '../../utils/format';
+import { feedbackFor, type RepFeedback } from '../repFeedback';
+import { daysAfter } from './calendar';
+import { repStats, typicalLiftOf } from './repStats';
+
+export interface SessionReview {
+  headline: string;
+  /** Null if no rep was a lift. */
+  typicalLift: string | null;
+  tip: string;
+}
+
+/** Null unless her lift has grown. Tests are compared with tests, and training with training. */
+function gainSinceFirstWeek(
+  session: Session,
+  liftDeg: number,
+  history: readonly Session[],
+): number | null {
+  const first = history[history.length - 1];
+  if (!first) return null;
+  const weekEnd = daysAfter(first.localDate, 6);
+  if (session.localDate <= weekEnd) return null;
+  const atFirst = typicalLiftOf(
+    history.filter(
+      other => other.localDate <= weekEnd && other.type === session.type,
+    ),
+  );
+  const gain = atFirst === null ? 0 : roundToTenth(liftDeg - atFirst);
+  return gain > 0 ? gain : null;
+}
+
+/** The tip that most of her reps were given. On a tie, a push matters most. */
+function mainTip(session: Session): string {
+  const tipped = session.reps
+    .map((_, i) => feedbackFor(session, i))
+    .filter(({ tip }) => tip);
+  const count = ({ outcome }: RepFeedback): number =>
+    tipped.filter(other => other.outcome === outcome).length;
+  const [commonest] = [...tipped].sort(
+    (a, b) =>
+      count(b) - count(a) ||
+      Number(b.tone === 'down') - Number(a.tone === 'down'),
+  );
+  if (commonest) {
+    return `${commonest.headline} in ${pluralize(count(commonest), 'rep')}. ${commonest.tip}`;
+  }
+  return session.correctPct === 100
+    ? 'Keep letting go fully between lifts.'
+    : 'Small, steady lifts are the right start. Keep going.';
+}
+
+/** `history` is all of her sessions, latest first. */
+export function reviewSession(
+  session: Session,
+  history: readonly Session[],
+): SessionReview {
+  const { liftCount, typicalLiftDeg } = repStats(session.reps);
+  const review = {
+    headline: `${liftCount} of ${pluralize(session.repsDone, 'lift')} went the right way.`,
+    typicalLift: null,
+    tip: mainTip(session),
+  };
+  if (typicalLiftDeg === null) return review;
+  const gain = gainSinceFirstWeek(session, typicalLiftDeg, history);
+  const since =
+    gain === null ? '' : `, up ${formatDegrees(gain)} since your first week`;
+  return {
+    ...review,
+    typicalLift: `Typical lift ${formatDegrees(typicalLiftDeg)}${since}.`,
+  };
+}

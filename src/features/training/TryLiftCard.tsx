@@ -1,0 +1,44 @@
+import { type ReactNode, useEffect } from 'react';
+import { StyleSheet } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { gaugePeakDeg } from '../../domain/charts/liftRange';
+import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import { selectUsualLift } from '../../store/selectors';
+import { startPractice, stopPractice } from '../../store/userThunks';
+import { LiftGauge } from './LiftGauge';
+
+export function TryLiftCard(): ReactNode {
+  const dispatch = useAppDispatch();
+  const usualDeg = useAppSelector(selectUsualLift);
+
+  useEffect(() => {
+    dispatch(startPractice());
+    return () => dispatch(stopPractice());
+  }, [dispatch]);
+
+  return (
+    <Card title="Try a lift">
+      <LiftGauge
+        peakDeg={gaugePeakDeg(usualDeg, [])}
+        usualDeg={usualDeg}
+        style={styles.gauge}
+      />
+      <AppText variant="strong">
+        Insert the trainer as its leaflet shows, and lie as you usually do. Lift
+        up and in: the gauge should rise. This is not scored.
+      </AppText>
+      <Button
+        variant="link"
+        icon="rotate-ccw"
+        label="Set gauge to Rest"
+        onPress={() => dispatch(startPractice())}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  gauge: { height: 190 },
+});

@@ -1,0 +1,24 @@
+import * as v from 'valibot';
+import type { RecordTable } from './recordTable';
+import { openStoredValue, type StoredValue } from './storedValue';
+
+const settingsSchema = v.object({
+  spokenCues: v.optional(v.boolean(), false),
+});
+
+/** What this phone remembers for her, and does not sync. */
+export type PhoneSettings = v.InferOutput<typeof settingsSchema>;
+
+export const DEFAULT_PHONE_SETTINGS: PhoneSettings =
+  v.getDefaults(settingsSchema);
+
+export function openPhoneSettings(
+  table: RecordTable,
+): Promise<StoredValue<PhoneSettings>> {
+  return openStoredValue(
+    table,
+    'phone',
+    settingsSchema,
+    DEFAULT_PHONE_SETTINGS,
+  );
+}
