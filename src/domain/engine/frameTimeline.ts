@@ -1,11 +1,14 @@
 import { GAP_MS } from '../../constants/limits';
 import type { Frame } from '../../types/trainer';
 import type { Sample } from '../../types/training';
-import { trainerElapsed } from '../protocol';
+import { FRAME_INTERVAL_MS, trainerElapsed } from '../protocol';
 import { unwrapAngle } from './smoothing';
 
 const STRAY_MS = 5000;
 const STRAYS_IN_A_RESTART = 5;
+/** The most that the trainer's clock is taken to run fast or slow. */
+const MAX_DRIFT = 0.03;
+const DRIFT_CHECK_MS = 1000;
 const TRUSTED_LEAD_MS = 250;
 
 /** Puts the frames between two pauses on the session's timeline. */
@@ -14,8 +17,9 @@ export class FrameTimeline {
   heardUptime: number;
   private readonly originMs: number;
   private latest: { tMs: number; trainerMs: number } | null = null;
-  /** Timeline minus phone clock, from the least delayed frame so far. */
+  /** Timeline minus phone clock, from the least delayed recent frame. */
   private offset = -Infinity;
+  private sinceDriftCheck: { uptime: number; bestOffset: number };
   private strays = 0;
   private early: Frame | null = null;
   private readonly late: Sample[] = [];
@@ -23,6 +27,7 @@ export class FrameTimeline {
   constructor(originMs: number, openedUptime: number) {
     this.originMs = originMs;
     this.heardUptime = openedUptime;
+    this.sinceDriftCheck = { uptime: openedUptime, bestOffset: -Infinity };
   }
 
   get trainerRestarted(): boolean {
@@ -34,7 +39,18 @@ export class FrameTimeline {
     return Math.max(this.originMs, Math.round(uptime + this.offset));
   }
 
-  add(frame: Frame, uptime: number): void {
+  /** Returns how far this frame shows the timeline to have been behind, beyond drift. */
+  add(frame: Frame, uptime: number): number {
+    const assumedMs = this.msFor(uptime);
+    const driftMs = Math.ceil(
+      MAX_DRIFT * Math.max(FRAME_INTERVAL_MS, uptime - this.heardUptime),
+    );
+    this.screen(frame, uptime);
+    const jumpMs = this.msFor(uptime) - assumedMs;
+    return jumpMs > driftMs ? jumpMs : 0;
+  }
+
+  private screen(frame: Frame, uptime: number): void {
     if (!this.latest) return this.accept(frame, uptime);
 
     const tMs = this.place(frame);
@@ -74,5 +90,19 @@ export class FrameTimeline {
     if (this.msFor(uptime) - tMs > GAP_MS) return;
     this.samples.push(...this.late.splice(0));
     this.heardUptime = uptime;
+    this.followSlowClock(tMs - uptime, uptime);
+  }
+
+  /** If a whole second's frames were late, the trainer's clock may be slow. A slip is too large to follow. */
+  private followSlowClock(frameOffset: number, uptime: number): void {
+    const recent = this.sinceDriftCheck;
+    recent.bestOffset = Math.max(recent.bestOffset, frameOffset);
+    const elapsedMs = uptime - recent.uptime;
+    if (elapsedMs < DRIFT_CHECK_MS) return;
+    this.offset = Math.max(
+      recent.bestOffset,
+      this.offset - MAX_DRIFT * elapsedMs,
+    );
+    this.sinceDriftCheck = { uptime, bestOffset: frameOffset };
   }
 }

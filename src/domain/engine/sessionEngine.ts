@@ -93,12 +93,11 @@ export class SessionEngine {
     this.noticeSilence(uptime);
     if (this.halted) return;
     const known = this.timeline.samples.length;
-    const assumedMs = this.timeline.msFor(uptime);
-    this.timeline.add(frame, uptime);
+    const behindMs = this.timeline.add(frame, uptime);
     this.samples.push(...this.timeline.samples.slice(known));
     // If the clock proved to be behind, she saw the cue that much later.
     if (this.openRep) {
-      this.openRep.cueMs += this.timeline.msFor(uptime) - assumedMs;
+      this.openRep.cueMs += behindMs;
     }
     this.tick(uptime);
     if (this.timeline.trainerRestarted) this.pause('trainerRestarted', uptime);
@@ -107,7 +106,7 @@ export class SessionEngine {
   tick(uptime: number): void {
     this.noticeSilence(uptime);
     if (this.halted) return;
-    this.nowMs = this.timeline.msFor(uptime);
+    this.nowMs = Math.max(this.nowMs, this.timeline.msFor(uptime));
 
     this.scoreboard.noteRelease(false);
     if (this.openRep) this.follow(this.openRep, uptime);
