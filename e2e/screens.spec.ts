@@ -61,9 +61,9 @@ test('training is accessible on a small phone', async ({ she }) => {
   await she.sees('Looking for it nearby');
   await she.waits(21);
   await inspect(she, 'reconnect', 'Could not reach your trainer');
-  await she.sets('Advertising', true);
-  await she.sets('Battery', 3);
   await she.taps('Try again');
+  await she.sets('Battery', 3);
+  await she.sets('Advertising', true);
   await inspect(she, 'flat', 'Charge your trainer');
   await she.sets('Battery', 60);
   await she.chooses('Standard');
@@ -79,7 +79,7 @@ test('training is accessible on a small phone', async ({ she }) => {
   await inspect(she, 'verdict', 'Do not push');
   await she.taps('Pause');
   await inspect(she, 'paused', 'Resume');
-  await she.panel.getByText('Stop for 10 s').click();
+  await she.sets('Switched on', false);
   await she.waits(8);
   await inspect(she, 'dropped', 'Try again');
   await she.taps('Discard');

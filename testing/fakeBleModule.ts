@@ -67,7 +67,8 @@ NativeModules.BlePlx = {
   destroyClient: async () => {},
   state: async () => air.state,
 
-  async startDeviceScan(services) {
+  async startDeviceScan(services, options) {
+    air.scanOptions = options;
     air.scans++;
     const errorCode =
       { PoweredOff: 102, Unknown: 103 }[air.state] ?? air.scanErrorCode;
@@ -105,16 +106,16 @@ NativeModules.BlePlx = {
     return { id };
   },
   async discoverAllServicesAndCharacteristicsForDevice(id) {
-    (await connection(id, 'discovery')).discovered = true;
+    (await connection(id, 'discover')).discovered = true;
     return { id };
   },
   servicesForDevice: async () => [{ uuid: SERVICE }],
   async readCharacteristicForDevice(id, service, characteristic) {
     const { trainer, discovered } = await connection(id, 'read');
     const value = {
-      '180a 2a25': `${trainer.serial}\0\0`,
+      '180a 2a25': trainer.serial && `${trainer.serial}\0\0`,
       '180a 2a26': trainer.firmware,
-      '180f 2a19': [trainer.battery],
+      '180f 2a19': trainer.firmware && [trainer.battery],
     }[`${service.slice(4, 8)} ${characteristic.slice(4, 8)}`];
     if (!discovered || !value) throw failure(discovered ? 404 : 302);
     return { value: base64(value) };

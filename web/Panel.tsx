@@ -62,8 +62,11 @@ export function Panel({
         </p>
       </fieldset>
       <fieldset>
-        <legend>Stand-in device</legend>
+        <legend>Stand-in trainer</legend>
         <Slider name="battery" label="Battery" max={100} unit="%" />
+        <Checkbox name="switchedOn" label="Switched on" />
+        <Checkbox name="patchy" label="Patchy signal" />
+        <Checkbox name="stranger" label="A stranger’s trainer nearby" />
         <Checkbox name="advertising" label="Advertising" />
         <button onClick={() => trainer.stopFor(10_000)}>Stop for 10 s</button>
         <p>

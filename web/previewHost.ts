@@ -6,7 +6,7 @@ import { systemClock } from '../src/services/system/systemClock';
 import type { Permission } from '../src/services/trainer/trainerLink';
 import { observable } from '../src/utils/observable';
 import { openPreviewStorage } from './previewStorage';
-import { previewLink, trainer } from './previewTrainer';
+import { followPrompt, previewLink } from './previewTrainer';
 import { flip, switched, switches } from './switches';
 
 export const scheduledReminders = observable<ReminderPlan | null>(null);
@@ -72,5 +72,5 @@ export const previewHost: Host = {
       speechSynthesis.speak(new SpeechSynthesisUtterance(text));
     },
   },
-  onPrompt: prompt => trainer.follow(prompt),
+  onPrompt: followPrompt,
 };

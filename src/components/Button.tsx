@@ -81,7 +81,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.raised,
   },
   primary: { backgroundColor: colors.text, borderColor: colors.text },
-  large: { minHeight: 64 },
+  large: { minHeight: 68 },
   fill: { flex: 1 },
   label: { flexShrink: 1 },
 });

@@ -1,7 +1,7 @@
 import type { Routine } from '../types/records';
 import type { Cue } from '../types/training';
 import { formatDegrees, formatSeconds } from '../utils/format';
-import { CORRECT_HOLD_PCT, TARGET_DEG } from './limits';
+import { CORRECT_HOLD_PCT, MAX_PAUSE_MS, TARGET_DEG } from './limits';
 import { ROUTINES } from './routines';
 
 export const CUE_LABELS: Record<Cue, string> = {
@@ -26,3 +26,8 @@ export function correctHoldLabel(routine: Routine): string {
 export function correctMeaning(routine: Routine): string {
   return `Correct means ${formatDegrees(TARGET_DEG)} or more, held for ${correctHoldLabel(routine)}`;
 }
+
+export const ABANDONED_MESSAGE = `This session ended after ${MAX_PAUSE_MS / 60_000} minutes paused.`;
+
+export const PAIRING_PROMPT_HINT =
+  'Your phone may ask you to confirm. Tap Pair there. Steady waits 45 seconds for that.';

@@ -18,6 +18,9 @@ export const LIVE_WINDOW_MS = 15_000;
 /** Keeps the samples of a session left running far below a document's 1 MiB. */
 export const MAX_SESSION_MS = 3_600_000;
 
+/** A session that has been paused this long ends. */
+export const MAX_PAUSE_MS = 30 * 60_000;
+
 export const BATTERY_WARN_PCT = 15;
 export const BATTERY_BLOCK_PCT = 5;
 

@@ -59,11 +59,11 @@ export async function openUserServices(
   ]);
 
   const sync = createSyncService({ ...host, table, records, journal, remote });
-  const trainer = createTrainerManager(host, records);
+  const trainer = createTrainerManager(host, records, phoneSettings);
   const training = createTrainingService(host, records, trainer);
   const reminders = createReminderService(host, records);
   const subscriptions = [
-    alertOnCues(training.state, host.alerts, phoneSettings),
+    alertOnCues(training.state, trainer.connection, host.alerts, phoneSettings),
     training.state.subscribe(state => host.onPrompt?.(promptOf(state))),
   ];
 

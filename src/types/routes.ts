@@ -20,7 +20,7 @@ export type AppStackParamList = {
   PairTrainer: undefined;
   GetReady: { type: SessionType };
   Live: undefined;
-  SessionDetail: { id: string; justFinished?: boolean };
+  SessionDetail: { id: string; justFinished?: boolean; abandoned?: boolean };
   Share: undefined;
 };
 

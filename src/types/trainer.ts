@@ -18,15 +18,16 @@ export interface NearbyTrainer {
   rssi: number | null;
 }
 
+/** `mayPrompt`: this phone has never reached the trainer, so the system may ask her to pair. */
 export type Connection =
   | { kind: 'idle' }
-  | { kind: 'connecting'; attempt: number }
+  | { kind: 'connecting'; attempt: number; mayPrompt: boolean }
   /** Scanning for the trainer with her serial. */
-  | { kind: 'searching' }
+  | { kind: 'searching'; mayPrompt: boolean }
   /** Frames are arriving, and `battery` is from the latest. */
   | { kind: 'connected'; battery: number; damagedFrames: number }
-  /** Every attempt has failed. */
-  | { kind: 'failed'; afterSearch: boolean };
+  /** Every attempt has failed. The app keeps listening. */
+  | { kind: 'failed'; afterSearch: boolean; mayPrompt: boolean };
 
 export type Pairing =
   | { kind: 'idle' }

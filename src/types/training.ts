@@ -49,6 +49,8 @@ export interface TrainingState {
   lastHold: HoldOutcome;
   /** Why storing after a rep failed, until a later save succeeds. */
   storageError: string | null;
+  /** It ended by itself, after too long a pause. */
+  abandoned: boolean;
 }
 
 export interface Sample {

@@ -33,7 +33,8 @@ export function TrainerCard({ onPair }: { onPair: () => void }): ReactNode {
   return (
     <Card title="Device">
       <Row label="Name" value={device.name} />
-      <Row label="Firmware" value={device.firmware} />
+      <Row label="Firmware" value={device.firmware || 'Unknown'} />
+      <Row label="Serial" value={device.serial || 'Unknown'} />
       <Row
         label="Battery"
         value={

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { HStack } from '../../components/HStack';
 import { Pill } from '../../components/Pill';
+import { batteryVerdict } from '../../domain/battery';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectBattery, selectDevice } from '../../store/selectors';
 import type { RootState } from '../../store/slices';
@@ -23,6 +24,12 @@ const LABELS: Record<
   connected: 'Connected',
 };
 
+const BATTERY_MARKS = {
+  fine: { icon: 'bluetooth', color: 'good', text: 'battery' },
+  warn: { icon: 'battery', color: 'accent', text: 'battery low,' },
+  block: { icon: 'battery-charging', color: 'bad', text: 'battery too low,' },
+} as const;
+
 function selectLabel(state: RootState): string {
   if (!selectDevice(state)) return 'No trainer paired';
   return LABELS[
@@ -33,17 +40,17 @@ function selectLabel(state: RootState): string {
 export function ConnectionChip(): ReactNode {
   const label = useAppSelector(selectLabel);
   const battery = useAppSelector(selectBattery);
+  if (battery === null) {
+    return (
+      <HStack>
+        <Pill icon="bluetooth" label={label} />
+      </HStack>
+    );
+  }
+  const { text, ...mark } = BATTERY_MARKS[batteryVerdict(battery)];
   return (
     <HStack>
-      {battery === null ? (
-        <Pill icon="bluetooth" label={label} />
-      ) : (
-        <Pill
-          icon="bluetooth"
-          color="good"
-          label={`${label} · battery ${battery}%`}
-        />
-      )}
+      <Pill {...mark} label={`${label} · ${text} ${battery}%`} />
     </HStack>
   );
 }

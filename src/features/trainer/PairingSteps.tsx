@@ -3,6 +3,7 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { StatusMessage } from '../../components/StatusMessage';
 import { Row } from '../../components/Row';
+import { PAIRING_PROMPT_HINT } from '../../constants/labels';
 import { signalStrength, trainerName } from '../../domain/nearbyTrainers';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { leavePairing, pairWith, startScan } from '../../store/userThunks';
@@ -63,6 +64,7 @@ export function PairingSteps({
         <StatusMessage
           icon="spinner"
           title={`Pairing with ${trainerName(pairing.trainer)}`}
+          message={PAIRING_PROMPT_HINT}
         />
       );
     case 'pairFailed':

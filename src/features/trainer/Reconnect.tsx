@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
+import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { StatusMessage } from '../../components/StatusMessage';
+import { PAIRING_PROMPT_HINT } from '../../constants/labels';
 import { CONNECT_ATTEMPTS } from '../../constants/limits';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { connectTrainer } from '../../store/userThunks';
@@ -13,14 +15,24 @@ export function Reconnect(): ReactNode {
   const connection = useAppSelector(state => state.connection);
 
   if (access !== 'ready') return <AccessHelp access={access} />;
+  const hint = 'mayPrompt' in connection && connection.mayPrompt && (
+    <AppText color="softText" centered>
+      {PAIRING_PROMPT_HINT}
+    </AppText>
+  );
   if (connection.kind === 'failed') {
     return (
       <StatusMessage
         icon="wifi-off"
         title="Could not reach your trainer"
-        message={`${connection.afterSearch ? '' : `Attempt ${CONNECT_ATTEMPTS} of ${CONNECT_ATTEMPTS} failed. `}Check that it is on, and move the phone closer.`}
+        message={`${connection.afterSearch ? '' : `Attempt ${CONNECT_ATTEMPTS} of ${CONNECT_ATTEMPTS} failed. `}Check that it is on, and move the phone closer. Steady is still listening, and will connect by itself.`}
       >
-        <Button label="Try again" onPress={() => dispatch(connectTrainer())} />
+        {hint}
+        <Button
+          variant="secondary"
+          label="Try again"
+          onPress={() => dispatch(connectTrainer())}
+        />
       </StatusMessage>
     );
   }
@@ -33,6 +45,8 @@ export function Reconnect(): ReactNode {
           ? `Attempt ${connection.attempt} of ${CONNECT_ATTEMPTS}`
           : 'Looking for it nearby. Is it switched on?'
       }
-    />
+    >
+      {hint}
+    </StatusMessage>
   );
 }

@@ -16,7 +16,7 @@ const LABELS: Record<PauseReason, { title: string; message: string }> = {
     message: 'Settle back into position, then resume.',
   },
   silence: {
-    title: 'Connected again',
+    title: 'Your trainer is back',
     message: 'The signal dropped for a while. Resume when you are ready.',
   },
   weakSignal: {
@@ -46,6 +46,8 @@ export function PauseOptions({
     state => state.connection.kind === 'connected',
   );
   const dropped = repsDone > 0 && (!connected || reason === 'silence');
+  // With the trainer back, Resume is the one thing to find.
+  const isBack = connected && reason === 'silence';
   return (
     <>
       {connected ? (
@@ -61,12 +63,16 @@ export function PauseOptions({
         <Reconnect />
       )}
       <Button
-        variant="secondary"
+        variant={isBack ? 'link' : 'secondary'}
         label={dropped ? 'Save as aborted' : 'End session'}
         onPress={() => dispatch(endSession())}
       />
       {dropped && (
-        <Button variant="danger" label="Discard" onPress={onDiscard} />
+        <Button
+          variant={isBack ? 'link' : 'danger'}
+          label="Discard"
+          onPress={onDiscard}
+        />
       )}
       <AppText variant="small" color="softText" centered>
         {repsDone > 0

@@ -3,6 +3,7 @@ import { Button } from '../../components/Button';
 import { Confirmation } from '../../components/ConfirmSheet';
 import { StatusMessage } from '../../components/StatusMessage';
 import { Sheet } from '../../components/Sheet';
+import { ABANDONED_MESSAGE } from '../../constants/labels';
 import { useAppDispatch } from '../../hooks/useStore';
 import {
   discardSession,
@@ -14,7 +15,7 @@ import { pluralize } from '../../utils/format';
 import { PauseOptions } from './PauseOptions';
 
 function Content({
-  training: { stage, reps },
+  training: { stage, reps, abandoned },
 }: {
   training: TrainingState;
 }): ReactNode {
@@ -62,7 +63,11 @@ function Content({
     <StatusMessage
       icon="info"
       title="Nothing to save"
-      message="The session ended before its first rep was finished."
+      message={
+        abandoned
+          ? `${ABANDONED_MESSAGE} No rep was finished.`
+          : 'The session ended before its first rep was finished.'
+      }
     >
       <Button label="OK" onPress={() => dispatch(dismissSession())} />
     </StatusMessage>

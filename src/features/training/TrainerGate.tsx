@@ -75,6 +75,11 @@ export function TrainerGate({
       {battery === null && mayInterrupt && (
         <Sheet label="Reconnect" onClose={onGiveUp}>
           <Reconnect />
+          <Button
+            variant="secondary"
+            label="Pair another trainer"
+            onPress={onPair}
+          />
           <Button variant="secondary" label="Not now" onPress={onGiveUp} />
         </Sheet>
       )}

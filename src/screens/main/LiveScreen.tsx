@@ -12,6 +12,7 @@ export function LiveScreen({ navigation }: AppScreenProps<'Live'>): ReactNode {
 
   const savedId =
     training?.stage.kind === 'saved' ? training.stage.sessionId : null;
+  const abandoned = training?.abandoned;
   const gone = training === null;
 
   // Going back pauses, and the pause asks whether to end.
@@ -19,9 +20,13 @@ export function LiveScreen({ navigation }: AppScreenProps<'Live'>): ReactNode {
 
   useEffect(() => {
     if (savedId) {
-      navigation.replace('SessionDetail', { id: savedId, justFinished: true });
+      navigation.replace('SessionDetail', {
+        id: savedId,
+        justFinished: true,
+        abandoned,
+      });
     } else if (gone) navigation.goBack();
-  }, [savedId, gone, navigation]);
+  }, [savedId, abandoned, gone, navigation]);
 
   useEffect(() => () => dispatch(dismissSession()), [dispatch]);
 

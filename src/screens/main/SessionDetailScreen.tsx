@@ -3,10 +3,11 @@ import { AppText } from '../../components/AppText';
 import { HStack } from '../../components/HStack';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { Notice } from '../../components/Notice';
 import { StatusMessage } from '../../components/StatusMessage';
 import { StatRow } from '../../components/StatRow';
 import { Screen } from '../../components/Screen';
-import { correctMeaning } from '../../constants/labels';
+import { ABANDONED_MESSAGE, correctMeaning } from '../../constants/labels';
 import { SessionCurve } from '../../features/charts/SessionCurve';
 import { DeleteSessionSheet } from '../../features/history/DeleteSessionSheet';
 import { NoteField } from '../../features/history/NoteField';
@@ -28,7 +29,7 @@ export function SessionDetailScreen({
   navigation,
   route,
 }: AppScreenProps<'SessionDetail'>): ReactNode {
-  const { id, justFinished } = route.params;
+  const { id, justFinished, abandoned } = route.params;
   const session = useAppSelector(state =>
     selectSessions(state).find(candidate => candidate.id === id),
   );
@@ -51,6 +52,12 @@ export function SessionDetailScreen({
         )
       }
     >
+      {abandoned && (
+        <Notice
+          tone="info"
+          message={`${ABANDONED_MESSAGE} Its finished reps are saved.`}
+        />
+      )}
       <SessionReviewCard session={session} />
       {session.type === 'test' && <TestComparison test={session} />}
       <Card>

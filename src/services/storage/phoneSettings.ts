@@ -4,6 +4,8 @@ import { openStoredValue, type StoredValue } from './storedValue';
 
 const settingsSchema = v.object({
   spokenCues: v.optional(v.boolean(), false),
+  /** The Device that this phone has connected to before. */
+  knownDeviceId: v.nullish(v.string(), null),
 });
 
 /** What this phone remembers for her, and does not sync. */

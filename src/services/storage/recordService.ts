@@ -29,7 +29,8 @@ export interface RecordService {
   saveProfile: (changes: Partial<Preferences>) => Promise<void>;
   /** Forgets the trainer that was paired before. */
   pairDevice: (details: TrainerDetails) => Promise<void>;
-  updateDevice: (changes: Partial<TrainerDetails>) => Promise<void>;
+  /** Does nothing once that trainer has been forgotten. */
+  updateDevice: (id: string, changes: Partial<TrainerDetails>) => Promise<void>;
   forgetDevice: () => Promise<void>;
   /** Two phones may each have paired one. The later pairing stays. */
   forgetRivalDevices: () => Promise<void>;
@@ -118,9 +119,9 @@ export function createRecordService(
         ];
       }),
 
-    updateDevice: changes =>
+    updateDevice: (id, changes) =>
       table.change(() => {
-        const [device] = table.pairedDevices();
+        const device = table.pairedDevices().find(paired => paired.id === id);
         const fields = Object.keys(changes) as (keyof TrainerDetails)[];
         if (
           !device ||

@@ -281,7 +281,9 @@ test('of two pairings the later stays, and a battery reading does not undo Forge
   b.clockErrorMs = 2 * MINUTE;
   await b.records.forgetDevice();
   a.clockErrorMs = DAY;
-  await a.records.updateDevice({ lastBattery: 50 });
+  await a.records.updateDevice(a.records.snapshot.get().device.id, {
+    lastBattery: 50,
+  });
   await syncInTurn(a, b, a);
   expect([a.records.snapshot.get().device, (await states()).new]).toEqual([
     null,
@@ -320,7 +322,10 @@ test('each phone keeps its own address for the trainer', async () => {
     bleId: 'as A sees it',
   });
   await syncInTurn(a, b);
-  await b.records.updateDevice({ bleId: 'as B sees it', firmware: '2.0' });
+  await b.records.updateDevice(b.records.snapshot.get().device.id, {
+    bleId: 'as B sees it',
+    firmware: '2.0',
+  });
   await syncInTurn(b, a);
   expect(a.records.snapshot.get().device).toMatchObject({
     bleId: 'as A sees it',

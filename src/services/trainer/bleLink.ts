@@ -1,9 +1,10 @@
-import { decode, toUint8Array } from 'js-base64';
+import { toUint8Array } from 'js-base64';
 import { Platform } from 'react-native';
 import {
   type BleError,
   BleErrorCode,
   BleManager,
+  ScanMode,
   type State,
   type Subscription,
 } from 'react-native-ble-plx';
@@ -14,11 +15,8 @@ import { withDeadline } from '../../utils/deadline';
 import { CodedError } from '../../utils/errors';
 import type { FailureReporter } from '../system/failureReporter';
 import { withBleCode } from './bleErrors';
-import {
-  ATTEMPT_MS,
-  type TrainerIdentity,
-  type TrainerLink,
-} from './trainerLink';
+import { readIdentity } from './bleIdentity';
+import { ATTEMPT_MS, type TrainerLink } from './trainerLink';
 
 const RELEASE_WAIT_MS = 1000;
 const MAC_ADDRESS = /^([0-9A-F]{2}:){5}[0-9A-F]{2}$/;
@@ -43,25 +41,6 @@ const PROBLEM_BY_CODE: Partial<Record<BleErrorCode, BluetoothProblem>> = {
   [BleErrorCode.BluetoothPoweredOff]: 'bluetoothOff',
   [BleErrorCode.LocationServicesDisabled]: 'locationOff',
 };
-
-async function readIdentity(
-  manager: BleManager,
-  bleId: string,
-): Promise<TrainerIdentity> {
-  const read = async ([service, characteristic]: readonly [
-    string,
-    string,
-  ]): Promise<string> =>
-    (await manager.readCharacteristicForDevice(bleId, service, characteristic))
-      .value ?? '';
-  // Firmware often pads these strings to a fixed width.
-  const text = (base64: string): string => decode(base64).split('\0')[0].trim();
-  return {
-    serial: text(await read(CHARACTERISTICS.serial)),
-    firmware: text(await read(CHARACTERISTICS.firmware)),
-    battery: toUint8Array(await read(CHARACTERISTICS.battery))[0],
-  };
-}
 
 export function createBleLink(
   clock: Clock,
@@ -107,7 +86,7 @@ export function createBleLink(
       manager()
         .startDeviceScan(
           [TRAINER_SERVICE],
-          { allowDuplicates: true },
+          { allowDuplicates: true, scanMode: ScanMode.LowLatency },
           (error, device) => {
             if (error) refuse(error);
             else if (device) {
@@ -129,22 +108,25 @@ export function createBleLink(
       };
     },
 
-    connect(bleId, { onIdentity, onPacket, onLost }) {
+    connect(bleId, { onStep, onIdentity, onPacket, onLost }) {
       // Android throws natively on an id that is no address, as one from her iPhone is.
       if (Platform.OS === 'android' && !MAC_ADDRESS.test(bleId)) {
-        return clock.after(0, onLost);
+        return clock.after(0, () =>
+          onLost(
+            new CodedError('not-an-address', 'Another phone stored this id.'),
+          ),
+        );
       }
       let open = true;
       wantedId = bleId;
       const subscriptions: Subscription[] = [];
-      let step = 'connect';
       const lose = (error: unknown): void => {
-        if (!open) return;
-        report(
-          step,
-          error ?? new CodedError('disconnected', 'The trainer disconnected.'),
-        );
-        onLost();
+        if (open) {
+          onLost(
+            withBleCode(error) ??
+              new CodedError('disconnected', 'The trainer disconnected.'),
+          );
+        }
       };
 
       async function establish(): Promise<void> {
@@ -154,15 +136,19 @@ export function createBleLink(
         await manager().connectToDevice(bleId, { timeout: ATTEMPT_MS });
         // On Android a connection can begin after it was cancelled.
         if (wantedId !== bleId) release(bleId);
-        step = 'discover';
         if (open) {
+          onStep('discover');
           await manager().discoverAllServicesAndCharacteristicsForDevice(bleId);
         }
-        step = 'read';
-        const identity = open && (await readIdentity(manager(), bleId));
+        if (open) onStep('read');
+        const identity =
+          open &&
+          (await readIdentity(manager(), bleId, (name, error) =>
+            report(`read.${name}`, error),
+          ));
         if (open && identity) onIdentity(identity);
         if (!open) return;
-        step = 'stream';
+        onStep('stream');
         subscriptions.push(
           manager().onDeviceDisconnected(bleId, lose),
           manager().monitorCharacteristicForDevice(

@@ -6,6 +6,8 @@ import { CodedError } from '../../utils/errors';
 import type { FailureReporter } from '../system/failureReporter';
 import {
   ATTEMPT_MS,
+  type LinkStep,
+  PROMPTED_ATTEMPT_MS,
   type TrainerIdentity,
   type TrainerLink,
 } from './trainerLink';
@@ -22,6 +24,8 @@ export type ChannelEnd = 'unreachable' | 'stranger' | 'dropped';
 export interface ChannelListener {
   /** With a serial, any other trainer is turned away before its first frame. */
   serial?: string;
+  /** The system may ask her to confirm the pairing, so the attempt waits longer. */
+  mayPrompt: boolean;
   onOpen: (details: Omit<TrainerDetails, 'name'>) => void;
   /** Null stands for a damaged frame. */
   onFrame?: (frame: Frame | null) => void;
@@ -36,18 +40,23 @@ export function openChannel(
 ): Cancel {
   let identity: TrainerIdentity;
   let opened = false;
+  let step: LinkStep = 'connect';
 
-  const cancelDeadline = clock.after(ATTEMPT_MS, () => {
-    reporter.report(
-      'bluetooth.attempt',
-      new CodedError('timeout', 'No frame came in time.'),
-    );
-    end('unreachable');
-  });
+  const cancelDeadline = clock.after(
+    listener.mayPrompt ? PROMPTED_ATTEMPT_MS : ATTEMPT_MS,
+    () => {
+      reporter.report(
+        `bluetooth.${step}`,
+        new CodedError('timeout', 'No frame came in time.'),
+      );
+      end('unreachable');
+    },
+  );
   const disconnect = link.connect(bleId, {
+    onStep: next => (step = next),
     onIdentity(heard) {
       identity = heard;
-      if (listener.serial !== undefined && heard.serial !== listener.serial) {
+      if (listener.serial && heard.serial !== listener.serial) {
         end('stranger');
       }
     },
@@ -65,7 +74,10 @@ export function openChannel(
       }
       listener.onFrame?.(frame);
     },
-    onLost: () => end(opened ? 'dropped' : 'unreachable'),
+    onLost(error) {
+      reporter.report(`bluetooth.${step}`, error);
+      end(opened ? 'dropped' : 'unreachable');
+    },
   });
 
   function close(): void {

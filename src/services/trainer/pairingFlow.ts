@@ -72,6 +72,7 @@ export class PairingFlow {
       finish({ kind: 'pairFailed', trainer, message });
     this.show(pairing);
     this.cancelWork = openChannel(this.context, trainer.bleId, {
+      mayPrompt: true,
       onOpen: details =>
         this.records
           .pairDevice({ ...details, name: trainerName(trainer) })

@@ -38,6 +38,7 @@ describe.each([
     trainer = new StandInTrainer(clock);
     [link, switchOff] = build(clock, trainer);
     listener = {
+      onStep: jest.fn(),
       onIdentity: jest.fn(),
       onPacket: jest.fn(),
       onLost: jest.fn(),

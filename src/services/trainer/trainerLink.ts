@@ -6,20 +6,27 @@ import type {
 } from '../../types/trainer';
 
 export const ATTEMPT_MS = 10_000;
+/** An attempt during which the system may ask her to confirm the pairing. */
+export const PROMPTED_ATTEMPT_MS = 45_000;
 export const SCAN_MS = 20_000;
 
+/** Training needs none of these. A text that the trainer lacks is empty. */
 export interface TrainerIdentity {
   serial: string;
   firmware: string;
-  battery: number;
+  battery: number | null;
 }
 
+export type LinkStep = 'connect' | 'discover' | 'read' | 'stream';
+
 export interface LinkListener {
+  /** As each step after the first begins. */
+  onStep: (step: LinkStep) => void;
   /** Once, before any packet. */
   onIdentity: (identity: TrainerIdentity) => void;
   onPacket: (bytes: Uint8Array) => void;
   /** The connection could not be made, or the system says that it has gone. */
-  onLost: () => void;
+  onLost: (cause: unknown) => void;
 }
 
 /**

@@ -1,6 +1,6 @@
 import { air } from '../../../testing/fakeBleModule';
 import { NativeModules, Platform } from 'react-native';
-import { BleManager } from 'react-native-ble-plx';
+import { BleManager, ScanMode } from 'react-native-ble-plx';
 import { detailsOf, testPhone } from '../../../testing/testPhone';
 import { createBleLink } from './bleLink';
 import { StandInTrainer } from './standIn/standInTrainer';
@@ -99,7 +99,7 @@ test('a new trainer replaces the old one only at its first valid frame', async (
   app = await phone.openConnected();
   Object.assign(neighbour, { advertising: true, battery: 101 });
   app.trainer.pair(neighbour);
-  await clock.advance(10_000);
+  await clock.advance(45_000);
   expect(app.trainer.pairing.get().kind).toBe('pairFailed');
   expect(app.records.snapshot.get().device.serial).toBe('STAND-IN-1');
 
@@ -113,13 +113,13 @@ test('a new trainer replaces the old one only at its first valid frame', async (
   });
 });
 
-test.each(['connect', 'discovery', 'read'])(
+test.each(['connect', 'discover', 'read'])(
   'a %s that never answers fails at the deadline and is cancelled',
   async step => {
     air.hangsAt = step;
     await scanFor(1000);
     app.trainer.pair(trainer);
-    await clock.advance(9999);
+    await clock.advance(44_999);
     expect([app.trainer.pairing.get().kind, air.connections.size]).toEqual([
       'pairing',
       1,
@@ -129,6 +129,7 @@ test.each(['connect', 'discovery', 'read'])(
       'pairFailed',
       0,
     ]);
+    expect(phone.failures()).toContain(`bluetooth.${step} timeout`);
   },
 );
 
@@ -155,7 +156,7 @@ test('50 drops leave one listener and one subscription, and deliver each frame o
   expect(times.every((tMs, i) => i === 0 || tMs > times[i - 1])).toBe(true);
 });
 
-test('5 s of silence starts three attempts, a second apart', async () => {
+test('5 s of silence starts three attempts, a second apart, and then it listens', async () => {
   app = await phone.openConnected();
   const story = [];
   app.trainer.connection.subscribe(({ kind, attempt }) =>
@@ -168,6 +169,7 @@ test('5 s of silence starts three attempts, a second apart', async () => {
     [2, 6],
     [3, 7],
     ['failed', 7],
+    ['connected', 10],
   ]);
 });
 
@@ -180,11 +182,14 @@ test("a new phone finds her trainer by serial when she asks, and takes no neighb
   app.trainer.onFrame(frame => batteries.add(frame.battery));
   await app.records.pairDevice({ ...detailsOf(trainer), bleId: iPhoneId });
   await clock.advance(5000);
-  expect([app.trainer.connection.get().kind, air.scans]).toEqual(['failed', 0]);
+  expect([app.trainer.connection.get().kind, cancels.mock.calls]).toEqual([
+    'failed',
+    [],
+  ]);
 
   trainer.advertising = false;
   app.trainer.connect();
-  await clock.advance(21_000);
+  await clock.advance(46_000);
   expect(app.trainer.connection.get().kind).toBe('failed');
 
   trainer.advertising = true;
@@ -209,6 +214,23 @@ test('it lets go in the background and on Forget', async () => {
     1,
   );
   expect(await connectionsAfter(app.records.forgetDevice)).toBe(0);
+});
+
+test('a scan asks Android for its fast mode', async () => {
+  await scanFor(1000);
+  expect(air.scanOptions.scanMode).toBe(ScanMode.LowLatency);
+});
+
+test('with Location off it cannot scan, and still finds her trainer at its address', async () => {
+  air.scanErrorCode = 601;
+  trainer.switchOn(false);
+  app = await phone.openConnected();
+  await clock.advance(100_000);
+  trainer.switchOn(true);
+  await clock.advance(10_000);
+  expect([app.trainer.access.get(), app.trainer.connection.get().kind]).toEqual(
+    ['ready', 'connected'],
+  );
 });
 
 test('damaged frames are dropped and counted', async () => {

@@ -1,4 +1,5 @@
-import type { AppStatus, Stoppable } from '../../types/system';
+import type { Device } from '../../types/records';
+import type { AppStatus, Cancel, Stoppable } from '../../types/system';
 import type {
   BluetoothAccess,
   Connection,
@@ -6,12 +7,19 @@ import type {
   NearbyTrainer,
   Pairing,
 } from '../../types/trainer';
-import type { Observable, Unsubscribe } from '../../utils/observable';
+import {
+  type Observable,
+  observable,
+  type Unsubscribe,
+} from '../../utils/observable';
+import type { PhoneSettings } from '../storage/phoneSettings';
 import type { RecordService } from '../storage/recordService';
+import type { StoredValue } from '../storage/storedValue';
 import { monitorAccess } from './accessMonitor';
 import type { LinkContext } from './channel';
 import { ConnectionKeeper } from './connectionKeeper';
 import { PairingFlow } from './pairingFlow';
+import { withScanLimits } from './scanLimits';
 import type { BluetoothPermissions } from './trainerLink';
 
 export interface TrainerManager extends Stoppable {
@@ -29,6 +37,8 @@ export interface TrainerManager extends Stoppable {
   leavePairing: () => void;
   /** Tries the stored address, then looks for her serial. */
   connect: () => void;
+  /** Keeps the present trainer, even if it is forgotten or replaced meanwhile. */
+  retain: () => Cancel;
   /** Valid frames from her own trainer, across reconnections. */
   onFrame: (listener: (frame: Frame) => void) => Unsubscribe;
 }
@@ -41,24 +51,36 @@ interface Parts extends LinkContext {
 export function createTrainerManager(
   parts: Parts,
   records: RecordService,
+  phoneSettings: StoredValue<PhoneSettings>,
 ): TrainerManager {
   const { permissions, appState } = parts;
   const access = monitorAccess(parts);
-  const pairing = new PairingFlow(parts, records, access);
-  const keeper = new ConnectionKeeper(parts, records, access);
+  const context = { ...parts, link: withScanLimits(parts) };
+  const pairing = new PairingFlow(context, records, access);
+  const keeper = new ConnectionKeeper({
+    ...context,
+    records,
+    phoneSettings,
+    access,
+  });
+  const retained = observable<Device | null>(null);
 
   function shareLink(): void {
-    const usable =
-      access.state.get() === 'ready' && appState.get() !== 'background';
+    const allowed = access.state.get() === 'ready';
+    const inFront = appState.get() !== 'background';
     const free = ['idle', 'paired'].includes(pairing.state.get().kind);
-    keeper.keep(usable && free ? records.snapshot.get().device : null);
-    pairing.setBluetoothUsable(usable);
+    if (!allowed || !free) keeper.keep(null);
+    else if (inFront) {
+      keeper.keep(retained.get() ?? records.snapshot.get().device);
+    } else keeper.leaveForeground();
+    pairing.setBluetoothUsable(allowed && inFront);
   }
   const subscriptions = [
     access.state,
     appState,
     pairing.state,
     records.snapshot,
+    retained,
   ].map(input => input.subscribe(shareLink));
 
   return {
@@ -72,6 +94,10 @@ export function createTrainerManager(
     pair: trainer => pairing.pair(trainer),
     leavePairing: () => pairing.leave(),
     connect: () => keeper.connect(),
+    retain() {
+      retained.set(records.snapshot.get().device);
+      return () => retained.set(null);
+    },
     onFrame: listener =>
       keeper.frames.subscribe(frame => frame && listener(frame)),
     stop() {

@@ -3,6 +3,7 @@ import { CUE_LABELS } from '../../constants/labels';
 import { coachingFor } from '../../domain/coaching';
 import { isHerOwnPause, promptOf } from '../../domain/cues';
 import { feedbackDetail, latestFeedback } from '../../domain/repFeedback';
+import type { Connection } from '../../types/trainer';
 import type { TrainingState } from '../../types/training';
 import type { Observable, Unsubscribe } from '../../utils/observable';
 import type { PhoneSettings } from '../storage/phoneSettings';
@@ -18,6 +19,7 @@ export interface Alerts {
 /** Lets her follow a session without looking at it. */
 export function alertOnCues(
   training: Observable<TrainingState | null>,
+  connection: Observable<Connection>,
   alerts: Alerts,
   settings: Observable<PhoneSettings>,
 ): Unsubscribe {
@@ -27,7 +29,7 @@ export function alertOnCues(
   }
 
   let previous = training.get();
-  return training.subscribe(state => {
+  function onTraining(state: TrainingState | null): void {
     const before = previous;
     previous = state;
     if (!state) return;
@@ -52,5 +54,25 @@ export function alertOnCues(
       alerts.buzz(BUZZES.attention);
       tell('Paused');
     }
-  });
+  }
+
+  let wasLost = false;
+  function onConnection({ kind }: Connection): void {
+    const stage = training.get()?.stage;
+    const reason = stage?.kind === 'paused' ? stage.reason : null;
+    if (kind === 'connected' && wasLost && reason) {
+      alerts.buzz(BUZZES.attention);
+      tell('Your trainer is back');
+    }
+    // The quick reconnection after she comes back to the app is no news.
+    wasLost =
+      kind !== 'connected' &&
+      (wasLost || kind === 'failed' || reason !== 'leftApp');
+  }
+
+  const subscriptions = [
+    training.subscribe(onTraining),
+    connection.subscribe(onConnection),
+  ];
+  return () => subscriptions.forEach(unsubscribe => unsubscribe());
 }

@@ -35,6 +35,7 @@ export class LiveSession {
   private storedReps: readonly ScoredRep[] = [];
   private storedAsEnded = false;
   private shown: TrainingState | null = null;
+  private abandoned = false;
   private closed = false;
 
   constructor(parts: SessionParts, routine: Routine, deviceId: string) {
@@ -88,6 +89,11 @@ export class LiveSession {
     this.show();
   }
 
+  abandon(): void {
+    this.abandoned = true;
+    this.drive((engine, uptime) => engine.end(uptime));
+  }
+
   close(): void {
     this.closed = true;
     this.stopTicking();
@@ -112,9 +118,9 @@ export class LiveSession {
 
   private show(): void {
     const { status, routine, reps, lastHold } = this.engine;
-    const { storageError } = this;
+    const { storageError, abandoned } = this;
     const stage = status.kind === 'ended' ? this.ending : status;
-    const state = { routine, stage, reps, lastHold, storageError };
+    const state = { routine, stage, reps, lastHold, storageError, abandoned };
     if (this.closed || dequal(state, this.shown)) return;
     this.shown = state;
     this.parts.onState(state);

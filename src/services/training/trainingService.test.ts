@@ -186,6 +186,38 @@ test('during a hold the gauge marks 70% of her peak so far', async () => {
   expect([await levelAfter(1500), await levelAfter(2500)]).toEqual([7, null]);
 });
 
+test('a paused session lets the screen sleep after 2 min, and ends after 30', async () => {
+  await trainFor(30_000);
+  app.training.pause();
+  await clock.advance(119_999);
+  expect(phone.awake).toBe(true);
+  await clock.advance(1);
+  expect(phone.awake).toBe(false);
+  app.training.resume();
+  expect(phone.awake).toBe(true);
+
+  phone.host.appState.set('background');
+  await clock.advance(30 * 60_000 - 1);
+  expect(stage().kind).toBe('paused');
+  await clock.advance(1);
+  expect(app.training.state.get()).toMatchObject({
+    stage: { kind: 'saved' },
+    abandoned: true,
+  });
+});
+
+test('a test paused on Monday has ended by Thursday, though no timer ran while the phone slept', async () => {
+  app.training.start('test');
+  await clock.advance(10_000);
+  phone.host.appState.set('background');
+  const { now } = clock;
+  clock.now = () => now() + 3 * 86_400_000;
+  phone.host.appState.set('active');
+  app.training.resume();
+  await clock.advance(60_000);
+  expect(sessions()).toMatchObject([{ status: 'aborted', repsDone: 1 }]);
+});
+
 test('a session without a rep is not saved', async () => {
   await trainFor(7000);
   app.training.end();
@@ -198,6 +230,7 @@ test('a discarded session leaves nothing to recover', async () => {
   await app.training.discard();
   expect([...phone.disk.contents('steady-her').keys()]).toEqual([
     expect.stringMatching(/^devices\//),
+    'phone',
   ]);
 });
 

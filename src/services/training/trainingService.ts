@@ -3,13 +3,16 @@ import { batteryVerdict } from '../../domain/battery';
 import { NO_SIGNAL } from '../../domain/engine/liveWindow';
 import { Practice } from '../../domain/engine/practice';
 import type { Routine } from '../../types/records';
-import type { AppStatus, Cancel, Clock, Stoppable } from '../../types/system';
+import type { Stoppable } from '../../types/system';
 import type { Frame } from '../../types/trainer';
 import type { LiveSignal, TrainingState } from '../../types/training';
+import { cancelSlot } from '../../utils/cancelSlot';
 import { type Observable, observable } from '../../utils/observable';
+import type { Host } from '../host';
 import type { RecordService } from '../storage/recordService';
 import type { TrainerManager } from '../trainer/trainerManager';
 import { LiveSession } from './liveSession';
+import { watchPauses } from './pauseWatch';
 
 export interface TrainingService extends Stoppable {
   /** Null between sessions. */
@@ -33,11 +36,7 @@ export interface TrainingService extends Stoppable {
   dismiss: () => void;
 }
 
-interface Parts {
-  clock: Clock;
-  appState: Observable<AppStatus>;
-  keepAwake?: (awake: boolean) => void;
-}
+type Parts = Pick<Host, 'clock' | 'appState' | 'keepAwake'>;
 
 export function createTrainingService(
   { clock, appState, keepAwake }: Parts,
@@ -49,7 +48,7 @@ export function createTrainingService(
   let session: LiveSession | null = null;
 
   let practice: Practice | null = null;
-  let cancelSignalLoss: Cancel | null = null;
+  const [signalLoss, retained] = [cancelSlot(), cancelSlot()];
 
   function onFrame(frame: Frame): void {
     if (session) session.drive((engine, uptime) => engine.frame(frame, uptime));
@@ -59,18 +58,20 @@ export function createTrainingService(
         nowMs: clock.uptime(),
         liftDeg: practice.liftDeg(frame, clock.uptime()),
       });
-      cancelSignalLoss?.();
-      cancelSignalLoss = clock.after(GAP_MS, () => signal.set(NO_SIGNAL));
+      signalLoss.replace(clock.after(GAP_MS, () => signal.set(NO_SIGNAL)));
     }
   }
 
   function stopPractice(): void {
     practice = null;
-    cancelSignalLoss?.();
+    signalLoss.cancel();
   }
 
   const subscriptions = [
     trainer.onFrame(onFrame),
+    watchPauses({ clock, appState, keepAwake }, state, () =>
+      session?.abandon(),
+    ),
     appState.subscribe(
       now =>
         now !== 'active' &&
@@ -79,7 +80,7 @@ export function createTrainingService(
   ];
 
   function putAway(): void {
-    if (session) keepAwake?.(false);
+    retained.cancel();
     session?.close();
     session = null;
     state.set(null);
@@ -110,7 +111,7 @@ export function createTrainingService(
         device.id,
       );
       session.drive((engine, uptime) => engine.tick(uptime));
-      keepAwake?.(true);
+      retained.replace(trainer.retain());
     },
     startAnyway: () =>
       session?.drive((engine, uptime) => engine.startAnyway(uptime)),
@@ -132,9 +133,9 @@ export function createTrainingService(
       if (kind === 'saved' || kind === 'empty') putAway();
     },
     stop() {
-      subscriptions.forEach(unsubscribe => unsubscribe());
       stopPractice();
       putAway();
+      subscriptions.forEach(unsubscribe => unsubscribe());
     },
   };
 }
