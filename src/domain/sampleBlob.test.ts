@@ -1,6 +1,7 @@
 import { deflateSync, inflateSync } from 'node:zlib';
 import { randomLcg, randomNormal } from 'd3-random';
 import fc from 'fast-check';
+import zlib from 'react-zlib-js';
 import { playTrace } from '../../scripts/replay/playTrace';
 import { goodLift, traceOf } from '../../testing/traces';
 import { decodeSamples, encodeSamples } from './sampleBlob';
@@ -81,4 +82,16 @@ test('a cut, altered or later blob is refused', () => {
   expect(() => decodeSamples(Uint8Array.of(2, ...blob.subarray(1)))).toThrow(
     'format 2',
   );
+});
+
+test('a small blob that would inflate to 100 MB is refused from its first part', () => {
+  const inflate = jest.spyOn(zlib, 'inflateSync');
+  const bomb = Buffer.concat([
+    Uint8Array.of(1),
+    deflateSync(Buffer.alloc(100e6)),
+  ]);
+  expect(() => decodeSamples(bomb)).toThrow('more samples than an hour');
+  expect(inflate.mock.results.map(({ value }) => value.length < 5e6)).toEqual([
+    true,
+  ]);
 });

@@ -1,8 +1,13 @@
 declare module 'react-zlib-js' {
   const zlib: {
     deflateSync(bytes: Uint8Array, options?: { strategy: number }): Uint8Array;
-    inflateSync(bytes: Uint8Array): Uint8Array;
+    inflateSync(
+      bytes: Uint8Array,
+      options?: { finishFlush: number },
+    ): Uint8Array;
     Z_RLE: number;
+    Z_FINISH: number;
+    Z_SYNC_FLUSH: number;
   };
   export default zlib;
 }
