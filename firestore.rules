@@ -1,30 +1,47 @@
 rules_version = '2';
 
-// Whatever no rule here allows is closed, users/{uid} itself and deletedAccounts included.
+// Whatever no rule here allows is closed, users/{uid} itself included.
 service cloud.firestore {
+  match /databases/{database}/documents/deletedAccounts/{uid} {
+    allow get: if request.auth != null && request.auth.uid == uid;
+  }
+
+  // A receipt names nobody, and only the phone that chose its id knows it.
+  match /databases/{database}/documents/deletionReceipts/{receiptId} {
+    allow get: if true;
+  }
+
   match /databases/{database}/documents/users/{uid} {
     function isOwner() {
       return request.auth != null && request.auth.uid == uid;
     }
 
-    // The later edit wins. On a tie, only a delete replaces a live copy.
-    function wins(next) {
-      return resource == null
-        || next.updatedAt > resource.data.updatedAt
-        || (next.updatedAt == resource.data.updatedAt
-          && next.get('deleted', false) == true
-          && resource.data.get('deleted', false) == false);
+    // No edit was made after it arrived, whatever a wrong clock stamped on it.
+    function believed(time) {
+      return time > resource.data.syncedAt + duration.value(1, 'm') ? resource.data.syncedAt : time;
     }
 
-    function mayWrite(next, fields) {
+    function withCommon(fields) {
+      return fields.concat(['id', 'userId', 'schema', 'updatedAt', 'syncedAt']);
+    }
+
+    // The later edit wins. A field that the server added can be neither changed nor removed.
+    function mayEdit(next, fields) {
+      return mayWrite(next)
+        && (resource == null
+          ? next.keys().hasOnly(withCommon(fields))
+          : resource.data.schema == 1
+            && next.updatedAt > believed(resource.data.updatedAt)
+            && next.diff(resource.data).affectedKeys().hasOnly(withCommon(fields)));
+    }
+
+    function mayWrite(next) {
       return isOwner()
-        && next.keys().hasOnly(fields.concat(['id', 'userId', 'schema', 'updatedAt', 'syncedAt']))
         && isText(next.id, 128)
         && next.userId == uid
         && next.schema == 1
         && next.updatedAt is timestamp
         && next.syncedAt == request.time
-        && wins(next)
         // Her other phone's token outlives the account by up to an hour.
         && !exists(/databases/$(database)/documents/deletedAccounts/$(uid));
     }
@@ -48,8 +65,28 @@ service cloud.firestore {
         && timestamp.date(int(value[0:4]), int(value[5:7]), int(value[8:10])).month() == int(value[5:7]);
     }
 
+    // Each setting goes to its own later edit. Without a stamp, updatedAt stands for it.
+    function isLatest(p, setting, stamp) {
+      return p.get(stamp, p.updatedAt) is timestamp
+        && (resource == null || follows(
+          p.get(stamp, p.updatedAt),
+          believed(resource.data.get(stamp, resource.data.updatedAt)),
+          p[setting] == resource.data[setting]
+        ));
+    }
+
+    function follows(time, earlier, unchanged) {
+      return time > earlier || (time == earlier && unchanged);
+    }
+
     function isProfile(p) {
-      return mayWrite(p, ['nickname', 'reminderTime', 'discreetNotifications', 'createdAt'])
+      return mayEdit(p, [
+          'nickname', 'reminderTime', 'discreetNotifications', 'createdAt',
+          'nicknameEditedAt', 'reminderEditedAt', 'discreetEditedAt'
+        ])
+        && isLatest(p, 'nickname', 'nicknameEditedAt')
+        && isLatest(p, 'reminderTime', 'reminderEditedAt')
+        && isLatest(p, 'discreetNotifications', 'discreetEditedAt')
         && (p.nickname == null || isText(p.nickname, 40))
         && (p.reminderTime == null || p.reminderTime.matches('([01][0-9]|2[0-3]):[0-5][0-9]'))
         && p.discreetNotifications is bool
@@ -57,14 +94,15 @@ service cloud.firestore {
     }
 
     function isDevice(d) {
-      return mayWrite(d, ['bleId', 'name', 'serial', 'firmware', 'lastBattery', 'pairedAt', 'state'])
+      return mayEdit(d, ['bleId', 'name', 'serial', 'firmware', 'lastBattery', 'pairedAt', 'state'])
         && isText(d.bleId, 512)
         && isText(d.name, 512)
         && isText(d.serial, 512)
         && isText(d.firmware, 512)
         && isCount(d.lastBattery, 100)
         && d.pairedAt is timestamp
-        && d.state in ['paired', 'forgotten'];
+        && d.state in ['paired', 'forgotten']
+        && (resource == null || resource.data.state == 'paired' || d.state == 'forgotten');
     }
 
     function isRep(r) {
@@ -94,7 +132,7 @@ service cloud.firestore {
     }
 
     function isSession(s) {
-      return mayWrite(s, [
+      return mayEdit(s, [
           'deviceId', 'type', 'routine', 'startedAt', 'localDate', 'durationSec', 'repsPlanned', 'repsDone',
           'avgPeakDeg', 'maxPeakDeg', 'bestHoldSec', 'correctPct', 'notes', 'status', 'syncState', 'deleted',
           'reps', 'samples'
@@ -116,7 +154,9 @@ service cloud.firestore {
         && s.syncState == 'synced'
         && s.deleted == false
         && s.samples is bytes
-        && areReps(s.reps);
+        && areReps(s.reps)
+        // A delete is final, and a phone with a damaged blob cannot replace a sound one.
+        && (resource == null || (resource.data.deleted == false && s.samples == resource.data.samples));
     }
 
     match /profile/{id} {
@@ -133,7 +173,7 @@ service cloud.firestore {
       allow read: if isOwner();
       allow create, update: if request.resource.data.id == id
         && (request.resource.data.deleted == true
-          ? mayWrite(request.resource.data, ['deleted'])
+          ? mayWrite(request.resource.data) && request.resource.data.keys().hasOnly(withCommon(['deleted']))
           : isSession(request.resource.data));
     }
   }

@@ -46,7 +46,10 @@ test('from signing up to deleting the account', async ({ she, browser }) => {
   await elsewhere.taps('Done', 'Back');
   await elsewhere.opens('Settings');
   await elsewhere.taps('Delete account', 'Delete everything');
-  await elsewhere.sees('Create account');
+  await elsewhere.sees('Create account', 'have been deleted');
+  await she.opens('Settings');
+  await she.taps('Sync now');
+  await she.sees('removed from this phone too');
   for (const collection of ['profile', 'devices', 'sessions']) {
     expect(await serverDocuments(uid, collection)).toEqual([]);
   }
@@ -76,7 +79,7 @@ test('a new phone never mistakes an unreachable account for an empty one', async
   blocked = '"sessions"';
   await elsewhere.taps('Retry');
   await elsewhere.sees(
-    'Restoring your sessions: 0 so far. Waiting for a connection.',
+    'Restoring your sessions: 0 so far. The server could not be reached.',
   );
   await expect(elsewhere.text('No sessions yet')).toHaveCount(0);
   blocked = 'nothing';
@@ -134,7 +137,7 @@ test('History groups by week and filters', async ({ she }) => {
   await she.joins();
   await she.loadsSampleHistory();
   await she.opens('History');
-  await she.sees('This week', 'Week of 28 Dec 2026', 'Quick training');
+  await she.sees('This week', 'Week of 30 Dec 2024', 'Quick training');
   await she.chooses('Test');
   await expect(she.button(/^Self-Test .*3 of 3/)).toHaveCount(12);
   await expect(she.button(/training/)).toHaveCount(0);

@@ -6,8 +6,8 @@ import {
   uidOf,
 } from '../testing/emulatorAdmin';
 
-/** A Wednesday morning. */
-export const FIRST_DAY = new Date(2027, 0, 6, 9);
+/** A Wednesday morning, long past: the app lets no session stay in the server's future. */
+export const FIRST_DAY = new Date(2025, 0, 8, 9);
 const ROUTINE_SECONDS = { 'Start Training': 154, 'Self-Test': 43 };
 
 /** Uses the app as she would, and the panel as the world around her. */

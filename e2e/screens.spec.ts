@@ -107,7 +107,12 @@ test('the tabs are accessible on a small phone', async ({ she, page }) => {
   await inspect(she, 'share', 'probe’s tilt');
   await she.taps('Done', 'Back');
   await she.opens('Home');
-  await inspect(she, 'home', 'Last session');
+  await inspect(
+    she,
+    'home',
+    'Last session',
+    /\d+ sessions are only on this phone/,
+  );
   await she.opens('Settings');
   await she.sets('Deny notifications', true);
   await she.app.getByRole('switch', { name: 'Daily reminder' }).click();
@@ -120,7 +125,11 @@ test('the tabs are accessible on a small phone', async ({ she, page }) => {
   await she.taps('Delete account', 'Delete everything');
   await inspect(she, 'delete-account', 'nothing was removed');
   await she.taps('Cancel', 'Sign out');
-  await inspect(she, 'sign-out', /\d+ sessions will not be synced/);
+  await inspect(
+    she,
+    'sign-out',
+    /\d+ sessions are only on this phone.*until you sign in/,
+  );
   await she.taps('Cancel', 'Forget device', 'Forget trainer');
   await she.sees('No trainer is paired');
   await she.taps('Sign out', 'Yes, sign out');

@@ -1,5 +1,6 @@
 import { deleteApp } from 'firebase/app';
 import { inMemoryPersistence } from 'firebase/auth';
+import { deletionServer } from '../src/services/account/deletionServer';
 import { createAppServices } from '../src/services/appServices';
 import { connectBackend } from '../src/services/backend/backend';
 import { firestoreRemote } from '../src/services/sync/remote';
@@ -17,14 +18,18 @@ export const until = (source, holds) =>
     check(source.get());
   });
 
+export const isWrite = verb =>
+  ['put', 'update', 'deleteAccount'].includes(verb);
+
 /** What can become of a request. */
 export const networks = {
   good: send => send(),
   down: () => Promise.reject(new Error('No network.')),
-  losingAnswers: send => send().then(networks.down),
+  losingAnswers: (send, verb) =>
+    isWrite(verb) ? send().then(networks.down) : send(),
 };
 
-/** The app's services on the emulators. Time is simulated; the requests are real. */
+/** The app's services on the emulators. Timers are simulated; the requests and the date are real. */
 export function cloudPhone() {
   const backend = connectBackend(
     settings,
@@ -34,19 +39,29 @@ export function cloudPhone() {
   const phone = Object.assign(testPhone(), {
     network: networks.good,
     clockErrorMs: 0,
+    trueNow: Date.now,
   });
   const { clock } = phone;
-  phone.host.clock = { ...clock, now: () => clock.now() + phone.clockErrorMs };
+  phone.host.clock = {
+    ...clock,
+    now: () => phone.trueNow() + phone.clockErrorMs,
+  };
 
-  const remoteFor = (_, uid) =>
+  const overNetwork = server =>
     Object.fromEntries(
-      Object.entries(firestoreRemote(backend, uid)).map(([verb, request]) => [
+      Object.entries(server).map(([verb, request]) => [
         verb,
-        (...args) => phone.network(() => request(...args), verb),
+        (...args) => phone.network(() => request(...args), verb, ...args),
       ]),
     );
+  const remoteFor = (_, uid) => overNetwork(firestoreRemote(backend, uid));
   const launch = () =>
-    (phone.app = createAppServices(phone.host, backend, remoteFor));
+    (phone.app = createAppServices(
+      phone.host,
+      backend,
+      remoteFor,
+      overNetwork(deletionServer(backend)),
+    ));
   const opened = async () => {
     const { records, sync } = await until(phone.app.user, Boolean);
     Object.assign(phone, { records, sync });
@@ -62,6 +77,21 @@ export function cloudPhone() {
       phone.sync.syncNow();
       return phone.rested();
     },
+    /** The next write hangs. Resolves with a function that lets it land. */
+    holdNextWrite: () =>
+      new Promise(held => {
+        phone.network = (send, verb) => {
+          if (!isWrite(verb)) return send();
+          phone.network = networks.good;
+          return new Promise(answer =>
+            held(() => {
+              const reply = send();
+              answer(reply);
+              return reply;
+            }),
+          );
+        };
+      }),
     async enter(how, email) {
       await phone.app.account[how](email, PASSWORD);
       await opened();

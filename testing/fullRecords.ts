@@ -12,6 +12,9 @@ export const fullRecords = {
     reminderTime: '08:30',
     discreetNotifications: false,
     createdAt: AT,
+    nicknameEditedAt: AT,
+    reminderEditedAt: 0,
+    discreetEditedAt: AT - 1,
   },
   'devices/x': {
     ...owned,

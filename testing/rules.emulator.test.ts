@@ -68,6 +68,11 @@ const [rep] = session.reps;
 let environment, her, stranger, nobody;
 const write = (path, data, client = her) => setDoc(doc(client, path), data);
 
+const asServer = (path, data) =>
+  environment.withSecurityRulesDisabled(server =>
+    write(path, data, server.firestore()),
+  );
+
 async function expectOnlySecond(refused, allowed) {
   await assertFails(refused());
   await assertSucceeds(allowed());
@@ -145,11 +150,35 @@ describe.each(Object.entries(valid))('%s', (path, data) => {
     );
   });
 
+  test('takes a true time after one from the future', async () => {
+    await write(path, { ...data, updatedAt: at(Date.now() + 86_400_000) });
+    await expectOnlySecond(
+      () => write(path, data),
+      () => write(path, { ...data, updatedAt: at(Date.now() + 1000) }),
+    );
+  });
+
+  test('keeps a field that the server added', async () => {
+    await asServer(path, { ...data, plan: 'free' });
+    const later = { ...data, updatedAt: at(1001) };
+    await assertFails(write(path, later));
+    await expectOnlySecond(
+      () => write(path, { ...later, plan: 'paid' }),
+      () => write(path, { ...later, plan: 'free' }),
+    );
+    await assertFails(
+      write(path, {
+        ...later,
+        updatedAt: at(1002),
+        plan: 'free',
+        role: 'admin',
+      }),
+    );
+  });
+
   test('takes no write once the account is deleted', async () => {
     await assertSucceeds(write(path, data));
-    await environment.withSecurityRulesDisabled(server =>
-      write('deletedAccounts/her', {}, server.firestore()),
-    );
+    await asServer('deletedAccounts/her', {});
     await assertFails(deleteDoc(doc(her, 'deletedAccounts/her')));
     await assertFails(write(path, { ...data, updatedAt: at(1001) }));
   });
@@ -199,17 +228,63 @@ test.each([
   ),
 );
 
-test('a session is marked as deleted, never removed, and on a tie it stays deleted', async () => {
+test('a session is marked as deleted, never removed, and that is final whatever the times', async () => {
   await write(SESSION, session);
   await expectOnlySecond(
     () => deleteDoc(doc(her, SESSION)),
-    () => write(SESSION, deleted),
+    () => write(SESSION, { ...deleted, updatedAt: at(1) }),
   );
   await expectOnlySecond(
-    () => write(SESSION, session),
     () => write(SESSION, { ...session, updatedAt: at(1001) }),
+    () => write(SESSION, deleted),
   );
 });
+
+test.each([
+  [DEVICE, { state: 'forgotten' }],
+  [SESSION, { samples: Bytes.fromBase64String('Ag==') }],
+])('%s keeps %j once it has it', async (path, fields) => {
+  await write(path, { ...valid[path], ...fields });
+  const later = { ...valid[path], updatedAt: at(1001) };
+  await expectOnlySecond(
+    () => write(path, later),
+    () => write(path, { ...later, ...fields }),
+  );
+});
+
+test.each([
+  ['nicknameEditedAt', { nickname: 'Zoë' }],
+  ['reminderEditedAt', { reminderTime: '08:00' }],
+  ['discreetEditedAt', { discreetNotifications: false }],
+])('%s guards its own setting', async (stamp, change) => {
+  await assertFails(write(PROFILE, { ...profile, [stamp]: 500 }));
+  await write(PROFILE, { ...profile, [stamp]: at(500) });
+  const later = { ...profile, updatedAt: at(2000) };
+  await assertFails(write(PROFILE, { ...later, [stamp]: at(499) }));
+  await expectOnlySecond(
+    () => write(PROFILE, { ...later, ...change, [stamp]: at(500) }),
+    () => write(PROFILE, { ...later, ...change, [stamp]: at(501) }),
+  );
+  // As 0.1.0 writes it, with no stamps.
+  await assertSucceeds(write(PROFILE, { ...profile, updatedAt: at(2001) }));
+});
+
+test('only she can read her deletion marker', async () => {
+  await asServer('deletedAccounts/her', {});
+  const read = client => getDoc(doc(client, 'deletedAccounts/her'));
+  await assertFails(read(nobody));
+  await assertFails(getDocs(collection(her, 'deletedAccounts')));
+  await expectOnlySecond(
+    () => read(stranger),
+    () => read(her),
+  );
+});
+
+test('a deletion receipt can be read by its id alone, and never listed', () =>
+  expectOnlySecond(
+    () => getDocs(collection(her, 'deletionReceipts')),
+    () => getDoc(doc(nobody, 'deletionReceipts/secret')),
+  ));
 
 test("a Standard session's update stays within the rules' limit on expressions", async () => {
   const longest = { ...session, reps: Array(20).fill(rep) };
@@ -238,6 +313,7 @@ test.each([
   'users/her/roles/main',
   'deletedAccounts/her',
   'plans/her',
+  'deletionReceipts/secret',
 ])('only the server writes %s', path =>
   expectOnlySecond(
     () => write(path, profile),

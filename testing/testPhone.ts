@@ -14,14 +14,17 @@ export const offlineRemote = {
   update: offline,
   get: offline,
   page: offline,
+  isAccountDeleted: offline,
+  serverTime: offline,
 };
 
 const twoReps = sessionOf(traceOf([goodLift, goodLift]));
-export const someSamples = encodeSamples([{ tMs: 0, angleTenths: 300 }]);
+export const someCurve = [{ tMs: 0, angleTenths: 300 }];
+export const someSamples = encodeSamples(someCurve);
 export const aSession = (id, fields = {}) => ({
   ...twoReps,
   id,
-  startedAt: Date.UTC(2027, 0, 4),
+  startedAt: Date.UTC(2025, 0, 6),
   ...fields,
 });
 

@@ -3,7 +3,11 @@ import { type FirebaseAuthError, getAuth } from 'firebase-admin/auth';
 import { getFirestore, Timestamp } from 'firebase-admin/firestore';
 import { HttpsError, onCall } from 'firebase-functions/https';
 
-const MARKER_LIFE_MS = 24 * 60 * 60 * 1000;
+const MARKER_DAYS = 1;
+const RECEIPT_DAYS = 90;
+
+const expiryIn = (days: number): Timestamp =>
+  Timestamp.fromMillis(Date.now() + days * 24 * 60 * 60 * 1000);
 
 initializeApp();
 
@@ -19,16 +23,47 @@ export const deleteAccount = onCall(
       );
     }
 
+    const { expectedUid = uid, receiptId = null } = request.data ?? {};
+    // A request that was held up must not delete whoever has signed in since.
+    if (expectedUid !== uid) {
+      throw new HttpsError(
+        'permission-denied',
+        'That is not the account that is signed in.',
+      );
+    }
+    if (receiptId !== null && !/^[\w-]{32,64}$/.test(receiptId)) {
+      throw new HttpsError(
+        'invalid-argument',
+        'receiptId must be 32 to 64 letters, digits or dashes.',
+      );
+    }
+
     const firestore = getFirestore();
+    const record = (finished: boolean): Promise<unknown> => {
+      // An unfinished marker stays, so that her next sign-in finishes the work.
+      const batch = firestore
+        .batch()
+        .set(
+          firestore.doc(`deletedAccounts/${uid}`),
+          finished ? { expiresAt: expiryIn(MARKER_DAYS) } : {},
+        );
+      if (receiptId) {
+        batch.set(firestore.doc(`deletionReceipts/${receiptId}`), {
+          finished,
+          expiresAt: expiryIn(RECEIPT_DAYS),
+        });
+      }
+      return batch.commit();
+    };
+
     // First, so that the rules stop her other phone from writing anything back.
-    await firestore
-      .doc(`deletedAccounts/${uid}`)
-      .set({ expiresAt: Timestamp.fromMillis(Date.now() + MARKER_LIFE_MS) });
+    await record(false);
     await firestore.recursiveDelete(firestore.doc(`users/${uid}`));
     await getAuth()
       .deleteUser(uid)
       .catch((error: FirebaseAuthError) => {
         if (error.code !== 'auth/user-not-found') throw error;
       });
+    await record(true);
   },
 );

@@ -1,8 +1,9 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { Button } from './Button';
 import { StatusMessage } from './StatusMessage';
 import { Sheet } from './Sheet';
-import { AsyncButton } from './AsyncButton';
+import { Notice } from './Notice';
+import { useAsyncAction } from './useAsyncAction';
 
 interface Props {
   question: string;
@@ -11,6 +12,10 @@ interface Props {
   onConfirm: () => Promise<unknown>;
   /** After Cancel, and after `onConfirm` has succeeded. */
   onClose: () => void;
+  /** Replaces the question while slow work is under way. */
+  busyTitle?: string;
+  /** Choices that go with the question. */
+  children?: ReactNode;
 }
 
 export function Confirmation({
@@ -19,23 +24,43 @@ export function Confirmation({
   confirmLabel,
   onConfirm,
   onClose,
+  busyTitle,
+  children,
 }: Props): ReactNode {
+  const { busy, error, run } = useAsyncAction();
+  if (busy && busyTitle) {
+    return <StatusMessage icon="spinner" title={busyTitle} />;
+  }
   return (
     <StatusMessage icon="alert-triangle" title={question} message={consequence}>
-      <AsyncButton
+      {children}
+      <Notice message={error} />
+      <Button
         variant="danger"
         label={confirmLabel}
-        onPress={() => onConfirm().then(onClose)}
+        busy={busy}
+        onPress={() => run(() => onConfirm().then(onClose))}
       />
-      <Button variant="secondary" label="Cancel" onPress={onClose} />
+      <Button
+        variant="secondary"
+        label="Cancel"
+        disabled={busy}
+        onPress={onClose}
+      />
     </StatusMessage>
   );
 }
 
-export function ConfirmSheet(props: Props): ReactNode {
+/** Work that has begun cannot be called back, so Android's back button does not close it either. */
+export function ConfirmSheet({ onConfirm, ...props }: Props): ReactNode {
+  const [begun, setBegun] = useState(false);
+  function confirm(): Promise<unknown> {
+    setBegun(true);
+    return onConfirm().finally(() => setBegun(false));
+  }
   return (
-    <Sheet label={props.question} onClose={props.onClose}>
-      <Confirmation {...props} />
+    <Sheet label={props.question} onClose={begun ? undefined : props.onClose}>
+      <Confirmation {...props} onConfirm={confirm} />
     </Sheet>
   );
 }

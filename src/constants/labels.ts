@@ -1,6 +1,7 @@
 import type { Routine } from '../types/records';
+import type { SyncProblem } from '../types/sync';
 import type { Cue } from '../types/training';
-import { formatDegrees, formatSeconds } from '../utils/format';
+import { formatDegrees, formatSeconds, pluralize } from '../utils/format';
 import { CORRECT_HOLD_PCT, MAX_PAUSE_MS, TARGET_DEG } from './limits';
 import { ROUTINES } from './routines';
 
@@ -31,3 +32,13 @@ export const ABANDONED_MESSAGE = `This session ended after ${MAX_PAUSE_MS / 60_0
 
 export const PAIRING_PROMPT_HINT =
   'Your phone may ask you to confirm. Tap Pair there. Steady waits 45 seconds for that.';
+
+export const SYNC_PROBLEM_MESSAGES: Record<SyncProblem, string> = {
+  network: 'The server could not be reached. Check your connection.',
+  storage: 'This phone could not store any more. Free some space on it.',
+  refused: 'The server refused a request. Updating Steady may help.',
+};
+
+export function phoneOnlyLabel(count: number): string {
+  return `${pluralize(count, 'session')} ${count === 1 ? 'is' : 'are'} only on this phone`;
+}

@@ -7,6 +7,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useAppSelector } from '../hooks/useStore';
+import { DeletingScreen } from '../screens/auth/DeletingScreen';
 import { LandingScreen } from '../screens/auth/LandingScreen';
 import { OpeningScreen } from '../screens/auth/OpeningScreen';
 import { SignInScreen } from '../screens/auth/SignInScreen';
@@ -31,6 +32,7 @@ const THEME: Theme = {
 
 const SCREENS: Record<Exclude<Flow, 'loading'>, ReactNode> = {
   opening: <Stack.Screen name="Opening" component={OpeningScreen} />,
+  deleting: <Stack.Screen name="Deleting" component={DeletingScreen} />,
   signIn: (
     <>
       <Stack.Screen name="Landing" component={LandingScreen} />

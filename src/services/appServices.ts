@@ -9,12 +9,21 @@ import {
   type AccountService,
   createAccountService,
 } from './account/accountService';
+import { deletionServer } from './account/deletionServer';
+import {
+  createDeletionService,
+  type DeletionService,
+} from './account/deletionService';
 import type { Backend } from './backend/backend';
 import type { Host } from './host';
 import { firestoreRemote } from './sync/remote';
 import type { FailureReporter } from './system/failureReporter';
 import { watchToday } from './system/today';
-import { openUserServices, type UserServices } from './userServices';
+import {
+  openUserDatabase,
+  openUserServices,
+  type UserServices,
+} from './userServices';
 
 export interface AppServices extends Stoppable {
   today: Observable<string>;
@@ -22,12 +31,12 @@ export interface AppServices extends Stoppable {
   /** Her lift, frame by frame. */
   liveSignal: Observable<LiveSignal>;
   account: AccountService;
+  deletion: DeletionService;
   user: Observable<UserServices | null>;
   /** Why her storage would not open. */
   openError: Observable<string | null>;
   retryOpen: () => Promise<void>;
-  signOut: () => Promise<void>;
-  deleteAccount: () => Promise<void>;
+  signOut: (options?: { removeData: boolean }) => Promise<void>;
 }
 
 /** Opens and closes a user's services as the account changes. */
@@ -35,6 +44,7 @@ export function createAppServices(
   host: Host,
   backend: Backend,
   remoteFor = firestoreRemote,
+  server = deletionServer(backend),
 ): AppServices {
   const account = createAccountService(backend, host);
   const user = observable<UserServices | null>(null);
@@ -44,16 +54,45 @@ export function createAppServices(
   const inTurn = serialQueue();
   let openUid: string | null = null;
 
-  async function switchUser(): Promise<void> {
-    const inSession = Boolean(user.get()?.training.state.get());
-    const uid = activeUid(account.state.get(), inSession);
-    if (uid === openUid) return;
-    user.get()?.stop();
+  const isInSession = (): boolean => Boolean(user.get()?.training.state.get());
+  const deletion = createDeletionService(host, {
+    server,
+    account,
+    isInSession,
+    eraseLocal,
+  });
+
+  async function closeUser(): Promise<void> {
+    const closing = user.get();
+    closing?.stop();
     user.set(null);
     openUid = null;
+    await closing?.reminders
+      .cancelAll()
+      .catch(error => host.reporter.report('reminders.cancel', error));
+  }
+
+  function eraseLocal(uid: string): Promise<void> {
+    return inTurn(async () => {
+      if (uid !== openUid) return openUserDatabase(host, uid).clear();
+      await user.get()?.erase();
+      await closeUser();
+    });
+  }
+
+  async function switchUser(): Promise<void> {
+    const uid = activeUid(account.state.get(), isInSession());
+    if (uid !== null && uid === openUid) return;
+    await closeUser();
     openError.set(null);
-    if (!uid) return;
-    const opened = await openUserServices(host, uid, remoteFor(backend, uid));
+    // Reminders may be left from a launch that was killed, or whose storage would not open.
+    if (!uid) return host.notifier.cancelAll();
+    const opened = await openUserServices(
+      host,
+      uid,
+      remoteFor(backend, uid),
+      () => deletion.noticeMarker(uid),
+    );
     opened.training.signal.subscribe(liveSignal.set);
     opened.training.state.subscribe(session => {
       if (session === null) followAccount();
@@ -76,23 +115,21 @@ export function createAppServices(
     account,
     user,
     openError,
-    retryOpen: followAccount,
-    async signOut() {
-      await user.get()?.reminders.cancelAll();
+    deletion,
+    retryOpen: () => account.retry().then(followAccount),
+    async signOut(options) {
+      const current = account.state.get();
+      if (options?.removeData && current.kind === 'signedIn') {
+        await eraseLocal(current.uid);
+      }
       await account.signOut();
-    },
-    deleteAccount() {
-      // Held from now: the token may be found to be gone before the server answers.
-      const hers = user.get();
-      return account.deleteAccount(async () => {
-        await hers?.erase();
-        await hers?.reminders.cancelAll();
-      });
+      await followAccount();
     },
     stop() {
       unsubscribe();
       today.stop();
       account.stop();
+      deletion.stop();
       user.get()?.stop();
     },
   };

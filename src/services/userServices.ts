@@ -1,6 +1,7 @@
-import { promptOf } from '../domain/cues';
-import type { Session } from '../types/records';
-import type { Stoppable } from '../types/system';
+import { correctedNow } from '../domain/records/serverClock';
+import { isUnderWay, promptOf } from '../domain/trainingState';
+import type { KeyValueStorage, Stoppable } from '../types/system';
+import { type Observable, observable } from '../utils/observable';
 import type { Host } from './host';
 import {
   createReminderService,
@@ -13,6 +14,7 @@ import {
   type RecordService,
 } from './storage/recordService';
 import { RecordTable } from './storage/recordTable';
+import { recoverRecordings, type Recovery } from './storage/recovery';
 import type { StoredValue } from './storage/storedValue';
 import { upgradeStorage } from './storage/upgrade';
 import { UPGRADE_STEPS } from './storage/upgradeSteps';
@@ -38,32 +40,48 @@ export interface UserServices extends Stoppable {
   trainer: TrainerManager;
   training: TrainingService;
   reminders: ReminderService;
-  /** Sessions that were running when the app was last killed. */
-  recovered: readonly Session[];
+  recovery: Observable<Recovery>;
   erase: () => Promise<void>;
+}
+
+export function openUserDatabase(host: Host, uid: string): KeyValueStorage {
+  return openDatabase(host, `steady-${uid}`);
 }
 
 export async function openUserServices(
   host: Host,
   uid: string,
   remote: Remote,
+  onAccountDeleted: () => void,
 ): Promise<UserServices> {
-  const storage = openDatabase(host, `steady-${uid}`);
-  await upgradeStorage(storage, UPGRADE_STEPS);
+  const storage = openUserDatabase(host, uid);
+  await upgradeStorage(storage, UPGRADE_STEPS, host.reporter);
   const table = await RecordTable.open(storage);
-  const records = createRecordService(table, uid, host);
-  const [journal, phoneSettings, recovered] = await Promise.all([
+  const [journal, phoneSettings] = await Promise.all([
     openJournal(table),
     openPhoneSettings(table),
-    records.recoverRecordings(),
   ]);
+  const stampNow = (): number =>
+    correctedNow(host.clock.now(), journal.get().clock);
+  const records = createRecordService(table, uid, stampNow, host.reporter);
+  const recovery = await recoverRecordings(host, records);
 
-  const sync = createSyncService({ ...host, table, records, journal, remote });
+  const isTraining = observable(false);
+  const sync = createSyncService({
+    ...host,
+    table,
+    records,
+    journal,
+    remote,
+    isTraining,
+    onAccountDeleted,
+  });
   const trainer = createTrainerManager(host, records, phoneSettings);
   const training = createTrainingService(host, records, trainer);
   const reminders = createReminderService(host, records);
   const subscriptions = [
     alertOnCues(training.state, trainer.connection, host.alerts, phoneSettings),
+    training.state.subscribe(state => isTraining.set(isUnderWay(state))),
     training.state.subscribe(state => host.onPrompt?.(promptOf(state))),
   ];
 
@@ -75,10 +93,12 @@ export async function openUserServices(
     trainer,
     training,
     reminders,
-    recovered,
+    recovery,
     erase: () => table.erase(),
     stop() {
-      [sync, training, trainer, reminders].forEach(service => service.stop());
+      [sync, training, trainer, reminders, recovery].forEach(service =>
+        service.stop(),
+      );
       subscriptions.forEach(unsubscribe => unsubscribe());
     },
   };

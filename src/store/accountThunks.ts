@@ -9,11 +9,21 @@ export const submitCredentials =
   (_dispatch, _getState, services) =>
     services.account[task](tidyEmail(email), password);
 
-export const signOut = (): Pending => (_dispatch, _getState, services) =>
-  services.signOut();
+export const signOut =
+  (options?: { removeData: boolean }): Pending =>
+  (_dispatch, _getState, services) =>
+    services.signOut(options);
 
 export const deleteAccount = (): Pending => (_dispatch, _getState, services) =>
-  services.deleteAccount();
+  services.deletion.request();
+
+export const recheckDeletion =
+  (): Pending => (_dispatch, _getState, services) =>
+    services.deletion.recheck();
+
+export const acknowledgeDeletion =
+  (): AppThunk<void> => (_dispatch, _getState, services) =>
+    services.deletion.acknowledge();
 
 export const retryOpen = (): Pending => (_dispatch, _getState, services) =>
   services.retryOpen();

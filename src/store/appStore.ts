@@ -51,9 +51,7 @@ export function createAppStore(services: AppServices): Store<RootState> {
     following.splice(0).forEach(unsubscribe => unsubscribe());
     store.dispatch(userClosed());
     if (!user) return;
-    store.dispatch(mirrors.recovered.changed(user.recovered));
     following = [
-      follow(user.records.snapshot, mirrors.records),
       follow(user.phoneSettings, mirrors.phoneSettings),
       follow(user.sync.status, mirrors.sync),
       follow(user.trainer.access, mirrors.access),
@@ -61,12 +59,16 @@ export function createAppStore(services: AppServices): Store<RootState> {
       follow(user.trainer.pairing, mirrors.pairing),
       follow(user.training.state, mirrors.training),
       follow(user.reminders.status, mirrors.reminders),
+      follow(user.recovery, mirrors.recovery),
+      // Last, because her screens open as soon as her records are there.
+      follow(user.records.snapshot, mirrors.records),
     ];
   }
 
   follow(services.today, mirrors.today);
   follow(services.reporter.failures, mirrors.failures);
   follow(services.account.state, mirrors.account);
+  follow(services.deletion.state, mirrors.deletion);
   follow(services.openError, mirrors.openError);
   followUser(services.user.get());
   services.user.subscribe(followUser);

@@ -2,6 +2,7 @@ import { createSelector } from '@reduxjs/toolkit';
 import { activeUid } from '../domain/activeUser';
 import { batteryVerdict } from '../domain/battery';
 import { usualLiftDeg } from '../domain/charts/liftRange';
+import { daysBetween } from '../domain/progress/calendar';
 import { countThisWeek } from '../domain/progress/periods';
 import { testResults, daysUntilTest } from '../domain/progress/selfTests';
 import type { Device, Profile, Routine, Session } from '../types/records';
@@ -32,12 +33,20 @@ export const selectUsualRoutine = (state: RootState): Routine =>
   selectSessions(state).find(session => session.type === 'training')?.routine ??
   'quick';
 
-export const selectIsUnreachable = ({ sync }: RootState): boolean =>
-  sync.activity === 'retrying' || sync.activity === 'failed';
-
 /** The server may hold sessions that this phone has not seen yet. */
 export const selectIsRestoring = ({ account, sync }: RootState): boolean =>
-  account.kind === 'signedIn' && !account.isNew && sync.lastSyncedAt === null;
+  account.kind === 'signedIn' && !account.isNew && !sync.restored;
+
+const STRANDED_DAYS = 3;
+
+/** A session has been on this phone alone for days. */
+export function selectHasStrandedSessions({
+  records,
+  today,
+}: RootState): boolean {
+  const since = records?.phoneOnlySince;
+  return since ? daysBetween(since, today) >= STRANDED_DAYS : false;
+}
 
 export const selectUsualLift = createSelector(selectSessions, usualLiftDeg);
 export const selectTests = createSelector(selectSessions, testResults);
@@ -53,7 +62,13 @@ export const selectDaysUntilTest = createSelector(
 );
 
 export type Flow =
-  'loading' | 'signIn' | 'opening' | 'setup' | 'firstPairing' | 'main';
+  | 'loading'
+  | 'deleting'
+  | 'signIn'
+  | 'opening'
+  | 'setup'
+  | 'firstPairing'
+  | 'main';
 
 export function selectFlow({
   account,
@@ -62,11 +77,20 @@ export function selectFlow({
   training,
   firstPairing,
   openError,
+  deletion,
 }: RootState): Flow {
   if (account.kind === 'starting') return 'loading';
+  if (account.kind === 'unreadable') return 'opening';
   if (activeUid(account, training !== null) === null) return 'signIn';
+  if (deletion === 'begun' || (deletion === 'sending' && !records)) {
+    return 'deleting';
+  }
   if (!records) return openError === null ? 'loading' : 'opening';
   if (records.profile) return firstPairing ? 'firstPairing' : 'main';
+  // A profile that cannot be read is no reason to set up again, nor to keep her from training.
+  if (records.profileDamaged || sync.serverProfile === 'unreadable') {
+    return 'main';
+  }
   const isNew = account.kind === 'signedIn' && account.isNew;
-  return isNew || sync.profileChecked ? 'setup' : 'opening';
+  return isNew || sync.serverProfile === 'checked' ? 'setup' : 'opening';
 }

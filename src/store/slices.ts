@@ -7,9 +7,9 @@ import {
 } from '@reduxjs/toolkit';
 import { DEFAULT_PHONE_SETTINGS } from '../services/storage/phoneSettings';
 import type { RecordSnapshot } from '../services/storage/recordIndex';
+import { NOTHING_RECOVERED } from '../services/storage/recovery';
 import type { Failure } from '../services/system/failureReporter';
-import type { AccountState } from '../types/account';
-import type { Session } from '../types/records';
+import type { AccountState, Deletion } from '../types/account';
 import type { ReminderStatus } from '../types/reminders';
 import type { SyncStatus } from '../types/sync';
 import type { Connection, Pairing, BluetoothAccess } from '../types/trainer';
@@ -43,16 +43,19 @@ function mirror<T>(
 export const mirrors = {
   today: mirror('today', '', 'app'),
   account: mirror<AccountState>('account', { kind: 'starting' }, 'app'),
+  deletion: mirror<Deletion>('deletion', 'none', 'app'),
   openError: mirror<string | null>('openError', null, 'app'),
   failures: mirror<readonly Failure[]>('failures', [], 'app'),
   /** Null until her storage is open. */
   records: mirror<RecordSnapshot | null>('records', null),
   phoneSettings: mirror('phoneSettings', DEFAULT_PHONE_SETTINGS),
-  recovered: mirror<readonly Session[]>('recovered', []),
+  recovery: mirror('recovery', NOTHING_RECOVERED),
   sync: mirror<SyncStatus>('sync', {
     activity: 'idle',
     lastSyncedAt: null,
-    profileChecked: false,
+    problem: null,
+    restored: false,
+    serverProfile: 'unknown',
     skippedCount: 0,
   }),
   access: mirror<BluetoothAccess>('access', 'checking'),

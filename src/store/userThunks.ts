@@ -1,3 +1,4 @@
+import { NOTHING_RECOVERED } from '../services/storage/recovery';
 import type { UserServices } from '../services/userServices';
 import type { Preferences } from '../types/records';
 import type { AppThunk } from './appStore';
@@ -60,10 +61,10 @@ export const discardSession = command(user => user.training.discard);
 export const dismissSession = tidyUp(user => user.training.dismiss());
 
 export const acknowledgeRecovery = (): AppThunk<unknown> => dispatch =>
-  dispatch(mirrors.recovered.changed([]));
+  dispatch(mirrors.recovery.changed(NOTHING_RECOVERED));
 
 export const finishSetup =
-  (preferences: Preferences): AppThunk<Promise<void>> =>
+  (preferences: Partial<Preferences>): AppThunk<Promise<void>> =>
   dispatch => {
     dispatch(firstPairing.actions.due());
     return dispatch(savePreferences(preferences));

@@ -47,6 +47,10 @@ export const profileSchema = v.object({
   ...owned,
   ...preferencesSchema.entries,
   createdAt: timeSchema,
+  /** When she last changed each setting. Without one, `updatedAt` stands for it. */
+  nicknameEditedAt: v.optional(timeSchema),
+  reminderEditedAt: v.optional(timeSchema),
+  discreetEditedAt: v.optional(timeSchema),
 });
 
 export const deviceSchema = v.object({

@@ -14,6 +14,7 @@ export type AppStackParamList = {
   Landing: undefined;
   SignIn: { task: AccountTask };
   Opening: undefined;
+  Deleting: undefined;
   Setup: undefined;
   FirstPairing: undefined;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;

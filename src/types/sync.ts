@@ -1,10 +1,17 @@
+/** `refused`: the server answered, and would not take or give something. */
+export type SyncProblem = 'network' | 'storage' | 'refused';
+
 export interface SyncStatus {
-  /** `retrying` waits out the backoff; `failed` follows the last retry. */
+  /** `retrying` waits out the backoff; `failed` follows the last retry or a refusal. */
   activity: 'idle' | 'syncing' | 'retrying' | 'failed';
-  /** Null until this phone has finished a whole pull. */
+  /** Why it is retrying or has failed. */
+  problem: SyncProblem | null;
+  /** When everything was last sent and fetched. */
   lastSyncedAt: number | null;
-  /** The server has told this phone whether she has a profile. */
-  profileChecked: boolean;
+  /** This phone has finished a whole pull. */
+  restored: boolean;
+  /** Whether the server has told this phone about her profile, and in a form that it can read. */
+  serverProfile: 'unknown' | 'checked' | 'unreadable';
   /** Documents on the server that this release cannot read. */
   skippedCount: number;
 }

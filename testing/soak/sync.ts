@@ -1,124 +1,188 @@
 import assert from 'node:assert/strict';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { networks, twoPhones } from '../cloudPhone';
+import { DEFAULT_PREFERENCES } from '../../src/constants/preferences';
+import { cloudPhone, isWrite, networks } from '../cloudPhone';
 import { dice } from '../dice';
-import { serverDocuments } from '../emulatorAdmin';
-import { aSession, someSamples } from '../testPhone';
+import { newEmail, serverDocuments } from '../emulatorAdmin';
+import { aSession, someCurve, someSamples } from '../testPhone';
 import { runSoak } from './runSoak';
 
 const STEPS = 30;
 const DAY = 86_400_000;
+const SETTINGS = {
+  nickname: step => `name ${step}`,
+  reminderTime: step => `08:${10 + step}`,
+  discreetNotifications: step => step % 2 === 0,
+};
 
-/** The notes that each surviving session may end with, worked out from her actions alone. */
-function rightfulNotes(actions) {
-  const survivors = new Map();
-  for (const id of new Set(actions.map(action => action.id))) {
-    const its = actions.filter(action => action.id === id);
-    const latest = its.filter(action =>
-      its.every(other => other.time <= action.time),
-    );
-    if (!latest.some(action => action.deletes)) {
-      survivors.set(
-        id,
-        latest.map(action => action.notes),
+/** What each phone wrote last. With wrong clocks either may win, so one that only one phone wrote must. */
+function lastWrites() {
+  const writes = {};
+  return {
+    add: (what, phone, value) => (writes[what] ??= new Map()).set(phone, value),
+    check(what, value, untouched) {
+      const rightful = [...(writes[what]?.values() ?? [untouched])];
+      assert.ok(
+        rightful.includes(value),
+        `${what} ended as "${value}", not one of ${rightful}`,
       );
-    }
-  }
-  return survivors;
+    },
+  };
 }
 
 async function soakAccount(seed) {
   const { between, oneOf } = dice(seed);
-  const { a, b, uid } = await twoPhones();
-  const actions = [];
-  const heldBack = [];
-  const landingLate = send => networks.down(heldBack.push(send));
-
-  function actOnSession(phone, fields, change) {
-    const session = oneOf(phone.sessions());
-    if (!session) return;
-    actions.push({
-      id: session.id,
-      time: Math.max(phone.host.clock.now(), session.updatedAt + 1),
-      ...fields,
-    });
-    return change(session.id, fields.notes);
+  const phones = [cloudPhone(), cloudPhone()];
+  const [a, b] = phones;
+  const [written, living, heldBack] = [lastWrites(), new Set(), []];
+  // Her day passes faster than the emulator's, so the server's time is simulated too.
+  let trueNow = Date.UTC(2025, 0, 6);
+  for (const phone of phones) {
+    phone.trueNow = () => trueNow;
+    phone.link = networks.good;
+    phone.network = (send, verb) =>
+      phone.link(
+        verb === 'serverTime' ? async () => trueNow : send,
+        verb,
+        phone,
+      );
   }
+  const landingLate = (send, verb) =>
+    isWrite(verb) ? networks.down(heldBack.push(send)) : send();
+  const slow = async (send, _, phone) => {
+    const answer = await send();
+    await new Promise(resolve =>
+      phone.clock.after(6000 * (answer?.copies?.length ?? 0.1), resolve),
+    );
+    return answer;
+  };
+
+  const email = newEmail();
+  await a.enter('signUp', email);
+  await b.enter('signIn', email);
+  const { uid } = a.app.account.state.get();
+
+  const withSession = act => (phone, step) => {
+    const session = oneOf(phone.sessions());
+    return session && act(phone, session, step);
+  };
   const save = (phone, step) => {
-    actions.push({ id: `s${step}`, time: phone.host.clock.now(), notes: '' });
+    living.add(`s${step}`);
     return phone.records.saveSession(
-      aSession(`s${step}`, { startedAt: step }),
+      aSession(`s${step}`, { startedAt: phone.host.clock.now() }),
       someSamples,
     );
   };
-  const note = (phone, step) =>
-    actOnSession(phone, { notes: `note ${step}` }, phone.records.editNote);
+  const note = withSession((phone, { id }, step) => {
+    written.add(id, phone, `note ${step}`);
+    return phone.records.editNote(id, `note ${step}`);
+  });
+  const changeSetting = (phone, step) => {
+    const setting = oneOf(Object.keys(SETTINGS));
+    const value = SETTINGS[setting](step);
+    if (
+      value ===
+      (phone.records.snapshot.get().profile ?? DEFAULT_PREFERENCES)[setting]
+    ) {
+      return;
+    }
+    written.add(setting, phone, value);
+    return phone.records.saveProfile({ [setting]: value });
+  };
+  const damage = withSession((phone, session) => {
+    const [key, record] = oneOf([
+      [`sessions/${session.id}`, session],
+      [`samples/${session.id}`, session],
+      ['profile/main', phone.records.snapshot.get().profile],
+    ]);
+    // What was never sent has no other copy.
+    if (record?.syncState === 'synced') {
+      phone.disk.contents(`steady-${uid}`).set(key, 'AAAA');
+    }
+    return phone.relaunch();
+  });
   const moves = [
     save,
     note,
     note,
-    note,
+    changeSetting,
+    changeSetting,
+    damage,
+    withSession((phone, { id }) => {
+      living.delete(id);
+      return phone.records.deleteSession(id);
+    }),
     phone =>
-      actOnSession(phone, { deletes: true }, phone.records.deleteSession),
-    phone =>
-      (phone.network = oneOf([
+      (phone.link = oneOf([
         networks.good,
         ...Object.values(networks),
         landingLate,
+        slow,
       ])),
-    phone => (phone.clockErrorMs = oneOf([0, DAY, -DAY, 90_000])),
+    phone => (phone.clockErrorMs = oneOf([0, DAY, -DAY, 90_000, 300_000])),
     phone => phone.relaunch(),
-    phone => phone.syncNow(),
+    phone => phone.sync.syncNow(),
     () => heldBack.pop()?.(),
   ];
 
+  async function syncBoth() {
+    for (const phone of [a, b, a]) {
+      await Promise.all(
+        phone.sessions().map(({ id }) => phone.records.loadSamples(id)),
+      );
+      await phone.syncNow();
+    }
+  }
+
   try {
-    await Promise.all([save(a, -1), save(a, -2)]);
-    for (const phone of [a, b]) await phone.syncNow();
+    await Promise.all([save(a, -1), save(a, -2), a.records.saveProfile({})]);
+    await syncBoth();
     for (let step = 0; step < STEPS; step++) {
-      await oneOf(moves)(oneOf([a, b]), step);
-      const ms = oneOf([0, 0, 1000, 1000, 40_000, 400_000]);
+      const ms = oneOf([1000, 1000, 1000, 5000, 40_000, 400_000]);
+      trueNow += ms;
       await Promise.all([
         a.clock.advance(ms),
         b.clock.advance(ms),
-        sleep(between(0, 30)),
+        sleep(between(0, 60)),
       ]);
+      await oneOf(moves)(oneOf(phones), step);
     }
-    a.network = b.network = networks.good;
-    for (const phone of [a, b]) await phone.syncNow();
+    trueNow += 120_000;
+    for (const phone of phones) {
+      await Object.assign(phone, { link: networks.good }).relaunch();
+    }
+    await syncBoth();
     for (const send of heldBack) await send();
-    for (const phone of [a, b]) await phone.syncNow();
+    await syncBoth();
 
-    const rightful = rightfulNotes(actions);
     const onServer = (await serverDocuments(uid, 'sessions')).filter(
       session => !session.deleted,
     );
-    assert.deepEqual(
-      onServer.map(session => session.id).sort(),
-      [...rightful.keys()].sort(),
-    );
-    assert.deepEqual(a.sessions(), b.sessions());
-    assert.equal(a.sessions().length, onServer.length);
-    for (const { id, notes, samples } of onServer) {
-      assert.ok(
-        rightful.get(id).includes(notes),
-        `${id} ended with "${notes}"`,
+    for (const sessions of [onServer, a.sessions(), b.sessions()]) {
+      assert.deepEqual(
+        sessions.map(({ id }) => id).sort(),
+        [...living].sort(),
+        'a session was lost, or a deleted one returned',
       );
-      assert.equal(
-        a.sessions().find(session => session.id === id)?.notes,
-        notes,
-      );
-      for (const bytes of [
-        Buffer.from(samples, 'base64'),
-        await a.records.readSamples(id),
-        await b.records.readSamples(id),
-      ]) {
-        assert.deepEqual([...bytes], [...someSamples]);
-      }
     }
-    for (const phone of [a, b]) {
-      const { waitingCount, failedCount } = phone.records.snapshot.get();
-      assert.equal(waitingCount + failedCount, 0, 'something was never sent');
+    const [profile] = await serverDocuments(uid, 'profile');
+    for (const phone of phones) {
+      const snapshot = phone.records.snapshot.get();
+      for (const { id, notes, startedAt } of snapshot.sessions) {
+        written.check(id, notes, '');
+        assert.equal(notes, onServer.find(session => session.id === id).notes);
+        assert.ok(startedAt <= trueNow, `${id} is still in the future`);
+        assert.deepEqual(await phone.records.loadSamples(id), someCurve);
+      }
+      for (const setting of Object.keys(SETTINGS)) {
+        written.check(setting, profile[setting], DEFAULT_PREFERENCES[setting]);
+        assert.equal(snapshot.profile[setting], profile[setting]);
+      }
+      assert.equal(
+        snapshot.waitingCount + snapshot.failedCount + snapshot.unreadableCount,
+        0,
+        'something was never sent or repaired',
+      );
     }
   } finally {
     await Promise.all([a.close(), b.close()]);

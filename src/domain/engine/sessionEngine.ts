@@ -8,8 +8,8 @@ import type {
   Prompt,
   Sample,
 } from '../../types/training';
-import { isHerOwnPause } from '../cues';
 import { FRAME_INTERVAL_MS } from '../protocol';
+import { isHerOwnPause } from '../trainingState';
 import type { CuedRep } from './cuedRep';
 import { CueSchedule } from './cueSchedule';
 import { FrameTimeline } from './frameTimeline';

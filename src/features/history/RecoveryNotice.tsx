@@ -7,7 +7,13 @@ import { pluralize } from '../../utils/format';
 
 export function RecoveryNotice(): ReactNode {
   const dispatch = useAppDispatch();
-  return useAppSelector(state => state.recovered).map(({ id, repsDone }) => (
+  const { sessions, needsSpace } = useAppSelector(state => state.recovery);
+  if (needsSpace) {
+    return (
+      <Notice message="This phone is full. Free some space, and the session that was cut off will join your history." />
+    );
+  }
+  return sessions.map(({ id, repsDone }) => (
     <Notice
       key={id}
       tone="info"

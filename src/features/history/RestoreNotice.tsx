@@ -1,27 +1,24 @@
 import type { ReactNode } from 'react';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
+import { SYNC_PROBLEM_MESSAGES } from '../../constants/labels';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
-import {
-  selectIsRestoring,
-  selectIsUnreachable,
-  selectSessions,
-} from '../../store/selectors';
+import { selectIsRestoring, selectSessions } from '../../store/selectors';
 import { syncNow } from '../../store/userThunks';
 
 export function RestoreNotice(): ReactNode {
   const dispatch = useAppDispatch();
   const restoring = useAppSelector(selectIsRestoring);
-  const unreachable = useAppSelector(selectIsUnreachable);
+  const problem = useAppSelector(state => state.sync.problem);
   const count = useAppSelector(state => selectSessions(state).length);
   if (!restoring) return null;
   return (
     <Notice
       tone="info"
       icon="download-cloud"
-      message={`Restoring your sessions: ${count} so far.${unreachable ? ' Waiting for a connection.' : ''}`}
+      message={`Restoring your sessions: ${count} so far.${problem ? ` ${SYNC_PROBLEM_MESSAGES[problem]}` : ''}`}
     >
-      {unreachable && (
+      {problem && (
         <Button
           variant="link"
           label="Retry"

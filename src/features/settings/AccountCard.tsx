@@ -4,23 +4,21 @@ import { Card } from '../../components/Card';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { AppText } from '../../components/AppText';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
-import { deleteAccount, signOut } from '../../store/accountThunks';
+import { deleteAccount } from '../../store/accountThunks';
 import { selectEmail } from '../../store/selectors';
-import { pluralize } from '../../utils/format';
+import { DeletionNotice } from '../account/DeletionNotice';
+import { SignOutSheet } from './SignOutSheet';
 
 export function AccountCard(): ReactNode {
   const dispatch = useAppDispatch();
   const email = useAppSelector(selectEmail);
-  const unsent = useAppSelector(
-    state => state.records?.unsentSessionCount ?? 0,
-  );
+
   const [asking, setAsking] = useState<'signOut' | 'delete' | null>(null);
-  const unsentWarning = unsent
-    ? `${pluralize(unsent, 'session')} will not be synced until you sign in on this phone again. `
-    : '';
+
   return (
     <Card title="Account">
       <AppText>{email}</AppText>
+      <DeletionNotice />
       <Button
         variant="secondary"
         icon="log-out"
@@ -33,20 +31,14 @@ export function AccountCard(): ReactNode {
         label="Delete account"
         onPress={() => setAsking('delete')}
       />
-      {asking === 'signOut' && (
-        <ConfirmSheet
-          question="Sign out?"
-          consequence={`${unsentWarning}Reminders will stop, and signing in needs a network.`}
-          confirmLabel="Yes, sign out"
-          onConfirm={() => dispatch(signOut())}
-          onClose={() => setAsking(null)}
-        />
-      )}
+
+      {asking === 'signOut' && <SignOutSheet onClose={() => setAsking(null)} />}
       {asking === 'delete' && (
         <ConfirmSheet
           question="Delete your account?"
           consequence="Every session and note will be removed from the server and from this phone. This cannot be undone."
           confirmLabel="Delete everything"
+          busyTitle="Deleting your account"
           onConfirm={() => dispatch(deleteAccount())}
           onClose={() => setAsking(null)}
         />

@@ -1,27 +1,27 @@
 import type { ReactNode } from 'react';
+import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Notice } from '../../components/Notice';
 import { Row } from '../../components/Row';
+import { SYNC_PROBLEM_MESSAGES } from '../../constants/labels';
 import { dayOf } from '../../domain/progress/calendar';
 import { useFormatDay } from '../../hooks/useFormatDay';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { syncNow } from '../../store/userThunks';
 import { formatTime } from '../../utils/dateFormat';
 import { pluralize } from '../../utils/format';
+import { useUnsentSummary } from './useUnsentSummary';
 
 export function SyncCard(): ReactNode {
   const dispatch = useAppDispatch();
   const formatDay = useFormatDay();
-  const { activity, lastSyncedAt, skippedCount } = useAppSelector(
+  const { activity, problem, lastSyncedAt, skippedCount } = useAppSelector(
     state => state.sync,
   );
-  const {
-    waitingCount = 0,
-    failedCount = 0,
-    unreadableCount = 0,
-  } = useAppSelector(state => state.records) ?? {};
-  const unreadable = unreadableCount + skippedCount;
+  const unsent = useUnsentSummary();
+  const unreadable =
+    useAppSelector(state => state.records?.unreadableCount ?? 0) + skippedCount;
   return (
     <Card title="Sync">
       <Row
@@ -32,26 +32,19 @@ export function SyncCard(): ReactNode {
             : `${formatDay(dayOf(lastSyncedAt))}, ${formatTime(lastSyncedAt)}`
         }
       />
-      <Row
-        label="Waiting"
-        value={waitingCount ? pluralize(waitingCount, 'change') : 'Nothing'}
-      />
-      {failedCount > 0 && (
-        <Row label="Failed" value={pluralize(failedCount, 'change')} />
-      )}
-      {activity === 'failed' || failedCount > 0 ? (
+      <AppText color="softText">
+        {unsent ?? 'Nothing is waiting to be sent.'}
+      </AppText>
+      {problem && (
         <Notice
+          tone={activity === 'failed' ? 'bad' : 'info'}
           icon="cloud-off"
-          message="Sync failed. Everything is safe on this phone. Check your connection, then tap Sync now."
+          message={
+            activity === 'failed'
+              ? `Sync failed. ${SYNC_PROBLEM_MESSAGES[problem]} Everything is safe on this phone.`
+              : `${SYNC_PROBLEM_MESSAGES[problem]} Steady will try again by itself.`
+          }
         />
-      ) : (
-        activity === 'retrying' && (
-          <Notice
-            tone="info"
-            icon="cloud-off"
-            message="The server could not be reached. Steady will try again by itself."
-          />
-        )
       )}
       {unreadable > 0 && (
         <Notice

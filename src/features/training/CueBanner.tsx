@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { HStack } from '../../components/HStack';
 import { CUE_LABELS } from '../../constants/labels';
-import { isHolding } from '../../domain/cues';
+import { isHolding } from '../../domain/trainingState';
 import { typography } from '../../theme/typography';
 import type { Stage } from '../../types/training';
 

@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BackButton } from '../../components/BackButton';
 import { HStack } from '../../components/HStack';
 import { gaugePeakDeg } from '../../domain/charts/liftRange';
-import { isHolding, promptOf } from '../../domain/cues';
+import { isHolding, promptOf } from '../../domain/trainingState';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectUsualLift } from '../../store/selectors';
 import { colors } from '../../theme/colors';

@@ -2,7 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GlideView } from '../../components/GlideView';
 import { REST_MS, ROUTINES } from '../../constants/routines';
-import { isHolding } from '../../domain/cues';
+import { isHolding } from '../../domain/trainingState';
 import { useReducedMotion } from '../../hooks/useReducedMotion';
 import { colors } from '../../theme/colors';
 import { radius } from '../../theme/radius';

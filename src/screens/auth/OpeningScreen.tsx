@@ -1,39 +1,50 @@
 import type { ReactNode } from 'react';
-import { StatusMessage } from '../../components/StatusMessage';
-import { Screen } from '../../components/Screen';
 import { AsyncButton } from '../../components/AsyncButton';
+import { Screen } from '../../components/Screen';
+import { StatusMessage } from '../../components/StatusMessage';
+import { SYNC_PROBLEM_MESSAGES } from '../../constants/labels';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { retryOpen, signOut } from '../../store/accountThunks';
-import { selectIsUnreachable } from '../../store/selectors';
+import type { RootState } from '../../store/slices';
 import { syncNow } from '../../store/userThunks';
+
+function selectTrouble({ account, openError, sync }: RootState): string | null {
+  const cause = account.kind === 'unreadable' ? account.message : openError;
+  if (cause !== null) {
+    return `Your data could not be read, and nothing was removed. (${cause})`;
+  }
+  return (
+    sync.problem &&
+    `The first time on a phone, Steady fetches your account. ${SYNC_PROBLEM_MESSAGES[sync.problem]}`
+  );
+}
 
 export function OpeningScreen(): ReactNode {
   const dispatch = useAppDispatch();
-  const openError = useAppSelector(state => state.openError);
-  const unreachable = useAppSelector(selectIsUnreachable);
+  const trouble = useAppSelector(selectTrouble);
+  const isOpen = useAppSelector(state => state.records !== null);
+  const signedIn = useAppSelector(state => state.account.kind === 'signedIn');
   return (
     <Screen>
-      {openError === null && !unreachable ? (
+      {trouble === null ? (
         <StatusMessage icon="spinner" title="Opening Steady" />
       ) : (
         <StatusMessage
           icon="alert-circle"
           title="Could not open your account"
-          message={
-            unreachable
-              ? 'The first time on a phone, Steady needs a network. Check your connection.'
-              : `Check that the phone has free space. (${openError})`
-          }
+          message={trouble}
         >
           <AsyncButton
             label="Retry"
-            onPress={() => dispatch(unreachable ? syncNow() : retryOpen())}
+            onPress={() => dispatch(isOpen ? syncNow() : retryOpen())}
           />
-          <AsyncButton
-            variant="secondary"
-            label="Sign out"
-            onPress={() => dispatch(signOut())}
-          />
+          {signedIn && (
+            <AsyncButton
+              variant="secondary"
+              label="Sign out"
+              onPress={() => dispatch(signOut())}
+            />
+          )}
         </StatusMessage>
       )}
     </Screen>

@@ -5,10 +5,12 @@ import { Card } from '../../components/Card';
 import { StatRow } from '../../components/StatRow';
 import { Screen } from '../../components/Screen';
 import { AppText } from '../../components/AppText';
+import { DeletionNotice } from '../../features/account/DeletionNotice';
 import { RecoveryNotice } from '../../features/history/RecoveryNotice';
 import { RestoreNotice } from '../../features/history/RestoreNotice';
 import { SessionSummary } from '../../features/history/SessionSummary';
 import { SessionTitle } from '../../features/history/SessionTitle';
+import { StrandedNotice } from '../../features/history/StrandedNotice';
 import { ReminderTrouble } from '../../features/settings/RemindersCard';
 import { ConnectionChip } from '../../features/trainer/ConnectionChip';
 import { useAppSelector } from '../../hooks/useStore';
@@ -38,6 +40,7 @@ export function HomeScreen(): ReactNode {
       title={nickname ? `Hello, ${nickname}` : 'Hello'}
     >
       <ConnectionChip />
+      <DeletionNotice />
       <RecoveryNotice />
       <RestoreNotice />
       <Card>
@@ -61,6 +64,7 @@ export function HomeScreen(): ReactNode {
         label="Self-Test"
         onPress={() => navigate('GetReady', { type: 'test' })}
       />
+      <StrandedNotice />
       {last && (
         <Card
           title="Last session"

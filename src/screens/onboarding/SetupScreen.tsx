@@ -17,10 +17,10 @@ export function SetupScreen(): ReactNode {
   const [reminderTime, setReminderTime] = useState(
     DEFAULT_PREFERENCES.reminderTime,
   );
+  // Only what she chose: her other phone may have set the rest meanwhile.
   const preferences = {
-    ...DEFAULT_PREFERENCES,
-    nickname: nickname.trim() || null,
-    reminderTime,
+    ...(nickname.trim() && { nickname: nickname.trim() }),
+    ...(reminderTime && { reminderTime }),
   };
   return (
     <Screen
@@ -45,7 +45,8 @@ export function SetupScreen(): ReactNode {
       <Card>
         <ReminderRows time={reminderTime} onChange={setReminderTime} />
         <AppText variant="small" color="softText">
-          It will say only “{reminderText(preferences.discreetNotifications)}”.
+          It will say only “
+          {reminderText(DEFAULT_PREFERENCES.discreetNotifications)}”.
         </AppText>
       </Card>
     </Screen>

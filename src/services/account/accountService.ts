@@ -6,21 +6,24 @@ import {
   signOut,
   type UserCredential,
 } from 'firebase/auth';
-import { httpsCallable } from 'firebase/functions';
 import * as v from 'valibot';
 import type { AccountState } from '../../types/account';
 import type { Stoppable } from '../../types/system';
-import { codeOf } from '../../utils/errors';
+import { cancelSlot } from '../../utils/cancelSlot';
+import { codeOf, errorMessage } from '../../utils/errors';
 import { observable, type Observable } from '../../utils/observable';
 import type { Backend } from '../backend/backend';
 import type { Host } from '../host';
-import { openDatabase, parseStored } from '../storage/keyValue';
+import { openDatabase, parseStored, readText } from '../storage/keyValue';
 import { explainAuthError } from './authMessages';
 
 const REMEMBERED_KEY = 'account';
-const DELETE_TIMEOUT_MS = 300_000;
 
-const rememberedSchema = v.object({ uid: v.string(), email: v.string() });
+const rememberedSchema = v.object({
+  uid: v.string(),
+  email: v.string(),
+  isNew: v.optional(v.boolean(), false),
+});
 
 /** A failed call rejects with an Error whose message is written for her. */
 export interface AccountService extends Stoppable {
@@ -29,63 +32,73 @@ export interface AccountService extends Stoppable {
   signIn: (email: string, password: string) => Promise<void>;
   resetPassword: (email: string) => Promise<void>;
   signOut: () => Promise<void>;
-  /** Only when the server has removed everything does it call `eraseLocal` and sign out. */
-  deleteAccount: (eraseLocal: () => Promise<void>) => Promise<void>;
+  /** Reads again who is signed in, if that failed. */
+  retry: () => Promise<void>;
 }
 
 export function createAccountService(
-  { auth, functions }: Backend,
+  { auth }: Backend,
   host: Pick<Host, 'openStorage' | 'reporter'>,
 ): AccountService {
   const storage = openDatabase(host, 'steady');
   const state = observable<AccountState>({ kind: 'starting' });
 
-  // She is let in from the remembered uid: on a hanging network Auth takes a minute.
-  const watching = storage
-    .getMany([REMEMBERED_KEY])
-    .then(texts =>
-      v.parse(
-        rememberedSchema,
-        parseStored(v.unknown(), texts[REMEMBERED_KEY]),
-      ),
-    )
-    .then(
-      remembered =>
-        state.set({
-          kind: 'signedIn',
-          ...remembered,
-          isNew: false,
-          expired: false,
-        }),
-      async () => {
-        state.set({ kind: 'signedOut' });
-        // The iOS keychain outlives the app, so it may hold an earlier install's token.
+  const authWatch = cancelSlot();
+  let stopped = false;
+
+  /** She is let in from the remembered uid: on a hanging network Auth takes a minute. */
+  async function rememberedUser(): Promise<v.InferOutput<
+    typeof rememberedSchema
+  > | null> {
+    const text = await readText(storage, REMEMBERED_KEY);
+    if (text === null) return null;
+    const remembered = parseStored(rememberedSchema, text);
+    if (remembered) return remembered;
+    await auth.authStateReady();
+    const user = auth.currentUser;
+    return user && { uid: user.uid, email: user.email ?? '', isNew: false };
+  }
+
+  function noticeLostToken(): void {
+    const account = state.get();
+    if (account.kind === 'signedIn' && auth.currentUser?.uid !== account.uid) {
+      state.set({ ...account, expired: true });
+    }
+  }
+
+  async function start(): Promise<void> {
+    try {
+      const user = await rememberedUser();
+      state.set(
+        user
+          ? { kind: 'signedIn', ...user, expired: false }
+          : { kind: 'signedOut' },
+      );
+      // The iOS keychain outlives the app, so it may hold an earlier install's token.
+      if (!user) {
         await signOut(auth).catch(error =>
           host.reporter.report('account.signOut', error),
         );
-      },
-    )
-    .then(() =>
-      onAuthStateChanged(auth, () => {
-        const account = state.get();
-        if (
-          account.kind === 'signedIn' &&
-          auth.currentUser?.uid !== account.uid
-        ) {
-          state.set({ ...account, expired: true });
-        }
-      }),
-    );
+      }
+      if (!stopped) {
+        authWatch.replace(onAuthStateChanged(auth, noticeLostToken));
+      }
+    } catch (error) {
+      host.reporter.report('account.start', error);
+      state.set({ kind: 'unreadable', message: errorMessage(error) });
+    }
+  }
+  let started = start();
 
   async function enter(
     authenticate: () => Promise<UserCredential>,
     isNew: boolean,
   ): Promise<void> {
-    await watching;
+    await started;
     const { user } = await authenticate().catch(explainAuthError);
-    const remembered = { uid: user.uid, email: user.email ?? '' };
+    const remembered = { uid: user.uid, email: user.email ?? '', isNew };
     await storage.setMany({ [REMEMBERED_KEY]: JSON.stringify(remembered) });
-    state.set({ kind: 'signedIn', ...remembered, isNew, expired: false });
+    state.set({ kind: 'signedIn', ...remembered, expired: false });
   }
 
   async function leave(): Promise<void> {
@@ -108,23 +121,14 @@ export function createAccountService(
         if (codeOf(error) !== 'auth/user-not-found') explainAuthError(error);
       }),
 
-    async deleteAccount(eraseLocal) {
-      await httpsCallable(functions, 'deleteAccount', {
-        timeout: DELETE_TIMEOUT_MS,
-      })().catch(error => {
-        throw new Error(
-          codeOf(error) === 'functions/unauthenticated'
-            ? 'Sign in again to delete your account. Nothing was removed.'
-            : 'The server could not be reached, so nothing was removed from this phone. Check your connection and try again.',
-          { cause: error },
-        );
-      });
-      await eraseLocal();
-      await leave();
+    retry() {
+      if (state.get().kind === 'unreadable') started = start();
+      return started;
     },
 
     stop() {
-      watching.then(unsubscribe => unsubscribe());
+      stopped = true;
+      authWatch.cancel();
     },
   };
 }

@@ -1,9 +1,6 @@
-import {
-  isDevice,
-  isSession,
-  pairedByPriority,
-} from '../../domain/records/conflict';
+import { pairedByPriority } from '../../domain/records/conflict';
 import { PROFILE_PATH } from '../../domain/records/readRecord';
+import { isDevice, isSession } from '../../domain/records/recordKinds';
 import type { Device, Profile, RecordPath, Session } from '../../types/records';
 import type { Entry } from './storedEntry';
 
@@ -17,9 +14,13 @@ export interface RecordSnapshot {
   /** Records of any kind, deletes included, by their `syncState`. */
   waitingCount: number;
   failedCount: number;
-  /** Sessions that she can see and the server lacks, in whole or in part. */
-  unsentSessionCount: number;
-  /** Records that are damaged or from a later release: skipped and kept. */
+  /** Sessions that exist on this phone alone. */
+  phoneOnlyCount: number;
+  /** The date of the oldest of them. */
+  phoneOnlySince: string | null;
+  /** Her profile is on this phone, but damaged. */
+  profileDamaged: boolean;
+  /** Damaged records. They are kept until the server's copies replace them. */
   unreadableCount: number;
 }
 
@@ -55,12 +56,16 @@ export class RecordIndex {
   set(path: RecordPath, entry: Entry | null): void {
     this.relist(listed(this.entries.get(path)), listed(entry));
     this.unsent.delete(path);
+    this.unreadable.delete(path);
     if (entry) this.file(path, entry);
     else this.entries.delete(path);
   }
 
   snapshot(): RecordSnapshot {
     const unsent = [...this.unsent.values()];
+    const phoneOnlyDays = unsent.flatMap(entry =>
+      entry.onServer ? [] : (listed(entry)?.localDate ?? []),
+    );
     const failedCount = unsent.filter(
       entry => entry.record.syncState === 'failed',
     ).length;
@@ -71,7 +76,9 @@ export class RecordIndex {
       sessions: this.sessions,
       waitingCount: unsent.length - failedCount,
       failedCount,
-      unsentSessionCount: unsent.filter(listed).length,
+      phoneOnlyCount: phoneOnlyDays.length,
+      phoneOnlySince: phoneOnlyDays.sort()[0] ?? null,
+      profileDamaged: this.unreadable.has(PROFILE_PATH),
       unreadableCount: this.unreadable.size,
     };
   }

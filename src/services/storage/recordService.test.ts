@@ -5,7 +5,6 @@ import {
   testPhone,
 } from '../../../testing/testPhone';
 import storedByVersion1 from '../../../testing/storedByVersion1.json';
-import { decodeSamples } from '../../domain/sampleBlob';
 
 let phone, records, stored;
 const ids = () => records.snapshot.get().sessions.map(session => session.id);
@@ -65,7 +64,7 @@ test('cut records and impossible dates are skipped, kept and counted', async () 
   const before = new Map(stored);
   await reopen();
   expect([ids(), records.snapshot.get().unreadableCount]).toEqual([['c'], 2]);
-  expect(await records.readSamples('c')).toBeNull();
+  expect(await records.loadSamples('c')).toBeNull();
   expect(stored).toEqual(before);
 });
 
@@ -131,7 +130,7 @@ test('what format 1 stored opens whole', async () => {
       .filter(text => text.startsWith('{'))
       .map(text => JSON.parse(text).record),
   );
-  expect(decodeSamples(await records.readSamples(sessions[0].id))).toEqual([
+  expect(await records.loadSamples(sessions[0].id)).toEqual([
     { tMs: 0, angleTenths: 300 },
   ]);
 });

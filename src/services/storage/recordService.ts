@@ -2,14 +2,17 @@ import uuid from 'react-native-uuid';
 import * as v from 'valibot';
 import { DEFAULT_PREFERENCES } from '../../constants/preferences';
 import { finalStatus } from '../../domain/engine/sessionDraft';
-import { editTime, isSession } from '../../domain/records/conflict';
+import { editTime } from '../../domain/records/conflict';
 import { PROFILE_PATH } from '../../domain/records/readRecord';
+import { isSession } from '../../domain/records/recordKinds';
+import { changeSettings } from '../../domain/records/settingStamps';
 import { decodeSamples } from '../../domain/sampleBlob';
 import {
   type AnyRecord,
   noteSchema,
   type Preferences,
   preferencesSchema,
+  type Profile,
   type RecordPath,
   type Session,
   type SessionDraft,
@@ -18,7 +21,7 @@ import {
 } from '../../types/records';
 import type { Sample } from '../../types/training';
 import type { Observable } from '../../utils/observable';
-import type { Host } from '../host';
+import type { FailureReporter } from '../system/failureReporter';
 import type { RecordSnapshot } from './recordIndex';
 import type { Change, RecordTable } from './recordTable';
 
@@ -36,11 +39,11 @@ export interface RecordService {
   forgetRivalDevices: () => Promise<void>;
   saveSession: (draft: SessionDraft, samples: Uint8Array) => Promise<void>;
   discardRecording: (id: string) => Promise<void>;
-  /** Closes the recordings that a killed app left behind, and returns them. */
-  recoverRecordings: () => Promise<readonly Session[]>;
+  /** Sessions that are running, or were when the app was killed. */
+  recordings: () => Session[];
+  closeRecording: (id: string) => Promise<void>;
   editNote: (id: string, notes: string) => Promise<void>;
   deleteSession: (id: string) => Promise<void>;
-  readSamples: (id: string) => Promise<Uint8Array | null>;
   /** Null if they cannot be read. */
   loadSamples: (id: string) => Promise<Sample[] | null>;
 }
@@ -48,14 +51,16 @@ export interface RecordService {
 export function createRecordService(
   table: RecordTable,
   userId: string,
-  { clock, reporter }: Pick<Host, 'clock' | 'reporter'>,
+  /** The time to stamp an edit with. */
+  stampNow: () => number,
+  reporter: FailureReporter,
 ): RecordService {
   const { snapshot } = table;
 
   function edit(
     path: RecordPath,
     fields: Unstamped<AnyRecord>,
-    now = clock.now(),
+    now = stampNow(),
   ): Change {
     const previous = table.get(path);
     const updatedAt = editTime(now, previous?.record);
@@ -64,6 +69,10 @@ export function createRecordService(
       entry: {
         record: { ...fields, userId, updatedAt, syncState: 'local' },
         onServer: previous?.onServer ?? false,
+        baseUpdatedAt:
+          previous?.record.syncState === 'synced'
+            ? previous.record.updatedAt
+            : previous?.baseUpdatedAt,
       },
     };
   }
@@ -92,17 +101,18 @@ export function createRecordService(
 
     saveProfile: changes =>
       table.change(() => {
-        const profile = snapshot.get().profile ?? {
-          id: uuid.v4(),
-          createdAt: clock.now(),
+        const profile: Profile = snapshot.get().profile ?? {
           ...DEFAULT_PREFERENCES,
+          id: uuid.v4(),
+          userId,
+          createdAt: stampNow(),
+          // A default is older than any choice of hers.
+          updatedAt: 0,
+          syncState: 'local',
         };
-        return [
-          edit(PROFILE_PATH, {
-            ...profile,
-            ...v.parse(preferencesSchema, { ...profile, ...changes }),
-          }),
-        ];
+        const next = v.parse(preferencesSchema, { ...profile, ...changes });
+        const now = editTime(stampNow(), profile);
+        return [edit(PROFILE_PATH, changeSettings(profile, next, now), now)];
       }),
 
     pairDevice: details =>
@@ -113,7 +123,7 @@ export function createRecordService(
           edit(`devices/${id}`, {
             ...details,
             id,
-            pairedAt: clock.now(),
+            pairedAt: stampNow(),
             state: 'paired',
           }),
         ];
@@ -160,17 +170,16 @@ export function createRecordService(
         session.status === 'recording' ? [{ path, entry: null }] : [],
       ),
 
-    async recoverRecordings() {
-      const recovered = table
+    recordings: () =>
+      table
         .allRecords()
         .filter(isSession)
-        .filter(session => session.status === 'recording')
-        .map(session => ({ ...session, status: finalStatus(session) }));
-      await table.change(() =>
-        recovered.map(session => edit(`sessions/${session.id}`, session)),
-      );
-      return recovered;
-    },
+        .filter(session => session.status === 'recording'),
+
+    closeRecording: id =>
+      changeSession(id, (session, path) => [
+        edit(path, { ...session, status: finalStatus(session) }),
+      ]),
 
     editNote: (id, notes) =>
       changeSession(id, (session, path) =>
@@ -184,8 +193,6 @@ export function createRecordService(
         { ...edit(path, { id, deleted: true }), samples: new Uint8Array() },
       ]),
 
-    readSamples: id => table.readSamples(`sessions/${id}`),
-
     async loadSamples(id) {
       try {
         return decodeSamples(
@@ -193,6 +200,7 @@ export function createRecordService(
         );
       } catch (error) {
         reporter.report('storage.samples', error);
+        table.reportDamage(`sessions/${id}`);
         return null;
       }
     },

@@ -26,12 +26,13 @@ export interface Change {
 /** One user's storage: a key for each record and a key for each blob. */
 export class RecordTable {
   readonly snapshot: Writable<RecordSnapshot>;
-  /** Counts the changes made on this phone, so that sync hears of each. */
+  /** Rises whenever sync has something new to do. */
   readonly edits = observable(0);
   /** Runs a task while no change is under way. */
   readonly exclusively = serialQueue();
   private readonly index: RecordIndex;
   private readonly storage: KeyValueStorage;
+  private readonly damage = new Map<RecordPath, 'found' | 'tried'>();
   private erased = false;
 
   static async open(storage: KeyValueStorage): Promise<RecordTable> {
@@ -51,10 +52,16 @@ export class RecordTable {
     this.storage = storage;
     this.index = index;
     this.snapshot = observable(index.snapshot());
+    index.unreadable.forEach(path => this.reportDamage(path));
   }
 
   get(path: RecordPath): Entry | undefined {
     return this.index.entries.get(path);
+  }
+
+  /** True of a damaged record too. */
+  has(path: RecordPath): boolean {
+    return this.index.entries.has(path) || this.index.unreadable.has(path);
   }
 
   /** The entry, if it waits to be sent. */
@@ -66,12 +73,34 @@ export class RecordTable {
     return [...this.index.unsent.keys()];
   }
 
-  isUnreadable(path: RecordPath): boolean {
-    return this.index.unreadable.has(path);
+  /** Notes that a record or its blob could not be read, so that sync fetches the server's. */
+  reportDamage(path: RecordPath): void {
+    if (this.damage.has(path)) return;
+    this.damage.set(path, 'found');
+    this.edits.set(this.edits.get() + 1);
+  }
+
+  isDamaged(path: RecordPath): boolean {
+    return this.damage.get(path) === 'found';
+  }
+
+  damagedPaths(): RecordPath[] {
+    return [...this.damage.keys()].filter(path => this.isDamaged(path));
+  }
+
+  /** The server's copy may be no better, so it is fetched once for each launch. */
+  markRepairTried(path: RecordPath): void {
+    this.damage.set(path, 'tried');
   }
 
   allRecords(): AnyRecord[] {
     return [...this.index.entries.values()].map(entry => entry.record);
+  }
+
+  pathsWhere(matches: (record: AnyRecord) => boolean): RecordPath[] {
+    return [...this.index.entries]
+      .filter(([, entry]) => matches(entry.record))
+      .map(([path]) => path);
   }
 
   /** The first is her trainer; any others are to be forgotten. */
@@ -121,6 +150,10 @@ export class RecordTable {
     if (changes.length === 0) return;
     const texts: Record<string, string> = {};
     for (const { path, entry, samples } of changes) {
+      // Only the server's copy may replace damaged text. Her own edit sets it aside.
+      if (entry && !entry.onServer && this.index.unreadable.has(path)) {
+        texts[`damaged/${path}`] = (await this.readText(path)) ?? '';
+      }
       if (entry) texts[path] = entryToText(entry);
       if (samples) texts[samplesKey(path)] = fromUint8Array(samples);
     }

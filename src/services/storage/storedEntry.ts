@@ -7,16 +7,22 @@ export interface Entry {
   record: AnyRecord;
   /** Some version of it is known to have reached the server. */
   onServer: boolean;
+  /** `updatedAt` of the server's copy that her unsent edits were made on. */
+  baseUpdatedAt?: number;
 }
 
-const envelopeSchema = v.object({ onServer: v.boolean(), record: v.unknown() });
+const envelopeSchema = v.object({
+  onServer: v.boolean(),
+  baseUpdatedAt: v.optional(v.number()),
+  record: v.unknown(),
+});
 
 export function samplesKey(sessionPath: RecordPath): string {
   return sessionPath.replace('sessions/', 'samples/');
 }
 
-export function entryToText({ record, onServer }: Entry): string {
-  return JSON.stringify({ schema: 1, onServer, record });
+export function entryToText(entry: Entry): string {
+  return JSON.stringify({ schema: 1, ...entry });
 }
 
 /** Null for text that this release cannot read. */
@@ -26,5 +32,5 @@ export function entryFromText(
 ): Entry | null {
   const stored = parseStored(envelopeSchema, text);
   const record = readRecord(path, stored?.record);
-  return record && { record, onServer: stored?.onServer === true };
+  return stored && record && { ...stored, record };
 }

@@ -1,5 +1,6 @@
 import type { KeyValueStorage } from '../../types/system';
 import { CodedError } from '../../utils/errors';
+import type { FailureReporter } from '../system/failureReporter';
 import { readText } from './keyValue';
 
 const FORMAT_KEY = 'format';
@@ -12,11 +13,14 @@ const FORMAT_KEY = 'format';
 export interface UpgradeStep {
   toFormat: number;
   run: (storage: KeyValueStorage) => Promise<void>;
+  /** The app can read her data without it, so a full disk need not lock her out. */
+  canWait?: boolean;
 }
 
 export async function upgradeStorage(
   storage: KeyValueStorage,
   steps: readonly UpgradeStep[],
+  reporter: FailureReporter,
 ): Promise<void> {
   // Format 1 stored no number.
   const format = Number(await readText(storage, FORMAT_KEY)) || 1;
@@ -26,9 +30,14 @@ export async function upgradeStorage(
       'A newer version of Steady stored your data. Update Steady to open it.',
     );
   }
-  for (const { toFormat, run } of steps) {
-    if (toFormat <= format) continue;
-    await run(storage);
-    await storage.setMany({ [FORMAT_KEY]: String(toFormat) });
+  const due = steps.filter(step => step.toFormat > format);
+  try {
+    for (const { toFormat, run } of due) {
+      await run(storage);
+      await storage.setMany({ [FORMAT_KEY]: String(toFormat) });
+    }
+  } catch (error) {
+    if (!due.every(step => step.canWait)) throw error;
+    reporter.report('storage.upgrade', error);
   }
 }

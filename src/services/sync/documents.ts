@@ -6,12 +6,12 @@ import {
   serverTimestamp,
   Timestamp,
 } from 'firebase/firestore/lite';
-import { isDeleted, isSession } from '../../domain/records/conflict';
 import {
   SESSION_CONTENT_FIELDS,
   TIME_FIELDS,
 } from '../../domain/records/fields';
 import { readRecord } from '../../domain/records/readRecord';
+import { isDeleted, isSession } from '../../domain/records/recordKinds';
 import type {
   AnyRecord,
   DeletedSession,
@@ -69,7 +69,11 @@ export function sessionUpdate(record: Session | DeletedSession): DocumentData {
             deleteField(),
           ]),
         )
-      : { notes: record.notes }),
+      : {
+          notes: record.notes,
+          startedAt: Timestamp.fromMillis(record.startedAt),
+          localDate: record.localDate,
+        }),
     deleted: record.deleted,
     updatedAt: Timestamp.fromMillis(record.updatedAt),
     syncedAt: serverTimestamp(),

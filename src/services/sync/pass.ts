@@ -1,36 +1,45 @@
-import {
-  beatsServerCopy,
-  isDeleted,
-  isDevice,
-} from '../../domain/records/conflict';
-import type { Change, RecordTable } from '../storage/recordTable';
-import type { ServerCopy } from './documents';
+import type { Clock } from '../../types/system';
+import type { RecordService } from '../storage/recordService';
+import type { RecordTable } from '../storage/recordTable';
+import { refresh } from './adopt';
+import { correctClock } from './correctClock';
+import { pullChanges } from './pull';
+import { pushUnsent } from './push';
 import type { Remote } from './remote';
+import type { SyncJournal } from './syncJournal';
 
-/** What the two halves of a sync pass work with. */
+/** What the steps of a pass work with. */
 export interface Pass {
+  clock: Clock;
   table: RecordTable;
-  /** Rejects at the request's deadline, and once the loop has been stopped. */
+  records: RecordService;
+  journal: SyncJournal;
+  /** Rejects at the request's deadline, and once the pass has to stop. */
   ask: <T>(request: (remote: Remote) => Promise<T>) => Promise<T>;
 }
 
-/** Takes each copy that wins against the local one as it is at that moment. */
-export function adoptWinners(
-  table: RecordTable,
-  copies: ServerCopy[],
-): Promise<void> {
-  return table.change(() =>
-    copies.flatMap(({ path, record: theirs, samples }): Change[] => {
-      if (!theirs || table.isUnreadable(path)) return [];
-      const ours = table.get(path)?.record;
-      if (ours && beatsServerCopy(ours, theirs)) return [];
-      if (isDeleted(theirs)) return ours ? [{ path, entry: null }] : [];
-      if (ours?.syncState === 'synced' && ours.updatedAt === theirs.updatedAt) {
-        return [];
-      }
-      // iOS gives each phone its own id for the same trainer.
-      const record = isDevice(ours) ? { ...theirs, bleId: ours.bleId } : theirs;
-      return [{ path, entry: { record, onServer: true }, samples }];
-    }),
-  );
+export async function runPass(
+  pass: Pass,
+): Promise<'synced' | 'refused' | 'accountDeleted'> {
+  const { clock, table, records, journal, ask } = pass;
+  // First, because the rules answer a deleted account with refusals and empty lists.
+  if (await ask(remote => remote.isAccountDeleted())) return 'accountDeleted';
+  const serverAt = await correctClock(pass);
+
+  for (const path of table.damagedPaths()) {
+    await refresh(pass, path);
+    table.markRepairTried(path);
+  }
+  // These two are small and are sent whole, so they are read first.
+  await pullChanges(pass, 'profile', serverAt);
+  await pullChanges(pass, 'devices', serverAt);
+  await records.forgetRivalDevices();
+  const allAccepted = await pushUnsent(pass);
+  await pullChanges(pass, 'sessions', serverAt);
+
+  await journal.update({
+    restored: true,
+    ...(allAccepted && { lastSyncedAt: clock.now() }),
+  });
+  return allAccepted ? 'synced' : 'refused';
 }

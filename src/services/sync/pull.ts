@@ -1,48 +1,58 @@
 import type { Collection } from '../../types/records';
-import type { Clock } from '../../types/system';
-import { adoptWinners, type Pass } from './pass';
+import { codeOf } from '../../utils/errors';
+import { adoptCopies } from './adopt';
+import type { Pass } from './pass';
 import type { Page } from './remote';
-import type { Cursor, SyncJournal } from './syncJournal';
 
-/** A write can become visible after one with a later `syncedAt`. */
+/** A write can become visible after one with a later `syncedAt`, but not this long after. */
 const OVERLAP_MS = 5 * 60_000;
 
+const FIRST_PAGE_SIZE = 2;
+const MAX_PAGE_SIZE = 100;
+const MAX_PAGE_GROWTH = 8;
+/** Pages are sized to take a third of a request's deadline. */
+const PAGE_MS = 5000;
+
 export async function pullChanges(
-  { table, ask }: Pass,
+  { clock, table, journal, ask }: Pass,
   name: Collection,
-  journal: SyncJournal,
-  clock: Clock,
+  serverAt: number,
 ): Promise<void> {
-  const startedAt = clock.now();
-  const stored = journal.get().cursors[name] ?? {
-    micros: 0,
-    movedAt: startedAt,
-    settled: false,
-  };
-  // If her clock has been set back since, the overlap is counted from now.
-  let cursor: Cursor = {
-    ...stored,
-    movedAt: Math.min(stored.movedAt, startedAt),
-  };
-  const fromMicros = cursor.settled
-    ? cursor.micros + 1
-    : Math.max(0, cursor.micros - OVERLAP_MS * 1000);
-
+  const fromMicros = journal.get().cursors[name] ?? 0;
+  const settledMicros = (serverAt - OVERLAP_MS) * 1000;
+  let seenMicros = 0;
   let after: Page['next'] = null;
+  let size = FIRST_PAGE_SIZE;
+
+  async function nextPage(): Promise<Page> {
+    const startUptime = clock.uptime();
+    try {
+      const page = await ask(remote =>
+        remote.page(name, fromMicros, after, size),
+      );
+      const growth = Math.min(
+        MAX_PAGE_GROWTH,
+        PAGE_MS / (clock.uptime() - startUptime),
+      );
+      size = Math.max(1, Math.min(MAX_PAGE_SIZE, Math.floor(size * growth)));
+      return page;
+    } catch (error) {
+      if (codeOf(error) !== 'timeout' || size === 1) throw error;
+      size = 1;
+      return nextPage();
+    }
+  }
+
   do {
-    const { copies, next }: Page = await ask(remote =>
-      remote.page(name, fromMicros, after),
+    const { copies, next } = await nextPage();
+    await adoptCopies(table, copies);
+
+    seenMicros = copies[copies.length - 1]?.syncedMicros ?? seenMicros;
+    // Until the last page, more documents may share that time.
+    const cursor = Math.max(
+      fromMicros,
+      Math.min(settledMicros, next ? seenMicros : seenMicros + 1),
     );
-    await adoptWinners(table, copies);
-
-    const micros = copies[copies.length - 1]?.syncedMicros ?? 0;
-    if (micros > cursor.micros) {
-      cursor = { micros, movedAt: clock.now(), settled: false };
-    }
-    if (!next && startedAt - cursor.movedAt >= OVERLAP_MS) {
-      cursor = { ...cursor, settled: true };
-    }
-
     const skipped = new Set(journal.get().skipped);
     for (const { path, record } of copies) {
       if (record) skipped.delete(path);

@@ -1,20 +1,36 @@
-import { isDeleted, isSession } from '../../domain/records/conflict';
-import type { AnyRecord, RecordPath } from '../../types/records';
+import { editTime } from '../../domain/records/conflict';
+import { isDeleted, isSession } from '../../domain/records/recordKinds';
+import { correctedNow } from '../../domain/records/serverClock';
+import type {
+  AnyRecord,
+  DeletedSession,
+  RecordPath,
+} from '../../types/records';
 import type { Change, RecordTable } from '../storage/recordTable';
-import { adoptWinners, type Pass } from './pass';
+import { refresh } from './adopt';
+import type { Pass } from './pass';
 import type { Remote } from './remote';
 
-export async function pushUnsent(pass: Pass): Promise<void> {
+/** False if any record was refused. The others go on. */
+export async function pushUnsent(pass: Pass): Promise<boolean> {
+  const refused: RecordPath[] = [];
   for (const path of pass.table.unsentPaths()) {
-    if (await send(pass, path, 'changes')) continue;
-
-    const theirs = await pass.ask(remote => remote.get(path));
-    if (theirs) await adoptWinners(pass.table, [theirs]);
-    const isUnreadable = theirs !== null && theirs.record === null;
-    if (isUnreadable || !(await send(pass, path, 'whole'))) {
-      await markFailed(pass.table, [path]);
-    }
+    if (!(await pushRecord(pass, path))) refused.push(path);
   }
+  await markFailed(pass.table, refused);
+  return refused.length === 0;
+}
+
+async function pushRecord(pass: Pass, path: RecordPath): Promise<boolean> {
+  const record = pass.table.get(path)?.record;
+  // What this release cannot read, she may delete but not overwrite.
+  const deletes = record !== undefined && isDeleted(record);
+  if (!deletes && pass.journal.get().skipped.includes(path)) return false;
+  if (await send(pass, path, 'changes')) return true;
+
+  const theirs = await refresh(pass, path);
+  const isUnreadable = theirs !== null && theirs.record === null;
+  return (deletes || !isUnreadable) && send(pass, path, 'whole');
 }
 
 export function markFailed(
@@ -37,7 +53,7 @@ export function markFailed(
 
 /** True once there is nothing left to do for this record in this pass. */
 async function send(
-  { table, ask }: Pass,
+  { clock, journal, table, ask }: Pass,
   path: RecordPath,
   part: 'changes' | 'whole',
 ): Promise<boolean> {
@@ -53,7 +69,16 @@ async function send(
     ) {
       return {
         record,
-        request: (remote: Remote) => remote.update(path, record),
+        request: (remote: Remote) =>
+          remote.update(
+            path,
+            isDeleted(record)
+              ? stampedAsSent(
+                  record,
+                  correctedNow(clock.now(), journal.get().clock),
+                )
+              : record,
+          ),
       };
     }
     const samples = isSession(record) ? await table.readSamples(path) : null;
@@ -66,6 +91,11 @@ async function send(
   const accepted = await ask(outgoing.request);
   if (accepted) await markSent(table, path, outgoing.record);
   return accepted;
+}
+
+/** A phone on 0.1.0 follows a delete only if it is later than that phone's own edit. */
+function stampedAsSent(record: DeletedSession, now: number): DeletedSession {
+  return { ...record, updatedAt: editTime(now, record) };
 }
 
 function markSent(

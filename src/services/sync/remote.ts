@@ -1,3 +1,4 @@
+import type { User } from 'firebase/auth';
 import {
   collection,
   doc,
@@ -12,6 +13,7 @@ import {
   updateDoc,
   where,
 } from 'firebase/firestore/lite';
+import { isDeleted } from '../../domain/records/recordKinds';
 import type {
   AnyRecord,
   Collection,
@@ -19,7 +21,7 @@ import type {
   RecordPath,
   Session,
 } from '../../types/records';
-import { codeOf } from '../../utils/errors';
+import { CodedError, codeOf } from '../../utils/errors';
 import type { Backend } from '../backend/backend';
 import {
   type ServerCopy,
@@ -29,13 +31,16 @@ import {
   wholeDocument,
 } from './documents';
 
-const PAGE_SIZE = 100;
 const REFUSALS = [
   'permission-denied',
   'not-found',
   'invalid-argument',
   'failed-precondition',
 ];
+
+export function isRefusal(error: unknown): boolean {
+  return REFUSALS.includes(codeOf(error));
+}
 
 export interface Page {
   copies: ServerCopy[];
@@ -59,7 +64,10 @@ export interface Remote {
     name: Collection,
     fromMicros: number,
     after: Page['next'],
+    size: number,
   ) => Promise<Page>;
+  isAccountDeleted: () => Promise<boolean>;
+  serverTime: () => Promise<number>;
 }
 
 export function firestoreRemote(
@@ -68,29 +76,44 @@ export function firestoreRemote(
 ): Remote {
   const owner = doc(firestore, 'users', uid);
 
-  async function asOwner<T>(request: () => Promise<T>): Promise<T> {
+  async function asOwner<T>(request: (user: User) => Promise<T>): Promise<T> {
     await auth.authStateReady();
     const user = auth.currentUser;
     // Sent without her token, good records would be refused and marked as failed.
-    if (user?.uid !== uid) throw new Error('Not signed in.');
-    return request().catch(async error => {
+    if (user?.uid !== uid) throw new CodedError('signed-out', 'Not signed in.');
+    return request(user).catch(async error => {
       if (codeOf(error) !== 'unauthenticated') throw error;
       // The lite client renews a token only when this phone's clock says to.
       await user.getIdToken(true);
-      return request();
+      return request(user);
     });
   }
 
   const write = (request: () => Promise<void>): Promise<boolean> =>
     asOwner(request).then(
       () => true,
-      error =>
-        REFUSALS.includes(codeOf(error)) ? false : Promise.reject(error),
+      error => (isRefusal(error) ? false : Promise.reject(error)),
     );
 
   return {
+    isAccountDeleted: async () =>
+      (
+        await asOwner(() => getDoc(doc(firestore, 'deletedAccounts', uid)))
+      ).exists(),
+
+    // A new token bears the time at which the server issued it.
+    async serverTime() {
+      const token = await asOwner(user => user.getIdTokenResult(true));
+      return Number(token.claims.iat) * 1000;
+    },
+
+    // Merging keeps any field that the server has added. A delete takes those too.
     put: (path, record, samples) =>
-      write(() => setDoc(doc(owner, path), wholeDocument(record, samples))),
+      write(() =>
+        setDoc(doc(owner, path), wholeDocument(record, samples), {
+          merge: !isDeleted(record),
+        }),
+      ),
 
     update: (path, record) =>
       write(() => updateDoc(doc(owner, path), sessionUpdate(record))),
@@ -100,19 +123,19 @@ export function firestoreRemote(
       return snapshot.exists() ? serverCopy(snapshot) : null;
     },
 
-    async page(name, fromMicros, after) {
+    async page(name, fromMicros, after, size) {
       const changed = query(
         collection(owner, name),
         where('syncedAt', '>=', timestampFromMicros(fromMicros)),
         orderBy('syncedAt'),
-        limit(PAGE_SIZE),
+        limit(size),
       );
       const { docs } = await asOwner(() =>
         getDocs(after ? query(changed, startAfter(after)) : changed),
       );
       return {
         copies: docs.map(serverCopy),
-        next: docs[PAGE_SIZE - 1] ?? null,
+        next: docs[size - 1] ?? null,
       };
     },
   };

@@ -1,19 +1,18 @@
-import { COLLECTIONS } from '../../domain/records/readRecord';
-import type { SyncStatus } from '../../types/sync';
-import type { AppStatus, Cancel, Clock, Stoppable } from '../../types/system';
+import { PROFILE_PATH } from '../../domain/records/readRecord';
+import type { SyncProblem, SyncStatus } from '../../types/sync';
+import type { Stoppable } from '../../types/system';
+import { cancelSlot } from '../../utils/cancelSlot';
 import { withDeadline } from '../../utils/deadline';
+import { CodedError, codeOf } from '../../utils/errors';
 import { type Observable, observable } from '../../utils/observable';
-import type { RecordService } from '../storage/recordService';
-import type { RecordTable } from '../storage/recordTable';
-import type { FailureReporter } from '../system/failureReporter';
-import type { Pass } from './pass';
-import { pullChanges } from './pull';
-import { markFailed, pushUnsent } from './push';
-import type { Remote } from './remote';
-import type { SyncJournal } from './syncJournal';
+import type { Host } from '../host';
+import { type Pass, runPass } from './pass';
+import { markFailed } from './push';
+import { isRefusal, type Remote } from './remote';
 
 const REQUEST_MS = 15_000;
 const BACKOFF_MS = [30_000, 120_000, 600_000];
+const POLL_MS = 5 * 60_000;
 /** A note is stored at each keystroke, and sent when she stops typing. */
 const EDIT_SETTLE_MS = 800;
 
@@ -22,100 +21,125 @@ export interface SyncService extends Stoppable {
   syncNow: () => void;
 }
 
-interface Parts {
-  clock: Clock;
-  appState: Observable<AppStatus>;
-  online: Observable<boolean>;
-  reporter: FailureReporter;
-  table: RecordTable;
-  records: RecordService;
-  journal: SyncJournal;
+interface Parts
+  extends Pick<Host, 'appState' | 'online' | 'reporter'>, Omit<Pass, 'ask'> {
   remote: Remote;
+  /** No pass runs meanwhile. */
+  isTraining: Observable<boolean>;
+  onAccountDeleted: () => void;
 }
 
-export function createSyncService({
-  clock,
-  appState,
-  online,
-  reporter,
-  table,
-  records,
-  journal,
-  remote,
-}: Parts): SyncService {
-  const describe = (activity: SyncStatus['activity']): SyncStatus => {
-    const { cursors, lastSyncedAt, skipped } = journal.get();
+function problemOf(error: unknown): SyncProblem {
+  if (codeOf(error) === 'storage') return 'storage';
+  return isRefusal(error) ? 'refused' : 'network';
+}
+
+/** Decides when a pass runs, and says how sync is going. */
+export function createSyncService(parts: Parts): SyncService {
+  const {
+    clock,
+    appState,
+    online,
+    reporter,
+    table,
+    journal,
+    remote,
+    isTraining,
+  } = parts;
+
+  function describe(
+    activity: SyncStatus['activity'],
+    problem: SyncProblem | null = null,
+  ): SyncStatus {
+    const { cursors, lastSyncedAt, restored, skipped } = journal.get();
+    const checked = 'profile' in cursors ? 'checked' : 'unknown';
+    const serverProfile = skipped.includes(PROFILE_PATH)
+      ? 'unreadable'
+      : checked;
     return {
       activity,
+      problem,
       lastSyncedAt,
-      profileChecked: 'profile' in cursors,
+      restored,
+      serverProfile,
       skippedCount: skipped.length,
     };
-  };
+  }
+
   const status = observable(describe('idle'));
-  let cancelWait: Cancel | null = null;
+  const [nextPass, afterEdit] = [cancelSlot(), cancelSlot()];
   let failures = 0;
   let askedDuringPass = false;
   let stopped = false;
+  const mustWait = (): boolean => stopped || isTraining.get();
 
-  function throwIfStopped(): void {
-    if (stopped) throw new Error('Sync has stopped.');
+  function checkMayGoOn(): void {
+    if (mustWait()) {
+      throw new CodedError('interrupted', 'The pass had to stop.');
+    }
   }
 
   const pass: Pass = {
-    table,
+    ...parts,
     async ask(request) {
-      throwIfStopped();
-      return withDeadline(clock, REQUEST_MS, request(remote)).finally(
-        throwIfStopped,
+      checkMayGoOn();
+      // Each retry is more patient, in case the link is only slow.
+      const deadlineMs =
+        REQUEST_MS * 2 ** Math.min(failures, BACKOFF_MS.length);
+      return withDeadline(clock, deadlineMs, request(remote)).finally(
+        checkMayGoOn,
       );
     },
   };
 
-  async function runPass(): Promise<void> {
-    await pushUnsent(pass);
-    for (const name of COLLECTIONS) {
-      await pullChanges(pass, name, journal, clock);
-    }
-    await records.forgetRivalDevices();
-    await journal.update({ lastSyncedAt: clock.now() });
-  }
-
   async function sync(): Promise<void> {
-    cancelWait?.();
+    nextPass.cancel();
+    afterEdit.cancel();
+    if (mustWait()) return;
     if (status.get().activity === 'syncing') {
       askedDuringPass = true;
       return;
     }
     askedDuringPass = false;
     status.set(describe('syncing'));
-    let succeeded = false;
     try {
-      await runPass();
-      succeeded = true;
+      const outcome = await runPass(pass);
+      failures = 0;
+      rest(
+        outcome === 'synced' ? describe('idle') : describe('failed', 'refused'),
+      );
+      if (outcome === 'accountDeleted') parts.onAccountDeleted();
     } catch (error) {
-      if (!stopped) reporter.report('sync.pass', error);
+      if (codeOf(error) === 'interrupted') status.set(describe('idle'));
+      else backOff(error);
     }
-    if (stopped) return;
-    if (succeeded || askedDuringPass) status.set(describe('idle'));
-    else backOff();
-    if (askedDuringPass) sync();
+    if (stopped) nextPass.cancel();
+    else if (askedDuringPass) sync();
   }
 
-  function backOff(): void {
+  function backOff(error: unknown): void {
+    reporter.report('sync.pass', error);
     const waitMs = BACKOFF_MS[failures++];
-    status.set(describe(waitMs ? 'retrying' : 'failed'));
-    if (waitMs) syncAfter(waitMs);
-    else {
-      markFailed(table, table.unsentPaths()).catch(error =>
-        reporter.report('sync.markFailed', error),
+    if (waitMs) {
+      nextPass.replace(clock.after(waitMs, sync));
+      status.set(describe('retrying', problemOf(error)));
+    } else {
+      rest(describe('failed', problemOf(error)));
+      markFailed(table, table.unsentPaths()).catch(cause =>
+        reporter.report('sync.markFailed', cause),
       );
     }
   }
 
-  function syncAfter(ms: number): void {
-    cancelWait?.();
-    cancelWait = clock.after(ms, sync);
+  function rest(outcome: SyncStatus): void {
+    // Coming back to the app or the network starts a pass, and so the polling, again.
+    nextPass.replace(
+      clock.after(
+        POLL_MS,
+        () => appState.get() !== 'background' && online.get() && sync(),
+      ),
+    );
+    status.set(outcome);
   }
 
   function syncNow(): void {
@@ -123,17 +147,22 @@ export function createSyncService({
     sync();
   }
 
+  function syncSoon(): void {
+    failures = 0;
+    afterEdit.replace(clock.after(EDIT_SETTLE_MS, sync));
+  }
+
   const subscriptions = [
-    journal.subscribe(() => status.set(describe(status.get().activity))),
+    journal.subscribe(() =>
+      status.set(describe(status.get().activity, status.get().problem)),
+    ),
     // On leaving too, because Android stops the timer that would send her last edit.
     appState.subscribe(
       now => (now === 'active' || table.unsentPaths().length > 0) && syncNow(),
     ),
     online.subscribe(isOnline => isOnline && syncNow()),
-    table.edits.subscribe(() => {
-      failures = 0;
-      syncAfter(EDIT_SETTLE_MS);
-    }),
+    table.edits.subscribe(syncSoon),
+    isTraining.subscribe(syncSoon),
   ];
   syncNow();
 
@@ -142,7 +171,8 @@ export function createSyncService({
     syncNow,
     stop() {
       stopped = true;
-      cancelWait?.();
+      afterEdit.cancel();
+      nextPass.cancel();
       subscriptions.forEach(unsubscribe => unsubscribe());
     },
   };

@@ -1,8 +1,8 @@
 import { BUZZES } from '../../constants/buzzes';
 import { CUE_LABELS } from '../../constants/labels';
 import { coachingFor } from '../../domain/coaching';
-import { isHerOwnPause, promptOf } from '../../domain/cues';
 import { feedbackDetail, latestFeedback } from '../../domain/repFeedback';
+import { isHerOwnPause, promptOf } from '../../domain/trainingState';
 import type { Connection } from '../../types/trainer';
 import type { TrainingState } from '../../types/training';
 import type { Observable, Unsubscribe } from '../../utils/observable';

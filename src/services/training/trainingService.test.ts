@@ -1,7 +1,6 @@
-import { testPhone } from '../../../testing/testPhone';
+import { aSession, someSamples, testPhone } from '../../../testing/testPhone';
 import { coachingFor } from '../../domain/coaching';
 import { latestFeedback } from '../../domain/repFeedback';
-import { decodeSamples } from '../../domain/sampleBlob';
 import { WEARER_SCRIPTS } from '../trainer/standIn/wearerScripts';
 
 let phone, clock, app;
@@ -39,7 +38,7 @@ test('a Quick routine is saved whole, with the screen awake until it is put away
     },
   ]);
   expect(
-    decodeSamples(await app.records.readSamples(stage().sessionId)).length,
+    (await app.records.loadSamples(stage().sessionId)).length,
   ).toBeGreaterThanOrEqual(3060);
   expect(phone.awake).toBe(true);
   app.training.dismiss();
@@ -109,7 +108,7 @@ test.each([
     await trainFor(cueOfRep(repsDone) + 7000);
     expect(sessions()).toEqual([]);
     await killAndRelaunch();
-    expect(app.recovered).toHaveLength(1);
+    expect(app.recovery.get().sessions).toHaveLength(1);
     expect(sessions()).toMatchObject([{ repsDone, status }]);
   },
 );
@@ -218,6 +217,22 @@ test('a test paused on Monday has ended by Thursday, though no timer ran while t
   expect(sessions()).toMatchObject([{ status: 'aborted', repsDone: 1 }]);
 });
 
+test('on a full disk her history opens, and a session that was cut off joins it once there is room', async () => {
+  await app.records.saveSession(aSession('earlier'), someSamples);
+  await trainFor(30_000);
+  phone.disk.full = true;
+  await killAndRelaunch();
+  expect([sessions().length, app.recovery.get().needsSpace]).toEqual([1, true]);
+  phone.host.appState.set('background');
+  phone.disk.full = false;
+  phone.host.appState.set('active');
+  await clock.advance(0);
+  expect([sessions().length, app.recovery.get().needsSpace]).toEqual([
+    2,
+    false,
+  ]);
+});
+
 test('a session without a rep is not saved', async () => {
   await trainFor(7000);
   app.training.end();
@@ -229,6 +244,7 @@ test('a discarded session leaves nothing to recover', async () => {
   await trainFor(30_000);
   await app.training.discard();
   expect([...phone.disk.contents('steady-her').keys()]).toEqual([
+    'format',
     expect.stringMatching(/^devices\//),
     'phone',
   ]);

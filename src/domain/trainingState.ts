@@ -12,3 +12,11 @@ export function promptOf(training: TrainingState | null): Prompt | null {
 export function isHerOwnPause(reason: PauseReason): boolean {
   return reason === 'asked' || reason === 'ending';
 }
+
+/** From her tap on Ready until the session is stored. */
+export function isUnderWay(training: TrainingState | null): boolean {
+  return (
+    training !== null &&
+    ['running', 'paused', 'saving'].includes(training.stage.kind)
+  );
+}

@@ -1,0 +1,39 @@
+import { expect } from '@playwright/test';
+import { inspect } from './inspect';
+import { test } from './patient';
+
+test.use({ viewport: { width: 320, height: 568 } });
+
+test('Delete account has no Cancel once it is sent, and says what is known', async ({
+  she,
+  page,
+}) => {
+  await she.joins();
+  const held = new Promise(resolve => page.route(/deleteAccount/, resolve));
+  await she.opens('Settings');
+  await she.taps('Delete account', 'Delete everything');
+  await page.keyboard.press('Escape');
+  await inspect(she, 'deleting', 'Deleting your account');
+  await expect(she.button('Cancel')).toHaveCount(0);
+  await she.waits(18);
+  await she.text('Still working').scrollIntoViewIfNeeded();
+  await inspect(she, 'still-working', 'Still working');
+  await (await held).continue();
+  await inspect(she, 'deleted', 'have been deleted');
+});
+
+test('signing out warns of an unsent delete, and can remove her data', async ({
+  she,
+}) => {
+  await she.joins();
+  await she.completes('Self-Test');
+  await she.sees('Synced');
+  await she.sets('Airplane mode', true);
+  await she.taps('Delete', 'Delete session');
+  await she.opens('Settings');
+  await she.taps('Sign out');
+  await she.app.getByRole('switch', { name: 'Remove my data' }).click();
+  await inspect(she, 'remove-data', /1 change, .* will be lost/);
+  await she.taps('Remove and sign out');
+  await she.sees('Create account');
+});
