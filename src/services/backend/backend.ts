@@ -35,7 +35,11 @@ export function connectBackend(
   const app = initializeApp(options, appName);
   const auth = initializeAuth(app, { persistence });
   const firestore = getFirestore(app);
-  const functions = getFunctions(app);
+  // Given only a region, the library expects `new URL` to throw, and React Native's does not.
+  const functions = getFunctions(
+    app,
+    `https://us-central1-${options.projectId}.cloudfunctions.net`,
+  );
   if (emulators) {
     connectAuthEmulator(auth, `http://${emulators.host}:${emulators.auth}`, {
       disableWarnings: true,
