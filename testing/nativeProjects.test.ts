@@ -1,5 +1,7 @@
 import { execSync } from 'node:child_process';
 import { existsSync, readdirSync, readFileSync } from 'node:fs';
+import { transformSync } from '@babel/core';
+import { name as moduleName } from '../app.json';
 import { dependencies } from '../package.json';
 import { backendSettings } from '../src/services/backend/backendSettings';
 import { typography } from '../src/theme/typography';
@@ -8,6 +10,7 @@ const read = path => readFileSync(path, 'utf8');
 const ask = command => JSON.parse(execSync(`npx ${command}`));
 const manifest = read('android/app/src/main/AndroidManifest.xml');
 const gradle = read('android/app/build.gradle');
+const appDelegate = read('ios/Steady/AppDelegate.swift');
 const plist = read('ios/Steady/Info.plist');
 
 test('autolinking finds every library that has native code', () => {
@@ -22,7 +25,7 @@ test('autolinking finds every library that has native code', () => {
       `expo-modules-autolinking resolve --json -p ${platform}`,
     ).modules.map(module => module.packageName);
     expect([...linked, ...byExpo]).toEqual(
-      expect.arrayContaining(['expo-keep-awake', ...native]),
+      expect.arrayContaining(['expo-keep-awake', 'expo-speech', ...native]),
     );
     expect(byExpo).not.toContain('expo-file-system');
   }
@@ -57,6 +60,38 @@ test('Android neither backs up her data nor transfers it', () => {
       /exclude domain="database"/g,
     ),
   ).toHaveLength(2);
+});
+
+test('iOS starts through the scene life cycle', () => {
+  expect(appDelegate).toContain(
+    'class AppDelegate: ExpoAppDelegate, ExpoReactNativeFactoryProvider',
+  );
+  expect(appDelegate).toContain(
+    `reactNativeFactoryModuleName = "${moduleName}"`,
+  );
+  expect(appDelegate).not.toMatch(/UIWindow\(|startReactNative/);
+  const [, sceneDelegate] = plist.match(
+    /UISceneDelegateClassName<\/key>\s*<string>\$\(PRODUCT_MODULE_NAME\)\.(\w+)/,
+  );
+  expect(appDelegate).toContain(`class ${sceneDelegate}: ExpoAppSceneDelegate`);
+  expect(
+    read('node_modules/expo/ios/AppDelegates/ExpoAppSceneDelegate.swift'),
+  ).toContain('provider.reactNativeFactoryModuleName');
+});
+
+test("iOS keeps async-storage's folder out of backups", () => {
+  expect(appDelegate).toMatch(/^ +excludeDatabasesFromBackup\(\)$/m);
+  expect(appDelegate).toMatch(
+    /applicationSupportDirectory.*bundleIdentifier.*"async-storage".*isExcludedFromBackup = true.*setResourceValues/s,
+  );
+});
+
+test.each(['ios', 'android'])('EXPO_OS is defined for %s', platform => {
+  const { code } = transformSync('use(process.env.EXPO_OS)', {
+    filename: 'module.js',
+    caller: { name: 'metro', platform },
+  });
+  expect(code).toContain(`use("${platform}")`);
 });
 
 test('a release has no cleartext traffic and no debug key', () => {
