@@ -4,10 +4,16 @@ import { setTimeout as realSleep } from 'node:timers/promises';
 import notifee from '@notifee/react-native';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
-import { Animated, AppRegistry, Platform, Vibration } from 'react-native';
+import {
+  Animated,
+  AppRegistry,
+  Linking,
+  Platform,
+  ScrollView,
+  Vibration,
+} from 'react-native';
 import { items as keychain } from 'react-native-keychain';
 import DateTimePicker from 'react-native-modal-datetime-picker';
-import { EMULATORS } from './src/services/backend/backendSettings';
 import { systemClock } from './src/services/system/systemClock';
 import { StandInTrainer } from './src/services/trainer/standIn/standInTrainer';
 import { WEARER_SCRIPTS } from './src/services/trainer/standIn/wearerScripts';
@@ -18,6 +24,7 @@ import {
   settings,
   uidOf,
 } from './testing/emulatorAdmin';
+import { installReleaseNetwork } from './testing/releaseNetwork';
 
 const pass = ms => act(() => jest.advanceTimersByTimeAsync(ms));
 
@@ -54,15 +61,16 @@ async function rendersDuring(ms) {
   return names;
 }
 
-test(`the whole app starts, pairs over ble-plx, trains and syncs as ${Platform.OS}`, async () => {
+test(`a release signs up, pairs over ble-plx, trains, syncs and deletes the account as ${Platform.OS}`, async () => {
   expect(Platform.OS).toBe(global.PLATFORM_UNDER_TEST);
   jest.useFakeTimers({
     doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'],
   });
-  const { auth, firestore, functions } = settings.emulators;
-  Object.assign(EMULATORS, {
-    projectId: settings.projectId,
-    ports: { auth, firestore, functions },
+  const network = installReleaseNetwork();
+  Object.assign(require('react-native-config'), {
+    FIREBASE_API_KEY: 'key',
+    FIREBASE_PROJECT_ID: settings.projectId,
+    PRIVACY_POLICY_URL: 'https://example.com/privacy',
   });
   const trainer = new StandInTrainer(systemClock);
   trainer.wearer.settings = WEARER_SCRIPTS.lifelike(9);
@@ -79,6 +87,14 @@ test(`the whole app starts, pairs over ble-plx, trains and syncs as ${Platform.O
   render(<Root />);
 
   const email = newEmail();
+  await tap('Privacy policy');
+  expect(Linking.openURL).toHaveBeenCalledWith('https://example.com/privacy');
+  expect(screen.queryByText('Website')).toBeNull();
+  await tap('Sign in', 'Forgot your password?');
+  fireEvent.changeText(screen.getByLabelText('Email'), email);
+  await tap('Send reset link');
+  await find(/on its way/);
+  fireEvent.press(screen.getByLabelText('Back'));
   await tap('Create account');
   for (const [label, text] of Object.entries({
     Email: email,
@@ -108,6 +124,11 @@ test(`the whole app starts, pairs over ble-plx, trains and syncs as ${Platform.O
       ([{ body }, { timestamp }]) => [body, new Date(timestamp).getHours()],
     ),
   ).toEqual(Array(30).fill(['Time for your session', 20]));
+  expect(notifee.createTriggerNotification.mock.lastCall[0].ios.sound).toBe(
+    'default',
+  );
+  expect(notifee.createChannel.mock.lastCall[0].sound).toBe('default');
+  expect(notifee.cancelTriggerNotifications).not.toHaveBeenCalled();
   expect(activateKeepAwakeAsync).toHaveBeenCalled();
 
   for (const picture of screen.getAllByRole('img')) {
@@ -145,6 +166,11 @@ test(`the whole app starts, pairs over ble-plx, trains and syncs as ${Platform.O
     { repsDone: 3, correctPct: 100 },
   ]);
   expect(deactivateKeepAwake).toHaveBeenCalled();
+  expect(screen.getByLabelText('Notes')).toHaveProp('scrollEnabled', false);
+  expect(
+    screen.UNSAFE_getAllByType(ScrollView).at(-1).props
+      .automaticallyAdjustKeyboardInsets,
+  ).toBe(Platform.OS === 'ios');
 
   fireEvent.press(screen.getByLabelText('Back'));
   await tap('Learn', 'Settings', 'History');
@@ -153,4 +179,18 @@ test(`the whole app starts, pairs over ble-plx, trains and syncs as ${Platform.O
   });
   await tap('Delete session');
   expect(await find('Your sessions will appear here')).toBeOnTheScreen();
+
+  await tap('Settings', 'Delete account', 'Delete everything');
+  await find(/have been deleted|nothing was removed/);
+  expect([network.unknown, await uidOf(email)]).toEqual([[], undefined]);
+  for (const call of [
+    'accounts:signUp',
+    'accounts:sendOobCode',
+    'v1/token',
+    ':commit',
+    ':runQuery',
+    '/deleteAccount',
+  ]) {
+    expect(network.answered).toContainEqual(expect.stringContaining(call));
+  }
 }, 240_000);

@@ -8,6 +8,8 @@ import {
 } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { TapShield } from './src/components/TapShield';
+import type { Link } from './src/domain/links';
+import { LinksContext } from './src/features/account/PublisherLinks';
 import { LiveSignalContext } from './src/features/training/LiveSignalContext';
 import { AppNavigator } from './src/navigation/AppNavigator';
 import { CrashBoundary } from './src/navigation/CrashBoundary';
@@ -19,11 +21,16 @@ import type { Observable } from './src/utils/observable';
 
 export interface AppRuntime {
   store: Store;
+  links: Link[];
   liveSignal: Observable<LiveSignal>;
 }
 
-export function startApp(services: AppServices): AppRuntime {
-  return { store: createAppStore(services), liveSignal: services.liveSignal };
+export function startApp(services: AppServices, links: Link[]): AppRuntime {
+  return {
+    store: createAppStore(services),
+    liveSignal: services.liveSignal,
+    links,
+  };
 }
 
 /** `runtime` is null in a build that names no server. */
@@ -35,9 +42,11 @@ export function App({ runtime }: { runtime: AppRuntime | null }): ReactNode {
         {runtime ? (
           <Provider store={runtime.store}>
             <LiveSignalContext value={runtime.liveSignal}>
-              <CrashBoundary>
-                <AppNavigator />
-              </CrashBoundary>
+              <LinksContext value={runtime.links}>
+                <CrashBoundary>
+                  <AppNavigator />
+                </CrashBoundary>
+              </LinksContext>
             </LiveSignalContext>
           </Provider>
         ) : (

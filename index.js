@@ -3,6 +3,7 @@ import { AppRegistry } from 'react-native';
 import Config from 'react-native-config';
 import { App, startApp } from './App';
 import { name } from './app.json';
+import { linksFrom } from './src/domain/links';
 import { createAppServices } from './src/services/appServices';
 import { connectBackend } from './src/services/backend/backend';
 import { backendSettings } from './src/services/backend/backendSettings';
@@ -15,6 +16,7 @@ function startServices() {
   const host = createPhoneHost(Config.TRAINER === 'stand-in');
   return startApp(
     createAppServices(host, connectBackend(settings, keychainPersistence)),
+    linksFrom(Config),
   );
 }
 

@@ -10,6 +10,9 @@ const { projectId, emulators } = settings;
 export const PASSWORD = 'a long password';
 export const newEmail = () => `${crypto.randomUUID()}@example.com`;
 
+// Kept now, because some tests give the app a `fetch` of their own.
+const { fetch } = globalThis;
+
 async function asServer(port, path, body) {
   const response = await fetch(`http://${emulators.host}:${port}/${path}`, {
     method: 'POST',

@@ -2,13 +2,18 @@ import { browserLocalPersistence } from 'firebase/auth';
 import { createRoot } from 'react-dom/client';
 import { enableScreens } from 'react-native-screens';
 import { App, startApp } from '../App';
+import type { Link } from '../src/domain/links';
 import { createAppServices } from '../src/services/appServices';
 import { connectBackend } from '../src/services/backend/backend';
 import type { BackendSettings } from '../src/services/backend/backendSettings';
 import { previewHost } from './previewHost';
 
 /** Filled in by the build. */
-declare const PREVIEW: { backend: BackendSettings; warning?: string };
+declare const PREVIEW: {
+  backend: BackendSettings;
+  links: Link[];
+  warning?: string;
+};
 
 const PANEL_DELAY_MS = 600;
 
@@ -21,7 +26,7 @@ const services = createAppServices(
 );
 
 createRoot(document.getElementById('phone')!).render(
-  <App runtime={startApp(services)} />,
+  <App runtime={startApp(services, PREVIEW.links)} />,
 );
 const panel = document.getElementById('panel')!;
 // An open sheet traps the focus, but the panel is outside the phone.

@@ -1,10 +1,10 @@
-import { subDays } from 'date-fns/subDays';
 import { draftSession } from '../src/domain/engine/sessionDraft';
-import { atTimeOfDay } from '../src/domain/reminderPlan';
+import { dayOf, daysAfter } from '../src/domain/progress/calendar';
 import { encodeSamples } from '../src/domain/sampleBlob';
 import type { RecordService } from '../src/services/storage/recordService';
 import { WEARER_SCRIPTS } from '../src/services/trainer/standIn/wearerScripts';
 import type { Routine, SessionDraft } from '../src/types/records';
+import { momentOf } from '../src/utils/timeZone';
 import { perform } from '../testing/perform';
 
 const DAYS = 84;
@@ -51,10 +51,10 @@ export async function loadSampleHistory(records: RecordService): Promise<void> {
         seed: day,
         routine: isTest ? 'test' : training,
         strengthDeg: 4 + (4.5 * day) / DAYS,
-        startedAt: atTimeOfDay(
-          subDays(Date.now(), DAYS - day),
+        startedAt: momentOf(
+          daysAfter(dayOf(Date.now()), day - DAYS),
           `08:${10 + (day % 40)}`,
-        ).getTime(),
+        ),
         endAfterMs: day % 13 === 0 ? 80_000 : undefined,
       }),
     );

@@ -1,6 +1,7 @@
 import { resolve } from 'node:path';
 import { rmSync } from 'node:fs';
 import type { InlineConfig } from 'vite';
+import { linksFrom } from '../../src/domain/links';
 import type { BackendSettings } from '../../src/services/backend/backendSettings';
 import { claimPorts, LOOPBACK } from './ports';
 import { beforeExit } from './processes';
@@ -20,6 +21,8 @@ export async function servePreview({
 }: Options): Promise<string> {
   const { app } = await claimPorts({ app: port });
   const outDir = resolve(`build/preview-${app}`);
+  const { build, loadEnv, preview } = await import('vite');
+  const links = linksFrom(loadEnv('production', '.', ''));
   const config: InlineConfig = {
     configFile: false,
     root: 'web',
@@ -27,7 +30,7 @@ export async function servePreview({
     define: {
       global: 'globalThis',
       __DEV__: 'false',
-      PREVIEW: JSON.stringify(settings),
+      PREVIEW: JSON.stringify({ ...settings, links }),
     },
     oxc: { jsx: { runtime: 'automatic' } },
     resolve: {
@@ -46,7 +49,6 @@ export async function servePreview({
     preview: { host: LOOPBACK, port: app, strictPort: true },
   };
   beforeExit(() => rmSync(outDir, { recursive: true, force: true }));
-  const { build, preview } = await import('vite');
   await build(config);
   await preview(config);
   return `http://${LOOPBACK}:${app}/`;

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
+  Platform,
   ScrollView,
   type StyleProp,
   StyleSheet,
@@ -43,9 +44,12 @@ export function Screen({
       insets.bottom + spacing.md + (inTabs ? sizes.tabBar + spacing.md : 0),
   };
   const contentStyle = [styles.content, !dock && clearance];
+  // On iOS, padding alone leaves a multiline field under the keyboard.
+  const scrollsToField = Platform.OS === 'ios';
   return (
     <KeyboardAvoidingView
       behavior="padding"
+      enabled={!scrollsToField}
       style={[styles.page, { paddingTop: insets.top + spacing.sm }]}
     >
       {title && (
@@ -69,6 +73,8 @@ export function Screen({
       ) : (
         <ScrollView
           tabIndex={0}
+          automaticallyAdjustKeyboardInsets={scrollsToField}
+          keyboardDismissMode="interactive"
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={contentStyle}
         >

@@ -28,6 +28,8 @@ export function TextField({ label, hint, error, ...input }: Props): ReactNode {
       </HStack>
       <TextInput
         aria-label={label}
+        // A field that scrolls itself keeps iOS from scrolling the screen to its cursor.
+        scrollEnabled={input.multiline ? false : undefined}
         keyboardAppearance="dark"
         selectionColor={colors.accent}
         placeholderTextColor={colors.faintText}

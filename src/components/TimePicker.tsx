@@ -1,7 +1,7 @@
 import { lightFormat } from 'date-fns/lightFormat';
+import { parseISO } from 'date-fns/parseISO';
 import { type ReactNode, useState } from 'react';
 import DateTimePicker from 'react-native-modal-datetime-picker';
-import { atTimeOfDay } from '../domain/reminderPlan';
 
 export interface TimePickerProps {
   /** HH:mm, as is the time picked. */
@@ -16,7 +16,7 @@ export function TimePicker({
   onCancel,
 }: TimePickerProps): ReactNode {
   // A day with no clock change, so that every time of day can be picked.
-  const [date] = useState(() => atTimeOfDay(new Date(2025, 0, 15), time));
+  const [date] = useState(() => parseISO(`2025-01-15T${time}`));
   return (
     <DateTimePicker
       isVisible

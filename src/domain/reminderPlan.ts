@@ -1,10 +1,11 @@
-import { addDays } from 'date-fns/addDays';
-import { set } from 'date-fns/set';
-import { startOfDay } from 'date-fns/startOfDay';
-import type { Preferences } from '../types/records';
+import type { Preferences, Session } from '../types/records';
+import { momentOf } from '../utils/timeZone';
+import { dayOf, daysAfter } from './progress/calendar';
 
 // One-off reminders, because Android's daily repeat slips when the clocks change.
 const DAYS_AHEAD = 30;
+/** A reminder this soon after a completed session is left out. */
+const JUST_TRAINED_MS = 3 * 3_600_000;
 
 export interface ReminderPlan {
   text: string;
@@ -17,22 +18,30 @@ export function reminderText(discreet: boolean): string {
     : 'Time for your pelvic floor training';
 }
 
-export function atTimeOfDay(day: Date | number, time: string): Date {
-  const [hours, minutes] = time.split(':').map(Number);
-  return set(startOfDay(day), { hours, minutes });
+/** When her latest completed session ended. `sessions` are latest first. */
+export function lastTrainedAt(sessions: readonly Session[]): number | null {
+  const latest = sessions.find(session => session.status === 'completed');
+  return latest ? latest.startedAt + latest.durationSec * 1000 : null;
 }
 
+/** Always as many times, so that each plan replaces the whole of the one before it. */
 export function planReminders(
   { reminderTime, discreetNotifications }: Preferences,
   now: number,
+  trainedAt: number | null = null,
 ): ReminderPlan | null {
   if (!reminderTime) return null;
+  const today = dayOf(now);
+  const isNeedless = (time: number): boolean =>
+    trainedAt !== null &&
+    time >= trainedAt &&
+    time - trainedAt <= JUST_TRAINED_MS;
   return {
     text: reminderText(discreetNotifications),
-    times: Array.from({ length: DAYS_AHEAD + 1 }, (_, day) =>
-      atTimeOfDay(addDays(now, day), reminderTime).getTime(),
+    times: Array.from({ length: DAYS_AHEAD + 2 }, (_, day) =>
+      momentOf(daysAfter(today, day), reminderTime),
     )
-      .filter(time => time > now)
+      .filter(time => time > now && !isNeedless(time))
       .slice(0, DAYS_AHEAD),
   };
 }

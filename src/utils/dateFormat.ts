@@ -1,5 +1,6 @@
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
+import { wallClock } from './timeZone';
 
 /** Days are YYYY-MM-DD. The year is left out while it is this year. */
 export function formatDay(day: string, today: string): string {
@@ -9,6 +10,7 @@ export function formatDay(day: string, today: string): string {
   );
 }
 
-export function formatTime(moment: number): string {
-  return format(moment, 'HH:mm');
+export function formatMoment(moment: number, today: string): string {
+  const { day, time } = wallClock(moment);
+  return `${formatDay(day, today)}, ${time}`;
 }

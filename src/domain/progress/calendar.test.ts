@@ -1,4 +1,6 @@
 import { withRealTimeZones } from '../../../testing/realTimeZones';
+import { planReminders } from '../reminderPlan';
+import { dayOf } from './calendar';
 
 const MODULES = [
   'domain/progress/calendar',
@@ -90,5 +92,24 @@ test('reminders keep her time of day across clock changes and time zones', () =>
     ['10-30T22:59', '10-31T23:59'],
     ['03-28T01:30', '03-29T00:30'],
     ['03-27T00:00', '03-28T00:00'],
+  ]);
+});
+
+test("after a flight, her date and reminders follow the system's zone though Date keeps the old one", () => {
+  const system = jest.spyOn(Intl.DateTimeFormat.prototype, 'resolvedOptions');
+  const now = Date.parse('2027-01-06T20:00Z');
+  const seen = ['America/New_York', 'Asia/Kolkata'].map(timeZone => {
+    system.mockReturnValue({ timeZone });
+    return [
+      dayOf(now),
+      new Date(
+        planReminders({ reminderTime: '20:30' }, now).times[0],
+      ).toISOString(),
+    ];
+  });
+  system.mockRestore();
+  expect(seen).toEqual([
+    ['2027-01-06', '2027-01-07T01:30:00.000Z'],
+    ['2027-01-07', '2027-01-07T15:00:00.000Z'],
   ]);
 });

@@ -4,13 +4,16 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
 import { startOfISOWeek } from 'date-fns/startOfISOWeek';
+import { wallClock } from '../../utils/timeZone';
 
-export function dayOf(moment: Date | number): string {
-  return lightFormat(moment, 'yyyy-MM-dd');
+const asDay = (date: Date): string => lightFormat(date, 'yyyy-MM-dd');
+
+export function dayOf(moment: number): string {
+  return wallClock(moment).day;
 }
 
 export function daysAfter(day: string, count: number): string {
-  return dayOf(addDays(parseISO(day), count));
+  return asDay(addDays(parseISO(day), count));
 }
 
 export function daysBetween(from: string, to: string): number {
@@ -18,5 +21,5 @@ export function daysBetween(from: string, to: string): number {
 }
 
 export function mondayOf(day: string): string {
-  return dayOf(startOfISOWeek(parseISO(day)));
+  return asDay(startOfISOWeek(parseISO(day)));
 }

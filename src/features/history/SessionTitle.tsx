@@ -6,7 +6,7 @@ import { dayOf } from '../../domain/progress/calendar';
 import { useFormatDay } from '../../hooks/useFormatDay';
 import { spacing } from '../../theme/spacing';
 import type { Session } from '../../types/records';
-import { formatTime } from '../../utils/dateFormat';
+import { wallClock } from '../../utils/timeZone';
 
 export function SessionTitle({
   session: { routine, localDate, startedAt },
@@ -16,7 +16,9 @@ export function SessionTitle({
   const day = useFormatDay()(localDate);
   // In a distant time zone the hour would belong to another date than the one shown.
   const when =
-    dayOf(startedAt) === localDate ? `${day}, ${formatTime(startedAt)}` : day;
+    dayOf(startedAt) === localDate
+      ? `${day}, ${wallClock(startedAt).time}`
+      : day;
   return (
     <View style={styles.title}>
       <AppText variant="strong">{ROUTINE_LABELS[routine]}</AppText>

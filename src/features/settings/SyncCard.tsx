@@ -5,17 +5,16 @@ import { Card } from '../../components/Card';
 import { Notice } from '../../components/Notice';
 import { Row } from '../../components/Row';
 import { SYNC_PROBLEM_MESSAGES } from '../../constants/labels';
-import { dayOf } from '../../domain/progress/calendar';
-import { useFormatDay } from '../../hooks/useFormatDay';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import { selectToday } from '../../store/selectors';
 import { syncNow } from '../../store/userThunks';
-import { formatTime } from '../../utils/dateFormat';
+import { formatMoment } from '../../utils/dateFormat';
 import { pluralize } from '../../utils/format';
 import { useUnsentSummary } from './useUnsentSummary';
 
 export function SyncCard(): ReactNode {
   const dispatch = useAppDispatch();
-  const formatDay = useFormatDay();
+  const today = useAppSelector(selectToday);
   const { activity, problem, lastSyncedAt, skippedCount } = useAppSelector(
     state => state.sync,
   );
@@ -27,9 +26,7 @@ export function SyncCard(): ReactNode {
       <Row
         label="Last synced"
         value={
-          lastSyncedAt === null
-            ? 'Not yet'
-            : `${formatDay(dayOf(lastSyncedAt))}, ${formatTime(lastSyncedAt)}`
+          lastSyncedAt === null ? 'Not yet' : formatMoment(lastSyncedAt, today)
         }
       />
       <AppText color="softText">

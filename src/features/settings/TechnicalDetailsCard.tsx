@@ -1,12 +1,14 @@
-import { format } from 'date-fns/format';
 import { type ReactNode, useState } from 'react';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { Row } from '../../components/Row';
 import { useAppSelector } from '../../hooks/useStore';
+import { selectToday } from '../../store/selectors';
+import { formatMoment } from '../../utils/dateFormat';
 
 function FailureList(): ReactNode {
+  const today = useAppSelector(selectToday);
   const failures = useAppSelector(state => state.failures);
   return (
     <>
@@ -17,7 +19,7 @@ function FailureList(): ReactNode {
       </AppText>
       {failures.map(({ occurredAt, place, code }, i) => (
         <AppText key={i} selectable variant="small">
-          {`${format(occurredAt, 'd MMM, HH:mm:ss')} · ${place}\n${code}`}
+          {`${formatMoment(occurredAt, today)} · ${place}\n${code}`}
         </AppText>
       ))}
     </>

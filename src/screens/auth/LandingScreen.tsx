@@ -6,6 +6,7 @@ import { Screen } from '../../components/Screen';
 import { AppText } from '../../components/AppText';
 import { DeletionNotice } from '../../features/account/DeletionNotice';
 import { ExpiredNotice } from '../../features/account/ExpiredNotice';
+import { PublisherLinks } from '../../features/account/PublisherLinks';
 import { spacing } from '../../theme/spacing';
 import type { AppScreenProps } from '../../types/routes';
 
@@ -25,6 +26,7 @@ export function LandingScreen({
             label="Create account"
             onPress={() => navigation.navigate('SignIn', { task: 'signUp' })}
           />
+          <PublisherLinks />
         </>
       }
     >

@@ -5,6 +5,7 @@ import { Card } from '../../components/Card';
 import { type IconGlyph, Icon } from '../../components/Icon';
 import { Screen } from '../../components/Screen';
 import { AppText } from '../../components/AppText';
+import { PublisherLinks } from '../../features/account/PublisherLinks';
 import { LiftIllustration } from '../../features/learn/LiftIllustration';
 
 const STEPS: [IconGlyph, string][] = [
@@ -46,6 +47,7 @@ export function LearnScreen(): ReactNode {
           The companion website has further guides, and shows the same sessions
           as this app.
         </AppText>
+        <PublisherLinks />
       </Card>
     </Screen>
   );

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { Screen } from '../../components/Screen';
+import { PublisherLinks } from '../../features/account/PublisherLinks';
 import { AccountCard } from '../../features/settings/AccountCard';
 import { TrainerCard } from '../../features/settings/TrainerCard';
 import { RemindersCard } from '../../features/settings/RemindersCard';
@@ -16,6 +17,7 @@ export function SettingsScreen(): ReactNode {
       <SyncCard />
       <AccountCard />
       <TechnicalDetailsCard />
+      <PublisherLinks />
     </Screen>
   );
 }

@@ -17,19 +17,24 @@ export const phoneNotifier: Notifier = {
 
   async schedule({ text, times }) {
     const visibility = AndroidVisibility.SECRET;
+    // Android fixes a channel's sound when it is made, so 0.1.0's silent one is replaced.
+    await notifee.deleteChannel('reminders');
     const channelId = await notifee.createChannel({
-      id: 'reminders',
+      id: 'reminders-2',
+      sound: 'default',
       name: 'Reminders',
       visibility,
     });
-    await notifee.cancelTriggerNotifications();
+    // An id replaces its earlier reminder. Cancelling first would race with that.
     for (const [day, timestamp] of times.entries()) {
       await notifee.createTriggerNotification(
         {
           id: `reminder-${day}`,
           body: text,
+          ios: { sound: 'default' },
           android: {
             channelId,
+            sound: 'default',
             visibility,
             smallIcon: 'emblem',
             pressAction: { id: 'default' },

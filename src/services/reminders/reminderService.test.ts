@@ -1,4 +1,5 @@
-import { testPhone } from '../../../testing/testPhone';
+import { aSession, someSamples, testPhone } from '../../../testing/testPhone';
+import { wallClock } from '../../utils/timeZone';
 
 let phone, app;
 
@@ -44,3 +45,28 @@ test('she is told of a refusal, until she allows them in Settings', async () => 
   await returnAfter(5000);
   expect(app.reminders.status.get()).toBe('scheduled');
 });
+
+test.each([
+  ['completed', 180, true],
+  ['completed', 182, false],
+  ['aborted', 60, false],
+])(
+  'a session %s %d min before a reminder skips it: %s',
+  async (status, minutes, skips) => {
+    const dueAt = phone.clock.now() + minutes * 60_000;
+    await prefer({ reminderTime: wallClock(dueAt).time });
+    await app.records.saveSession(
+      aSession('s', {
+        status,
+        startedAt: phone.clock.now() - 30_000,
+        durationSec: 30,
+      }),
+      someSamples,
+    );
+    await phone.clock.advance(0);
+    expect([
+      phone.reminders.times.includes(dueAt),
+      phone.reminders.times.length,
+    ]).toEqual([!skips, 30]);
+  },
+);

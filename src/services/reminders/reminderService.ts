@@ -1,9 +1,15 @@
-import { planReminders, type ReminderPlan } from '../../domain/reminderPlan';
+import { dequal } from 'dequal/lite';
+import {
+  lastTrainedAt,
+  planReminders,
+  type ReminderPlan,
+} from '../../domain/reminderPlan';
 import type { ReminderStatus } from '../../types/reminders';
 import type { Stoppable } from '../../types/system';
 import { type Observable, observable } from '../../utils/observable';
 import { serialQueue } from '../../utils/serialQueue';
 import type { Host } from '../host';
+import type { RecordSnapshot } from '../storage/recordIndex';
 import type { RecordService } from '../storage/recordService';
 
 export interface Notifier {
@@ -33,14 +39,17 @@ export function createReminderService(
   let stopped = false;
 
   const currentPlan = (): ReminderPlan | null => {
-    const { profile } = snapshot.get();
-    return profile && planReminders(profile, clock.now());
+    const { profile, sessions } = snapshot.get();
+    return (
+      profile && planReminders(profile, clock.now(), lastTrainedAt(sessions))
+    );
   };
 
   async function schedule(mayPrompt: boolean): Promise<ReminderStatus> {
     if (stopped) return status.get();
     const allowed =
-      currentPlan() !== null && (await notifier.isAllowed(mayPrompt));
+      snapshot.get().profile?.reminderTime &&
+      (await notifier.isAllowed(mayPrompt));
     // Planned again: the first time may have passed while she read the prompt.
     const plan = currentPlan();
     if (!plan || !allowed) {
@@ -58,14 +67,18 @@ export function createReminderService(
     });
   }
 
-  let wishes = snapshot.get().profile;
+  const basisOf = ({ profile, sessions }: RecordSnapshot): unknown[] => [
+    profile?.reminderTime,
+    profile?.discreetNotifications,
+    lastTrainedAt(sessions),
+  ];
+  let before = snapshot.get();
   const subscriptions = [
-    snapshot.subscribe(({ profile }) => {
-      const changed =
-        profile?.reminderTime !== wishes?.reminderTime ||
-        profile?.discreetNotifications !== wishes?.discreetNotifications;
-      wishes = profile;
-      if (changed) renew(true);
+    snapshot.subscribe(latest => {
+      if (!dequal(basisOf(latest), basisOf(before))) {
+        renew(latest.profile !== before.profile);
+      }
+      before = latest;
     }),
     // No prompt here: on Android a prompt is itself a trip out of the foreground.
     appState.subscribe(now => now === 'active' && renew(false)),
