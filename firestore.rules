@@ -135,13 +135,14 @@ service cloud.firestore {
       return mayEdit(s, [
           'deviceId', 'type', 'routine', 'startedAt', 'localDate', 'durationSec', 'repsPlanned', 'repsDone',
           'avgPeakDeg', 'maxPeakDeg', 'bestHoldSec', 'correctPct', 'notes', 'status', 'syncState', 'deleted',
-          'reps', 'samples'
+          'reps', 'samples', 'utcOffsetMin'
         ])
         && isText(s.deviceId, 128)
         && s.type in ['training', 'test']
         && s.routine in ['quick', 'standard', 'test']
         && s.startedAt is timestamp
         && isDay(s.localDate)
+        && math.abs(s.get('utcOffsetMin', 0)) <= 1440
         && isCount(s.durationSec, 86400)
         && isCount(s.repsPlanned, 20)
         && isCount(s.repsDone, s.repsPlanned)

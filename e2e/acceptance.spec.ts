@@ -235,6 +235,9 @@ test('acceptance 10: Share View counts 5 sessions and adherence, and edits nothi
   await she.sees('5 of 182 days, 3%', '5 of 85 days, 6%');
   await she.taps('Done');
   await she.sees('Each rep');
+  await expect(she.field('Notes')).toHaveCount(0);
+  await she.taps('Show my notes');
+  await expect(she.field('Notes')).toHaveValue('private');
 });
 
 test('acceptance 11: a battery of 4% blocks the session with a charge message', async ({

@@ -1,4 +1,5 @@
 import { expect } from '@playwright/test';
+import { manageAccounts, uidOf } from '../testing/emulatorAdmin';
 import { inspect } from './inspect';
 import { test } from './patient';
 
@@ -36,4 +37,24 @@ test('signing out warns of an unsent delete, and can remove her data', async ({
   await inspect(she, 'remove-data', /1 change, .* will be lost/);
   await she.taps('Remove and sign out');
   await she.sees('Create account');
+});
+
+test('with her token lost, only Sign in has her email, and she can remove her data', async ({
+  she,
+  page,
+}) => {
+  await she.joins();
+  await manageAccounts('accounts:delete', { localId: await uidOf(she.email) });
+  await page.reload();
+  await inspect(she, 'expired', 'Please sign in again');
+  for (const [form, email] of [
+    ['Sign in', she.email],
+    ['Create account', ''],
+  ]) {
+    await she.taps(form);
+    await expect(she.field('Email')).toHaveValue(email);
+    await she.taps('Back');
+  }
+  await she.taps('Remove my data from this phone', 'Remove my data');
+  await expect(she.text('Please sign in again')).toHaveCount(0);
 });

@@ -104,7 +104,13 @@ test('the tabs are accessible on a small phone', async ({ she, page }) => {
   await she.taps('Delete');
   await inspect(she, 'delete', 'Delete this session?');
   await she.taps('Cancel', 'Share');
-  await inspect(she, 'share', 'probe’s tilt');
+  await inspect(
+    she,
+    'share',
+    'since the first test',
+    'Week by week',
+    'probe’s tilt',
+  );
   await she.taps('Done', 'Back');
   await she.opens('Home');
   await inspect(

@@ -19,8 +19,8 @@ import {
   Timestamp,
   where,
 } from 'firebase/firestore';
+import storedByVersion1 from './storedByVersion1.json';
 import { settings } from './emulatorAdmin';
-import { aSession } from './testPhone';
 
 const at = Timestamp.fromMillis;
 const common = {
@@ -31,8 +31,9 @@ const common = {
   syncedAt: serverTimestamp(),
 };
 const deleted = { ...common, deleted: true };
+// Each is shaped as 0.1.0 writes it, with no optional field.
 const session = {
-  ...aSession('x'),
+  ...JSON.parse(storedByVersion1['sessions/s']).record,
   ...common,
   startedAt: at(0),
   notes: '',
@@ -195,6 +196,7 @@ test.each([
   [SESSION, 'localDate', '2027-13-01', '2027-12-01'],
   [SESSION, 'localDate', '2027-02-29', '2028-02-29'],
   [SESSION, 'localDate', '2027-09-31', '2027-09-08'],
+  [SESSION, 'utcOffsetMin', -1441, -300],
   [SESSION, 'samples', 'AQ==', session.samples],
   [SESSION, 'reps', Array(21).fill(rep), Array(20).fill(rep)],
   [SESSION, 'reps', [rep, { ...rep, role: 'admin' }], [rep, rep]],

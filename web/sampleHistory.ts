@@ -1,5 +1,5 @@
 import { draftSession } from '../src/domain/engine/sessionDraft';
-import { dayOf, daysAfter } from '../src/domain/progress/calendar';
+import { dayOf, daysAfter, mondayOf } from '../src/domain/progress/calendar';
 import { encodeSamples } from '../src/domain/sampleBlob';
 import type { RecordService } from '../src/services/storage/recordService';
 import { WEARER_SCRIPTS } from '../src/services/trainer/standIn/wearerScripts';
@@ -40,9 +40,13 @@ export function rehearse({
   ];
 }
 
-/** Twelve weeks of getting stronger, with missed days and a test each week. */
+/** A beginner's twelve weeks: she starts near 3°, misses days and one whole week, and sometimes stops early. */
 export async function loadSampleHistory(records: RecordService): Promise<void> {
+  const today = dayOf(Date.now());
+  const missedWeek = mondayOf(daysAfter(today, -DAYS / 2));
   for (let day = 1; day < DAYS; day++) {
+    const date = daysAfter(today, day - DAYS);
+    if (mondayOf(date) === missedWeek) continue;
     const isTest = day % 7 === 1;
     if (!isTest && day % 4 === 0) continue;
     const training = day % 5 === 0 ? 'standard' : 'quick';
@@ -50,12 +54,9 @@ export async function loadSampleHistory(records: RecordService): Promise<void> {
       ...rehearse({
         seed: day,
         routine: isTest ? 'test' : training,
-        strengthDeg: 4 + (4.5 * day) / DAYS,
-        startedAt: momentOf(
-          daysAfter(dayOf(Date.now()), day - DAYS),
-          `08:${10 + (day % 40)}`,
-        ),
-        endAfterMs: day % 13 === 0 ? 80_000 : undefined,
+        strengthDeg: 2.8 + (3.8 * day) / DAYS,
+        startedAt: momentOf(date, `08:${10 + (day % 40)}`),
+        endAfterMs: !isTest && day % 9 === 0 ? 80_000 : undefined,
       }),
     );
   }

@@ -17,6 +17,8 @@ import { AppText } from './AppText';
 
 interface Props {
   title?: string;
+  /** Cuts a longer title short. */
+  titleLines?: number;
   kicker?: string;
   onBack?: () => void;
   /** Beside the title. */
@@ -31,6 +33,7 @@ interface Props {
 
 export function Screen({
   title,
+  titleLines,
   kicker,
   onBack,
   action,
@@ -61,7 +64,11 @@ export function Screen({
                 {kicker}
               </AppText>
             )}
-            <AppText variant={onBack ? 'heading' : 'pageTitle'} role="heading">
+            <AppText
+              variant={onBack ? 'heading' : 'pageTitle'}
+              role="heading"
+              numberOfLines={titleLines}
+            >
               {title}
             </AppText>
           </View>

@@ -8,7 +8,7 @@ interface Props {
   label: string;
   /** Each column's name, and its share of the width. */
   columns: Record<string, number>;
-  rows: { cells: string[]; lastCellColor?: ColorName }[];
+  rows: { cells: string[]; color?: ColorName; lastCellColor?: ColorName }[];
 }
 
 export function Table({ label, columns, rows }: Props): ReactNode {
@@ -29,7 +29,7 @@ export function Table({ label, columns, rows }: Props): ReactNode {
           </AppText>
         ))}
       </View>
-      {rows.map(({ cells, lastCellColor }, rowIndex) => (
+      {rows.map(({ cells, color, lastCellColor = color }, rowIndex) => (
         <View
           key={rowIndex}
           role="row"
@@ -42,7 +42,7 @@ export function Table({ label, columns, rows }: Props): ReactNode {
               key={names[i]}
               role="cell"
               variant="tag"
-              color={i === cells.length - 1 ? lastCellColor : undefined}
+              color={i === cells.length - 1 ? lastCellColor : color}
               style={widths[i]}
             >
               {cell}

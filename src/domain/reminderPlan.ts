@@ -1,6 +1,7 @@
 import type { Preferences, Session } from '../types/records';
 import { momentOf } from '../utils/timeZone';
 import { dayOf, daysAfter } from './progress/calendar';
+import { isCompleted } from './progress/periods';
 
 // One-off reminders, because Android's daily repeat slips when the clocks change.
 const DAYS_AHEAD = 30;
@@ -20,7 +21,7 @@ export function reminderText(discreet: boolean): string {
 
 /** When her latest completed session ended. `sessions` are latest first. */
 export function lastTrainedAt(sessions: readonly Session[]): number | null {
-  const latest = sessions.find(session => session.status === 'completed');
+  const latest = sessions.find(isCompleted);
   return latest ? latest.startedAt + latest.durationSec * 1000 : null;
 }
 

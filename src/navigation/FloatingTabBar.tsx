@@ -23,42 +23,50 @@ export function FloatingTabBar({
 }: BottomTabBarProps): ReactNode {
   return (
     <View
-      role="tablist"
       style={[
-        styles.bar,
-        { bottom: Math.max(insets.bottom, spacing.sm + spacing.xs) },
+        styles.backdrop,
+        { paddingBottom: Math.max(insets.bottom, spacing.sm + spacing.xs) },
       ]}
     >
-      {state.routes.map(({ name }, i) => {
-        const color = i === state.index ? 'accent' : 'softText';
-        return (
-          <Touchable
-            key={name}
-            role="tab"
-            aria-selected={i === state.index}
-            onPress={() => navigation.navigate(name)}
-            style={styles.tab}
-          >
-            <Icon
-              name={ICONS[name as keyof TabParamList]}
-              color={color}
-              size={22}
-            />
-            <AppText variant="tag" color={color} maxFontSizeMultiplier={1.2}>
-              {name}
-            </AppText>
-          </Touchable>
-        );
-      })}
+      <View role="tablist" style={styles.bar}>
+        {state.routes.map(({ name }, i) => {
+          const color = i === state.index ? 'accent' : 'softText';
+          return (
+            <Touchable
+              key={name}
+              role="tab"
+              aria-selected={i === state.index}
+              onPress={() => navigation.navigate(name)}
+              style={styles.tab}
+            >
+              <Icon
+                name={ICONS[name as keyof TabParamList]}
+                color={color}
+                size={22}
+              />
+              <AppText variant="tag" color={color} maxFontSizeMultiplier={1.2}>
+                {name}
+              </AppText>
+            </Touchable>
+          );
+        })}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: {
+  // Hides whatever scrolls beneath the bar and beside it.
+  backdrop: {
     position: 'absolute',
-    left: sizes.tabBarInset,
-    right: sizes.tabBarInset,
+    left: 0,
+    right: 0,
+    bottom: 0,
+    paddingTop: spacing.xs,
+    paddingHorizontal: sizes.tabBarInset,
+    backgroundColor: colors.page,
+  },
+  bar: {
     height: sizes.tabBar,
     flexDirection: 'row',
     borderRadius: radius.tabBar,

@@ -2,9 +2,9 @@ import { createSelector } from '@reduxjs/toolkit';
 import { activeUid } from '../domain/activeUser';
 import { batteryVerdict } from '../domain/battery';
 import { usualLiftDeg } from '../domain/charts/liftRange';
-import { daysBetween } from '../domain/progress/calendar';
-import { countThisWeek } from '../domain/progress/periods';
+import { daysBetween, mondayOf } from '../domain/progress/calendar';
 import { testResults, daysUntilTest } from '../domain/progress/selfTests';
+import { reportOnWeek } from '../domain/progress/weeks';
 import type { Device, Profile, Routine, Session } from '../types/records';
 import type { RootState } from './slices';
 
@@ -50,10 +50,10 @@ export function selectHasStrandedSessions({
 
 export const selectUsualLift = createSelector(selectSessions, usualLiftDeg);
 export const selectTests = createSelector(selectSessions, testResults);
-export const selectWeekCount = createSelector(
+export const selectThisWeek = createSelector(
   selectSessions,
   selectToday,
-  countThisWeek,
+  (sessions, today) => reportOnWeek(sessions, mondayOf(today), today),
 );
 export const selectDaysUntilTest = createSelector(
   selectTests,

@@ -103,6 +103,10 @@ export const sessionSchema = v.object({
   startedAt: timeSchema,
   /** YYYY-MM-DD where she trained. */
   localDate: daySchema,
+  /** Minutes ahead of UTC where she trained. */
+  utcOffsetMin: v.optional(
+    v.pipe(v.number(), v.minValue(-1440), v.maxValue(1440)),
+  ),
   status: v.picklist(['recording', 'completed', 'aborted']),
   durationSec: v.number(),
   repsPlanned: v.number(),

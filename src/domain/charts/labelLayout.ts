@@ -11,3 +11,16 @@ export function spreadLabels(
     return previous;
   });
 }
+
+/** The indexes of the labels to show, leaving out any within `gap` of the one before. */
+export function labelsThatFit(
+  positions: readonly number[],
+  gap: number,
+): number[] {
+  let previous = -Infinity;
+  return [...positions.keys()].filter(i => {
+    if (positions[i] - previous < gap) return false;
+    previous = positions[i];
+    return true;
+  });
+}

@@ -6,6 +6,7 @@ const MODULES = [
   'domain/progress/calendar',
   'domain/progress/periods',
   'domain/progress/selfTests',
+  'domain/progress/weeks',
   'domain/reminderPlan',
 ];
 
@@ -38,13 +39,15 @@ test('weeks, adherence and the due date turn at her midnight, across both clock 
         {
           localDate: steady.dayOf(Date.parse(week.tested)),
           status: 'completed',
+          reps: [],
         },
       ];
       return [0, 60000].map(ms => {
         const today = steady.dayOf(Date.parse(week.sunday2359) + ms);
         const report = steady.reportOn(tests, 12, today);
         return [
-          steady.countThisWeek(tests, today),
+          steady.reportOnWeek(tests, steady.mondayOf(today), today)
+            .completedCount,
           steady.daysUntilTest(tests, today),
           report.adherence.days,
           report.sinceFirstSession.days,

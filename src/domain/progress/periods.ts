@@ -1,5 +1,5 @@
 import type { Session } from '../../types/records';
-import { daysAfter, daysBetween, mondayOf } from './calendar';
+import { daysAfter, daysBetween } from './calendar';
 
 export interface Adherence {
   daysTrained: number;
@@ -15,9 +15,11 @@ export interface PeriodReport {
   adherence: Adherence;
   /** Null unless she began after the period did. */
   sinceFirstSession: Adherence | null;
+  /** The period's first day, or that of her first session if that is later. */
+  activeFrom: string;
 }
 
-function between(
+export function sessionsBetween(
   sessions: readonly Session[],
   firstDay: string,
   lastDay: string,
@@ -36,12 +38,13 @@ export function inCalendarOrder(sessions: readonly Session[]): Session[] {
   );
 }
 
-export function countThisWeek(
-  sessions: readonly Session[],
-  today: string,
-): number {
-  const monday = mondayOf(today);
-  return between(sessions, monday, daysAfter(monday, 6)).length;
+export function isCompleted(session: Session): boolean {
+  return session.status === 'completed';
+}
+
+/** After a flight west a session can bear tomorrow's date. It counts as today's. */
+export function dayTrained({ localDate }: Session, today: string): string {
+  return localDate > today ? today : localDate;
 }
 
 /** The `weeks` that end today. */
@@ -51,12 +54,11 @@ export function reportOn(
   today: string,
 ): PeriodReport {
   const firstDay = daysAfter(today, 1 - weeks * 7);
-  // After a flight west a session can bear tomorrow's date. It counts as today's.
-  const sessions = between(allSessions, firstDay, daysAfter(today, 1));
-  const dayTrained = ({ localDate }: Session): string =>
-    localDate > today ? today : localDate;
-  const completed = sessions.filter(session => session.status === 'completed');
-  const daysTrained = new Set(completed.map(dayTrained)).size;
+  const sessions = sessionsBetween(allSessions, firstDay, daysAfter(today, 1));
+  const daysOf = (list: Session[]): string[] =>
+    list.map(session => dayTrained(session, today));
+  const completed = sessions.filter(isCompleted);
+  const daysTrained = new Set(daysOf(completed)).size;
 
   const adherenceFrom = (day: string): Adherence => {
     const days = daysBetween(day, today) + 1;
@@ -66,7 +68,7 @@ export function reportOn(
       percent: Math.round((daysTrained * 100) / days),
     };
   };
-  const [beganOn] = sessions.map(dayTrained).sort();
+  const [beganOn] = daysOf(sessions).sort();
   const beganInside =
     beganOn && allSessions.every(session => session.localDate > firstDay);
 
@@ -76,6 +78,7 @@ export function reportOn(
     completedCount: completed.length,
     endedEarlyCount: sessions.length - completed.length,
     adherence: adherenceFrom(firstDay),
+    activeFrom: beganInside ? beganOn : firstDay,
     sinceFirstSession: beganInside ? adherenceFrom(beganOn) : null,
   };
 }

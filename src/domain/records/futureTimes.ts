@@ -1,6 +1,7 @@
 import type { AnyRecord } from '../../types/records';
-import { dayOf } from '../progress/calendar';
+import { wallClock } from '../../utils/timeZone';
 import { TIME_FIELDS } from './fields';
+import { isSession } from './recordKinds';
 
 /** Clocks that are right still differ a little. firestore.rules allows the same. */
 export const FUTURE_MARGIN_MS = 60_000;
@@ -34,7 +35,10 @@ export function withoutFutureTimes(
   return {
     ...record,
     ...times,
-    ...('startedAt' in times && { localDate: dayOf(times.startedAt) }),
+    ...(isSession(record) &&
+      'startedAt' in times && {
+        localDate: wallClock(times.startedAt, record.utcOffsetMin).day,
+      }),
     syncState: 'local',
   };
 }

@@ -5,6 +5,7 @@ import { Card } from '../../components/Card';
 import { MeasuredView } from '../../components/MeasuredView';
 import { Notice } from '../../components/Notice';
 import { AppText } from '../../components/AppText';
+import { labelsThatFit } from '../../domain/charts/labelLayout';
 import { holdSpan, liftPath, liftPoints } from '../../domain/charts/liftCurve';
 import { rangeAround } from '../../domain/charts/liftRange';
 import { useAppDispatch } from '../../hooks/useStore';
@@ -13,13 +14,17 @@ import type { Session } from '../../types/records';
 import type { Sample } from '../../types/training';
 import { scale, type Size } from '../../utils/scale';
 import {
+  ChartLabel,
   ChartLine,
   DegreeLabels,
   HoldBands,
+  LABEL_HEIGHT,
   LABEL_WIDTH,
   LiftGuides,
 } from './chartParts';
 import { LIFT_MARKS } from './liftMarks';
+
+const REP_LABEL_GAP = 18;
 
 type Props = Pick<Session, 'id' | 'reps' | 'routine'>;
 
@@ -32,16 +37,30 @@ function Plot({
   const width = size.width - LABEL_WIDTH;
   const range = rangeAround(Math.max(...reps.map(rep => rep.peakDeg)));
   const x = scale([0, samples[samples.length - 1]?.tMs ?? 0], [0, width]);
-  const y = scale(range, [size.height - 2, 8]);
+  const height = size.height - LABEL_HEIGHT;
+  const y = scale(range, [height - 2, 8]);
   const holds = reps.map(rep => holdSpan(rep, routine));
+  const centers = holds.map(hold =>
+    Math.max(4, x((hold.fromMs + hold.toMs) / 2)),
+  );
   return (
     <Svg {...size}>
-      <HoldBands holds={holds} x={x} height={size.height} />
+      <HoldBands holds={holds} x={x} height={height} />
+      {labelsThatFit(centers, REP_LABEL_GAP).map(i => (
+        <ChartLabel
+          key={i}
+          x={centers[i]}
+          y={size.height - 2}
+          textAnchor="middle"
+        >
+          {i + 1}
+        </ChartLabel>
+      ))}
       <LiftGuides y={y} width={width} />
       <DegreeLabels
         values={[range[1], ...LIFT_MARKS.map(([deg]) => deg)]}
         y={y}
-        right={size.width}
+        size={size}
       />
       <ChartLine
         path={liftPath(liftPoints(samples, reps), x, y)}
@@ -81,12 +100,12 @@ export const SessionCurve = memo((session: Props): ReactNode => {
         }
       </MeasuredView>
       <AppText variant="small" color="softText">
-        Shaded bands are the holds that were scored.
+        Shaded bands are the holds, numbered by rep.
       </AppText>
     </Card>
   );
 });
 
 const styles = StyleSheet.create({
-  plot: { height: 150 },
+  plot: { height: 166 },
 });

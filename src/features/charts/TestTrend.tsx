@@ -1,67 +1,12 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import Svg, { Circle, Line } from 'react-native-svg';
-import { HStack } from '../../components/HStack';
-import { Card } from '../../components/Card';
-import { MeasuredView } from '../../components/MeasuredView';
 import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { HStack } from '../../components/HStack';
 import { peakChangeDeg } from '../../domain/progress/selfTests';
 import { useFormatDay } from '../../hooks/useFormatDay';
-import { colors } from '../../theme/colors';
 import type { Session } from '../../types/records';
 import { formatDegrees, formatSignedDegrees } from '../../utils/format';
-import { scale, type Size } from '../../utils/scale';
-import { ChartLine, DegreeLabels, LABEL_WIDTH } from './chartParts';
-
-const MARGIN = 8;
-/** More dots than this would hide the line. */
-const MOST_DOTS = 26;
-
-function Plot({
-  tests,
-  size,
-}: {
-  tests: readonly Session[];
-  size: Size;
-}): ReactNode {
-  const halfDeg = Math.ceil(
-    Math.max(1, ...tests.map(test => test.maxPeakDeg)) / 2,
-  );
-  const levels = [0, halfDeg, halfDeg * 2];
-  const right = size.width - LABEL_WIDTH;
-  const x = scale(
-    [tests[tests.length - 1].startedAt, tests[0].startedAt],
-    [MARGIN, right - MARGIN],
-  );
-  const y = scale([0, halfDeg * 2], [size.height - MARGIN, MARGIN]);
-  const spots = tests.map(test => [x(test.startedAt), y(test.maxPeakDeg)]);
-  return (
-    <Svg {...size}>
-      {levels.map(deg => (
-        <Line
-          key={deg}
-          x2={right}
-          y1={y(deg)}
-          y2={y(deg)}
-          stroke={colors.line}
-        />
-      ))}
-      <DegreeLabels values={levels} y={y} right={size.width} />
-      <ChartLine path={`M${spots.join('L')}`} />
-      {spots
-        .slice(0, spots.length > MOST_DOTS ? 1 : MOST_DOTS)
-        .map(([cx, cy], i) => (
-          <Circle
-            key={tests[i].id}
-            cx={cx}
-            cy={cy}
-            r={i === 0 ? 6 : 3.5}
-            fill={i === 0 ? colors.accent : colors.text}
-          />
-        ))}
-    </Svg>
-  );
-}
+import { TestChart } from './TestChart';
 
 /** `tests` are her results, latest first. */
 export function TestTrend({ tests }: { tests: readonly Session[] }): ReactNode {
@@ -74,7 +19,6 @@ export function TestTrend({ tests }: { tests: readonly Session[] }): ReactNode {
     );
   }
   const [latest, previous] = tests;
-  const first = tests[tests.length - 1];
   return (
     <Card title="Self-Test peak">
       <HStack>
@@ -85,29 +29,7 @@ export function TestTrend({ tests }: { tests: readonly Session[] }): ReactNode {
             : `${formatDay(latest.localDate)}. A second test starts the trend.`}
         </AppText>
       </HStack>
-      {previous && (
-        <>
-          <MeasuredView
-            label={`Trend of ${tests.length} tests, from ${formatDegrees(first.maxPeakDeg)} to ${formatDegrees(latest.maxPeakDeg)}`}
-            style={styles.plot}
-          >
-            {size => <Plot tests={tests} size={size} />}
-          </MeasuredView>
-          <HStack style={styles.dates}>
-            <AppText variant="small" color="softText" fill>
-              {formatDay(first.localDate)}
-            </AppText>
-            <AppText variant="small" color="softText">
-              {formatDay(latest.localDate)}
-            </AppText>
-          </HStack>
-        </>
-      )}
+      {previous && <TestChart tests={tests} />}
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  plot: { height: 110 },
-  dates: { paddingRight: LABEL_WIDTH },
-});

@@ -1,14 +1,16 @@
-import type { ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 import { Line, Path, Rect, Text } from 'react-native-svg';
+import { spreadLabels } from '../../domain/charts/labelLayout';
 import { colors } from '../../theme/colors';
 import { typography } from '../../theme/typography';
 import type { Span } from '../../types/training';
 import { formatDegrees } from '../../utils/format';
-import type { Scale } from '../../utils/scale';
+import type { Scale, Size } from '../../utils/scale';
 import { LIFT_MARKS } from './liftMarks';
 
 /** The room that `DegreeLabels` needs at a chart's right edge. */
 export const LABEL_WIDTH = 34;
+export const LABEL_HEIGHT = 16;
 
 export function ChartLine({
   path,
@@ -71,23 +73,32 @@ export function LiftGuides({
 export function DegreeLabels({
   values,
   y,
-  right,
+  size,
 }: {
+  /** Highest first. */
   values: number[];
   y: Scale;
-  right: number;
+  size: Size;
 }): ReactNode {
-  return values.map(deg => (
+  const baselines = spreadLabels(
+    values.map(deg => y(deg) + 4),
+    LABEL_HEIGHT,
+    size.height,
+  );
+  return values.map((deg, i) => (
+    <ChartLabel key={deg} x={size.width} y={baselines[i]} textAnchor="end">
+      {formatDegrees(deg)}
+    </ChartLabel>
+  ));
+}
+
+export function ChartLabel(props: ComponentProps<typeof Text>): ReactNode {
+  return (
     <Text
-      key={deg}
-      x={right}
-      y={y(deg) + 4}
-      textAnchor="end"
       fill={colors.softText}
       fontFamily={typography.small.fontFamily}
       fontSize={12}
-    >
-      {formatDegrees(deg)}
-    </Text>
-  ));
+      {...props}
+    />
+  );
 }

@@ -17,7 +17,7 @@ import {
   selectToday,
 } from '../../store/selectors';
 import { spacing } from '../../theme/spacing';
-import type { SessionType } from '../../types/records';
+import type { Session, SessionType } from '../../types/records';
 import { formatDay } from '../../utils/dateFormat';
 import { TestTrend } from '../charts/TestTrend';
 import { DeleteSessionSheet } from './DeleteSessionSheet';
@@ -40,7 +40,7 @@ export function SessionList({ contentStyle, onOpen }: Props): ReactNode {
   const tests = useAppSelector(selectTests);
   const today = useAppSelector(selectToday);
   const [type, setType] = useState<SessionType | null>(null);
-  const [deletingId, setDeletingId] = useState<string | null>(null);
+  const [deleting, setDeleting] = useState<Session | null>(null);
   const shown = useMemo(
     () =>
       inCalendarOrder(
@@ -96,18 +96,14 @@ export function SessionList({ contentStyle, onOpen }: Props): ReactNode {
         renderItem={({ item, index }) => (
           <View style={styles.item}>
             {weekHeading(index)}
-            <SessionRow
-              session={item}
-              onOpen={onOpen}
-              onDelete={setDeletingId}
-            />
+            <SessionRow session={item} onOpen={onOpen} onDelete={setDeleting} />
           </View>
         )}
       />
-      {deletingId !== null && (
+      {deleting !== null && (
         <DeleteSessionSheet
-          id={deletingId}
-          onClose={() => setDeletingId(null)}
+          session={deleting}
+          onClose={() => setDeleting(null)}
         />
       )}
     </>

@@ -16,7 +16,7 @@ const SCREEN_READER_ACTIONS = [{ name: 'delete', label: 'Delete' }];
 interface Props {
   session: Session;
   onOpen: (id: string) => void;
-  onDelete: (id: string) => void;
+  onDelete: (session: Session) => void;
 }
 
 function deleteMark(): ReactNode {
@@ -41,7 +41,7 @@ export const SessionRow = memo(
         onSwipeableClose={() => (dragged.current = false)}
         onSwipeableOpen={(_, row) => {
           row.close();
-          onDelete(session.id);
+          onDelete(session);
         }}
       >
         <Touchable
@@ -49,7 +49,7 @@ export const SessionRow = memo(
 
           onPress={() => dragged.current || onOpen(session.id)}
           accessibilityActions={SCREEN_READER_ACTIONS}
-          onAccessibilityAction={() => onDelete(session.id)}
+          onAccessibilityAction={() => onDelete(session)}
         >
           <SessionTitle session={session} />
           <SessionSummary session={session} />

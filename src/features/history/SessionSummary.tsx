@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { StatRow } from '../../components/StatRow';
 import { Pill, type PillProps } from '../../components/Pill';
+import { peakFigure, sessionCaveat } from '../../domain/progress/sessionLabels';
 import { spacing } from '../../theme/spacing';
 import type { Session, SyncState } from '../../types/records';
-import { formatDegrees } from '../../utils/format';
 
 const SYNC_MARKS: Record<SyncState, PillProps> = {
   local: { icon: 'smartphone', label: 'Saved locally', color: 'info' },
@@ -13,20 +13,21 @@ const SYNC_MARKS: Record<SyncState, PillProps> = {
 };
 
 export function SessionSummary({ session }: { session: Session }): ReactNode {
+  const [peakName, peak] = peakFigure(session);
+  const caveat = sessionCaveat(session);
   return (
     <>
       <StatRow
         values={{
           Reps: `${session.repsDone} of ${session.repsPlanned}`,
-          'Avg peak': formatDegrees(session.avgPeakDeg),
+          [peakName]: peak,
           Correct: `${session.correctPct}%`,
         }}
       />
       <View style={styles.pills}>
         <Pill {...SYNC_MARKS[session.syncState]} />
-        {session.status === 'aborted' && (
-          <Pill icon="flag" label="Ended early" color="accent" />
-        )}
+        {caveat && <Pill icon="flag" label={caveat} color="accent" />}
+        {session.notes.trim() !== '' && <Pill icon="edit-3" label="Note" />}
       </View>
     </>
   );

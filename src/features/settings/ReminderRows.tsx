@@ -2,8 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { Row } from '../../components/Row';
 import { TimePicker } from '../../components/TimePicker';
 import { ToggleRow } from '../../components/ToggleRow';
-
-const FIRST_TIME = '09:00';
+import { useAppSelector } from '../../hooks/useStore';
 
 interface Props {
   time: string | null;
@@ -13,6 +12,17 @@ interface Props {
 export function ReminderRows({ time, onChange }: Props): ReactNode {
   const [picking, setPicking] = useState(false);
 
+  const storedTime = useAppSelector(
+    state => state.phoneSettings.lastReminderTime,
+  );
+  // Setup stores nothing until Continue.
+  const [timeWhenOn, setTimeWhenOn] = useState<string | null>(null);
+
+  function toggle(on: boolean): void {
+    setTimeWhenOn(time);
+    onChange(on ? (timeWhenOn ?? storedTime) : null);
+  }
+
   function pick(picked: string): void {
     setPicking(false);
     onChange(picked);
@@ -20,11 +30,7 @@ export function ReminderRows({ time, onChange }: Props): ReactNode {
 
   return (
     <>
-      <ToggleRow
-        label="Daily reminder"
-        on={time !== null}
-        onChange={on => onChange(on ? FIRST_TIME : null)}
-      />
+      <ToggleRow label="Daily reminder" on={time !== null} onChange={toggle} />
       {time !== null && (
         <Row
           label="Reminder time"

@@ -30,6 +30,8 @@ export function LandingScreen({
         </>
       }
     >
+      <DeletionNotice />
+      <ExpiredNotice />
       <View style={styles.name}>
         <Emblem />
         <AppText variant="giant" role="heading">
@@ -39,8 +41,6 @@ export function LandingScreen({
           A few quiet minutes, every day.
         </AppText>
       </View>
-      <DeletionNotice />
-      <ExpiredNotice />
     </Screen>
   );
 }

@@ -18,8 +18,9 @@ export function SignInScreen({
   route,
 }: AppScreenProps<'SignIn'>): ReactNode {
   const { task } = route.params;
+  const lastEmail = useAppSelector(selectEmail);
   const [typed, setTyped] = useState({
-    email: useAppSelector(selectEmail),
+    email: task === 'signUp' ? '' : lastEmail,
     emailAgain: '',
     password: '',
   });

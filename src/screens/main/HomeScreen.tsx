@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { StatRow } from '../../components/StatRow';
 import { Screen } from '../../components/Screen';
 import { AppText } from '../../components/AppText';
 import { DeletionNotice } from '../../features/account/DeletionNotice';
@@ -11,31 +10,29 @@ import { RestoreNotice } from '../../features/history/RestoreNotice';
 import { SessionSummary } from '../../features/history/SessionSummary';
 import { SessionTitle } from '../../features/history/SessionTitle';
 import { StrandedNotice } from '../../features/history/StrandedNotice';
+import { ThisWeekCard } from '../../features/history/ThisWeekCard';
 import { ReminderTrouble } from '../../features/settings/RemindersCard';
 import { ConnectionChip } from '../../features/trainer/ConnectionChip';
 import { useAppSelector } from '../../hooks/useStore';
 import {
-  selectDaysUntilTest,
   selectIsRestoring,
   selectProfile,
   selectSessions,
   selectToday,
-  selectWeekCount,
 } from '../../store/selectors';
 import { formatDay } from '../../utils/dateFormat';
-import { pluralize } from '../../utils/format';
 
 export function HomeScreen(): ReactNode {
   const { navigate } = useNavigation();
   const today = useAppSelector(selectToday);
-  const nickname = useAppSelector(selectProfile)?.nickname;
+  const nickname = useAppSelector(selectProfile)?.nickname?.trim();
   const last = useAppSelector(state => selectSessions(state)[0]);
-  const weekCount = useAppSelector(selectWeekCount);
-  const daysUntilTest = useAppSelector(selectDaysUntilTest);
+
   const restoring = useAppSelector(selectIsRestoring);
   return (
     <Screen
       inTabs
+      titleLines={1}
       kicker={formatDay(today, today)}
       title={nickname ? `Hello, ${nickname}` : 'Hello'}
     >
@@ -43,16 +40,7 @@ export function HomeScreen(): ReactNode {
       <DeletionNotice />
       <RecoveryNotice />
       <RestoreNotice />
-      <Card>
-        <StatRow
-          values={{
-            'Sessions this week': String(weekCount),
-            'Next Self-Test': daysUntilTest
-              ? `In ${pluralize(daysUntilTest, 'day')}`
-              : 'Due now',
-          }}
-        />
-      </Card>
+
       <Button
         icon="play"
         label="Start Training"
@@ -64,16 +52,6 @@ export function HomeScreen(): ReactNode {
         label="Self-Test"
         onPress={() => navigate('GetReady', { type: 'test' })}
       />
-      <StrandedNotice />
-      {last && (
-        <Card
-          title="Last session"
-          onPress={() => navigate('SessionDetail', { id: last.id })}
-        >
-          <SessionTitle session={last} />
-          <SessionSummary session={last} />
-        </Card>
-      )}
       {!last && !restoring && (
         <Card>
           <AppText variant="strong" centered>
@@ -85,6 +63,17 @@ export function HomeScreen(): ReactNode {
             label="Learn the lift"
             onPress={() => navigate('Tabs', { screen: 'Learn' })}
           />
+        </Card>
+      )}
+      <ThisWeekCard />
+      <StrandedNotice />
+      {last && (
+        <Card
+          title="Last session"
+          onPress={() => navigate('SessionDetail', { id: last.id })}
+        >
+          <SessionTitle session={last} />
+          <SessionSummary session={last} />
         </Card>
       )}
       <ReminderTrouble />

@@ -5,6 +5,7 @@ import { Card } from '../../components/Card';
 import { type IconGlyph, Icon } from '../../components/Icon';
 import { Screen } from '../../components/Screen';
 import { AppText } from '../../components/AppText';
+import { correctHoldLabel, correctMeaning } from '../../constants/labels';
 import { PublisherLinks } from '../../features/account/PublisherLinks';
 import { LiftIllustration } from '../../features/learn/LiftIllustration';
 
@@ -13,7 +14,7 @@ const STEPS: [IconGlyph, string][] = [
     'arrow-up',
     'Squeeze as if holding back wind and urine, and draw the muscles up and in. Do not push down.',
   ],
-  ['wind', 'Keep breathing while you hold.'],
+  ['wind', 'Keep breathing, and keep your buttocks and thighs relaxed.'],
   [
     'anchor',
     'Keep your hips still. The trainer senses tilt, so it cannot tell a hip movement from a lift.',
@@ -40,6 +41,18 @@ export function LearnScreen(): ReactNode {
             <AppText fill>{text}</AppText>
           </HStack>
         ))}
+      </Card>
+      <Card title="What to expect">
+        <AppText>
+          Degrees show how far the trainer tilts as you lift.{' '}
+          {correctMeaning('quick')} ({correctHoldLabel('test')} in a test).
+        </AppText>
+        <AppText>
+          Small lifts are normal at first. Going the right way matters most.
+        </AppText>
+        <AppText>
+          Clinical guidance advises at least three months of training.
+        </AppText>
       </Card>
       <Card>
         <AppText variant="strong">More materials on the website</AppText>

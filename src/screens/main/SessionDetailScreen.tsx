@@ -35,6 +35,14 @@ export function SessionDetailScreen({
   );
   const [deleting, setDeleting] = useState(false);
 
+  // Share View's Done comes back here, while a clinician may hold the phone.
+  const [noteHidden, setNoteHidden] = useState(false);
+
+  function share(): void {
+    setNoteHidden(true);
+    navigation.navigate('Share');
+  }
+
   if (!session) {
     return (
       <Screen title="Session" onBack={navigation.goBack}>
@@ -78,7 +86,16 @@ export function SessionDetailScreen({
       </Card>
       <SessionCurve id={id} reps={session.reps} routine={session.routine} />
       <RepTable reps={session.reps} routine={session.routine} />
-      <NoteField session={session} />
+      {noteHidden ? (
+        <Button
+          variant="secondary"
+          icon="lock"
+          label="Show my notes"
+          onPress={() => setNoteHidden(false)}
+        />
+      ) : (
+        <NoteField session={session} />
+      )}
       <HStack>
         <Button
           fill
@@ -87,16 +104,11 @@ export function SessionDetailScreen({
           label="Delete"
           onPress={() => setDeleting(true)}
         />
-        <Button
-          fill
-          icon="eye"
-          label="Share"
-          onPress={() => navigation.navigate('Share')}
-        />
+        <Button fill icon="eye" label="Share" onPress={share} />
       </HStack>
       {deleting && (
         <DeleteSessionSheet
-          id={id}
+          session={session}
           onClose={() => setDeleting(false)}
           onDeleted={navigation.goBack}
         />

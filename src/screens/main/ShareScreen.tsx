@@ -2,8 +2,8 @@ import { type ReactNode, useState } from 'react';
 import { Button } from '../../components/Button';
 import { Chips } from '../../components/Chips';
 import { Screen } from '../../components/Screen';
-import { ClinicianReport } from '../../features/history/ClinicianReport';
 import { RestoreNotice } from '../../features/history/RestoreNotice';
+import { ClinicianReport } from '../../features/share/ClinicianReport';
 import type { AppScreenProps } from '../../types/routes';
 
 const RANGES = [4, 12, 26].map(weeks => [weeks, `${weeks} weeks`] as const);

@@ -9,6 +9,7 @@ import { DEFAULT_PREFERENCES } from '../../constants/preferences';
 import { reminderText } from '../../domain/reminderPlan';
 import { ReminderRows } from '../../features/settings/ReminderRows';
 import { useAppDispatch } from '../../hooks/useStore';
+import { signOut } from '../../store/accountThunks';
 import { finishSetup } from '../../store/userThunks';
 
 export function SetupScreen(): ReactNode {
@@ -49,6 +50,11 @@ export function SetupScreen(): ReactNode {
           {reminderText(DEFAULT_PREFERENCES.discreetNotifications)}”.
         </AppText>
       </Card>
+      <AsyncButton
+        variant="link"
+        label="Sign out"
+        onPress={() => dispatch(signOut())}
+      />
     </Screen>
   );
 }

@@ -9,8 +9,10 @@ import type { Stoppable } from '../../types/system';
 import { type Observable, observable } from '../../utils/observable';
 import { serialQueue } from '../../utils/serialQueue';
 import type { Host } from '../host';
+import type { PhoneSettings } from '../storage/phoneSettings';
 import type { RecordSnapshot } from '../storage/recordIndex';
 import type { RecordService } from '../storage/recordService';
+import type { StoredValue } from '../storage/storedValue';
 
 export interface Notifier {
   isAllowed: (mayPrompt: boolean) => Promise<boolean>;
@@ -33,6 +35,7 @@ type Parts = Pick<Host, 'clock' | 'appState' | 'notifier' | 'reporter'>;
 export function createReminderService(
   { clock, appState, notifier, reporter }: Parts,
   { snapshot }: RecordService,
+  phoneSettings: StoredValue<PhoneSettings>,
 ): ReminderService {
   const status = observable<ReminderStatus>('off');
   const inTurn = serialQueue();
@@ -61,6 +64,12 @@ export function createReminderService(
   }
 
   function renew(mayPrompt: boolean): void {
+    const lastReminderTime = snapshot.get().profile?.reminderTime;
+    if (lastReminderTime) {
+      phoneSettings
+        .update({ lastReminderTime })
+        .catch(error => reporter.report('reminders.remember', error));
+    }
     inTurn(() => schedule(mayPrompt)).then(status.set, error => {
       reporter.report('reminders.schedule', error);
       status.set('failed');

@@ -4,6 +4,8 @@ import { openStoredValue, type StoredValue } from './storedValue';
 
 const settingsSchema = v.object({
   spokenCues: v.optional(v.boolean(), false),
+  /** For when she switches the reminder back on. */
+  lastReminderTime: v.optional(v.pipe(v.string(), v.isoTime()), '09:00'),
   /** The Device that this phone has connected to before. */
   knownDeviceId: v.nullish(v.string(), null),
 });

@@ -1,0 +1,91 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import Svg, { Circle, Line } from 'react-native-svg';
+import { HStack } from '../../components/HStack';
+import { MeasuredView } from '../../components/MeasuredView';
+import { AppText } from '../../components/AppText';
+import { useFormatDay } from '../../hooks/useFormatDay';
+import { colors } from '../../theme/colors';
+import type { Session } from '../../types/records';
+import { formatDegrees } from '../../utils/format';
+import { scale, type Size } from '../../utils/scale';
+import { ChartLine, DegreeLabels, LABEL_WIDTH } from './chartParts';
+
+const MARGIN = 8;
+/** More dots than this would hide the line. */
+const MOST_DOTS = 26;
+
+function Plot({
+  tests,
+  size,
+}: {
+  tests: readonly Session[];
+  size: Size;
+}): ReactNode {
+  const halfDeg = Math.ceil(
+    Math.max(1, ...tests.map(test => test.maxPeakDeg)) / 2,
+  );
+  const levels = [halfDeg * 2, halfDeg, 0];
+  const right = size.width - LABEL_WIDTH;
+  const x = scale(
+    [tests[tests.length - 1].startedAt, tests[0].startedAt],
+    [MARGIN, right - MARGIN],
+  );
+  const y = scale([0, halfDeg * 2], [size.height - MARGIN, MARGIN]);
+  const spots = tests.map(test => [x(test.startedAt), y(test.maxPeakDeg)]);
+  return (
+    <Svg {...size}>
+      {levels.map(deg => (
+        <Line
+          key={deg}
+          x2={right}
+          y1={y(deg)}
+          y2={y(deg)}
+          stroke={colors.line}
+        />
+      ))}
+      <DegreeLabels values={levels} y={y} size={size} />
+      <ChartLine path={`M${spots.join('L')}`} />
+      {spots
+        .slice(0, spots.length > MOST_DOTS ? 1 : MOST_DOTS)
+        .map(([cx, cy], i) => (
+          <Circle
+            key={tests[i].id}
+            cx={cx}
+            cy={cy}
+            r={i === 0 ? 6 : 3.5}
+            fill={i === 0 ? colors.accent : colors.text}
+          />
+        ))}
+    </Svg>
+  );
+}
+
+/** `tests` are two results or more, latest first. */
+export function TestChart({ tests }: { tests: readonly Session[] }): ReactNode {
+  const formatDay = useFormatDay();
+  const [latest, first] = [tests[0], tests[tests.length - 1]];
+  return (
+    <>
+      <MeasuredView
+        label={`Trend of ${tests.length} tests, from ${formatDegrees(first.maxPeakDeg)} to ${formatDegrees(latest.maxPeakDeg)}`}
+        style={styles.plot}
+      >
+        {size => <Plot tests={tests} size={size} />}
+      </MeasuredView>
+      <HStack style={styles.dates}>
+        <AppText variant="small" color="softText" fill>
+          {formatDay(first.localDate)}
+        </AppText>
+        <AppText variant="small" color="softText">
+          {formatDay(latest.localDate)}
+        </AppText>
+      </HStack>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  plot: { height: 110 },
+  dates: { paddingRight: LABEL_WIDTH },
+});

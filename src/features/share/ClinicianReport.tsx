@@ -1,0 +1,80 @@
+import { type ReactNode, useMemo } from 'react';
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { StatRow } from '../../components/StatRow';
+import { correctHoldLabel, correctMeaning } from '../../constants/labels';
+import { type Adherence, reportOn } from '../../domain/progress/periods';
+import { testResults } from '../../domain/progress/selfTests';
+import { reportOnWeeks } from '../../domain/progress/weeks';
+import { useAppSelector } from '../../hooks/useStore';
+import { selectSessions, selectToday } from '../../store/selectors';
+import { formatDay } from '../../utils/dateFormat';
+import { pluralize } from '../../utils/format';
+import { ReportedSession } from './ReportedSession';
+import { TestProgress } from './TestProgress';
+import { WeeklyTable } from './WeeklyTable';
+
+const SESSIONS_LISTED = 10;
+
+const formatAdherence = ({ daysTrained, days, percent }: Adherence): string =>
+  `${daysTrained} of ${pluralize(days, 'day')}, ${percent}%`;
+
+export function ClinicianReport({ weeks }: { weeks: number }): ReactNode {
+  const sessions = useAppSelector(selectSessions);
+  const today = useAppSelector(selectToday);
+  const report = useMemo(
+    () => reportOn(sessions, weeks, today),
+    [sessions, weeks, today],
+  );
+  const latest = report.sessions.slice(0, SESSIONS_LISTED);
+  return (
+    <>
+      <TestProgress testsInPeriod={testResults(report.sessions)} />
+      <Card title={`${formatDay(report.firstDay, today)} to today`}>
+        {report.sinceFirstSession && (
+          <StatRow
+            values={{
+              'Adherence since the first session': formatAdherence(
+                report.sinceFirstSession,
+              ),
+            }}
+          />
+        )}
+        <StatRow
+          values={{
+            [`Adherence over all ${weeks} weeks`]: formatAdherence(
+              report.adherence,
+            ),
+          }}
+        />
+        <StatRow
+          values={{
+            'Sessions completed': String(report.completedCount),
+            'Ended early': String(report.endedEarlyCount),
+          }}
+        />
+        <AppText variant="small" color="softText">
+          Adherence counts days with a completed session.
+        </AppText>
+      </Card>
+      {latest.length > 0 && (
+        <WeeklyTable
+          weeks={reportOnWeeks(report.sessions, report.activeFrom, today)}
+        />
+      )}
+      <Card title="Latest sessions">
+        <AppText variant="small" color="softText">
+          {correctMeaning('quick')} ({correctHoldLabel('test')} in a test).
+          Angles are the probe’s tilt from its resting position, not a measure
+          of muscle strength.
+        </AppText>
+        {latest.map(session => (
+          <ReportedSession key={session.id} session={session} />
+        ))}
+        {latest.length === 0 && (
+          <AppText color="softText">No sessions in this period.</AppText>
+        )}
+      </Card>
+    </>
+  );
+}

@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Table } from '../../components/Table';
+import type { WeekReport } from '../../domain/progress/weeks';
+import { formatShortDay } from '../../utils/dateFormat';
+import { formatDegrees, formatSeconds } from '../../utils/format';
+
+const COLUMNS = {
+  Week: 50,
+  Days: 34,
+  Sessions: 58,
+  Lift: 38,
+  Hold: 38,
+  'Bore down': 38,
+};
+
+function cellsOf(week: WeekReport): string[] {
+  return [
+    formatShortDay(week.firstDay),
+    `${week.trainedDays.length}/${week.days}`,
+    `${week.completedCount}${week.endedEarlyCount ? ` (+${week.endedEarlyCount})` : ''}`,
+    week.typicalLiftDeg === null ? '–' : formatDegrees(week.typicalLiftDeg),
+    week.typicalHoldSec === null ? '–' : formatSeconds(week.typicalHoldSec),
+    isMissed(week) ? '–' : String(week.boreDownCount),
+  ];
+}
+
+function isMissed(week: WeekReport): boolean {
+  return week.completedCount + week.endedEarlyCount === 0;
+}
+
+/** In no card, because six columns need a small phone's whole width. */
+export function WeeklyTable({ weeks }: { weeks: WeekReport[] }): ReactNode {
+  return (
+    <View>
+      <AppText variant="kicker" color="softText" role="heading">
+        Week by week
+      </AppText>
+      <Table
+        label="Week by week"
+        columns={COLUMNS}
+        rows={weeks.map(week => ({
+          cells: cellsOf(week),
+          color: isMissed(week) ? 'accent' : 'text',
+        }))}
+      />
+      <AppText variant="small" color="softText">
+        Sessions in brackets ended early. Lift and hold are the median of that
+        week’s training, without tests. Bore down counts reps.
+      </AppText>
+    </View>
+  );
+}
