@@ -1,6 +1,7 @@
 import { playTrace } from '../scripts/replay/playTrace';
 import { REST_MS, ROUTINES } from '../src/constants/routines';
 import { draftSession } from '../src/domain/engine/sessionDraft';
+import { repStats } from '../src/domain/progress/repStats';
 
 /** A movement is degrees of lift by milliseconds since its cue. */
 export const level =
@@ -46,3 +47,9 @@ export const asFrame = ([seq, tMs, angleTenths, battery]) => ({
 
 export const sessionOf = trace =>
   draftSession(playTrace(trace), { id: 's', deviceId: 'd', startedAt: 0 });
+
+/** With the figures that storage adds. */
+export const withStats = session => ({
+  ...session,
+  stats: repStats(session.reps),
+});

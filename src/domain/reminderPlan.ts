@@ -1,4 +1,4 @@
-import type { Preferences, Session } from '../types/records';
+import type { Preferences, SessionOverview } from '../types/records';
 import { momentOf } from '../utils/timeZone';
 import { dayOf, daysAfter } from './progress/calendar';
 import { isCompleted } from './progress/periods';
@@ -20,7 +20,9 @@ export function reminderText(discreet: boolean): string {
 }
 
 /** When her latest completed session ended. `sessions` are latest first. */
-export function lastTrainedAt(sessions: readonly Session[]): number | null {
+export function lastTrainedAt(
+  sessions: readonly SessionOverview[],
+): number | null {
   const latest = sessions.find(isCompleted);
   return latest ? latest.startedAt + latest.durationSec * 1000 : null;
 }

@@ -56,7 +56,7 @@ export async function openUserServices(
 ): Promise<UserServices> {
   const storage = openUserDatabase(host, uid);
   await upgradeStorage(storage, UPGRADE_STEPS, host.reporter);
-  const table = await RecordTable.open(storage);
+  const table = await RecordTable.open(storage, host.reporter);
   const [journal, phoneSettings] = await Promise.all([
     openJournal(table),
     openPhoneSettings(table),
@@ -100,6 +100,7 @@ export async function openUserServices(
         service.stop(),
       );
       subscriptions.forEach(unsubscribe => unsubscribe());
+      table.close();
     },
   };
 }

@@ -5,17 +5,22 @@ import { usualLiftDeg } from '../domain/charts/liftRange';
 import { daysBetween, mondayOf } from '../domain/progress/calendar';
 import { testResults, daysUntilTest } from '../domain/progress/selfTests';
 import { reportOnWeek } from '../domain/progress/weeks';
-import type { Device, Profile, Routine, Session } from '../types/records';
+import type {
+  Device,
+  Profile,
+  Routine,
+  SessionOverview,
+} from '../types/records';
 import type { RootState } from './slices';
 
-const NO_SESSIONS: readonly Session[] = [];
+const NO_SESSIONS: readonly SessionOverview[] = [];
 
 export const selectToday = (state: RootState): string => state.today;
 export const selectProfile = (state: RootState): Profile | null =>
   state.records?.profile ?? null;
 export const selectDevice = (state: RootState): Device | null =>
   state.records?.device ?? null;
-export const selectSessions = (state: RootState): readonly Session[] =>
+export const selectSessions = (state: RootState): readonly SessionOverview[] =>
   state.records?.sessions ?? NO_SESSIONS;
 export const selectEmail = ({ account }: RootState): string =>
   account.kind === 'signedIn' ? account.email : '';

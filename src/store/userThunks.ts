@@ -28,7 +28,16 @@ export const savePreferences = command(user => user.records.saveProfile);
 export const editNote = command(user => user.records.editNote);
 export const deleteSession = command(user => user.records.deleteSession);
 export const forgetDevice = command(user => user.records.forgetDevice);
-export const loadSamples = command(user => user.records.loadSamples);
+export const loadSessionContent = command(
+  ({ records }) =>
+    async (id: string) => {
+      const [reps, samples] = await Promise.all([
+        records.loadReps(id),
+        records.loadSamples(id),
+      ]);
+      return { reps, samples };
+    },
+);
 export const syncNow = command(user => user.sync.syncNow);
 export const openNotificationSettings = command(
   user => user.reminders.openSettings,

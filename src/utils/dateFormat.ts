@@ -1,6 +1,6 @@
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
-import type { Session } from '../types/records';
+import type { SessionOverview } from '../types/records';
 import { wallClock } from './timeZone';
 
 /** Days are YYYY-MM-DD. The year is left out while it is this year. */
@@ -18,7 +18,7 @@ export function formatMoment(moment: number, today: string): string {
 
 /** The date and the time of day where she trained. */
 export function formatSessionTime(
-  { startedAt, localDate, utcOffsetMin }: Session,
+  { startedAt, localDate, utcOffsetMin }: SessionOverview,
   today: string,
 ): string {
   const { day, time } = wallClock(startedAt, utcOffsetMin);

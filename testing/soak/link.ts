@@ -148,7 +148,9 @@ async function soakSession(seed) {
   app.stop();
   app = await phone.open();
   const { sessions } = app.records.snapshot.get();
-  const reps = sessions.flatMap(session => session.reps);
+  const reps = (
+    await Promise.all(sessions.map(({ id }) => app.records.loadReps(id)))
+  ).flat();
   assert.deepEqual(
     reps.slice(0, seen.verdicts.length).map(verdictOf),
     seen.verdicts,

@@ -1,4 +1,4 @@
-import { level, sessionOf, traceOf } from '../../../testing/traces';
+import { level, sessionOf, traceOf, withStats } from '../../../testing/traces';
 import { formatDegrees, formatSeconds } from '../../utils/format';
 import { spreadLabels } from './labelLayout';
 import { liftPath, liftPoints } from './liftCurve';
@@ -51,7 +51,7 @@ test('the saved curve follows a new baseline', () => {
 
 test('the gauge fits her usual lift, whatever one wild session did', () => {
   const sessions = [2, 60, 3].map(deg => sessionOf(traceOf([level(deg)])));
-  expect(usualLiftDeg(sessions)).toBe(3);
+  expect(usualLiftDeg(sessions.map(withStats))).toBe(3);
   expect([rangeAround(3), rangeAround(20)]).toEqual([
     [-4, 6],
     [-8, 24],

@@ -1,5 +1,5 @@
 import { BEARING_DOWN_DEG, TARGET_DEG } from '../../constants/limits';
-import type { ScoredRep, Session } from '../../types/records';
+import type { ScoredRep, SessionOverview } from '../../types/records';
 import { typicalLiftOf } from '../progress/repStats';
 
 const RECENT_SESSIONS = 5;
@@ -15,7 +15,9 @@ export function rangeAround(peakDeg: number): LiftRange {
 }
 
 /** Null until she has lifted. `sessions` are latest first. */
-export function usualLiftDeg(sessions: readonly Session[]): number | null {
+export function usualLiftDeg(
+  sessions: readonly SessionOverview[],
+): number | null {
   return typicalLiftOf(sessions.slice(0, RECENT_SESSIONS));
 }
 

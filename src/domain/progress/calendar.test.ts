@@ -39,7 +39,7 @@ test('weeks, adherence and the due date turn at her midnight, across both clock 
         {
           localDate: steady.dayOf(Date.parse(week.tested)),
           status: 'completed',
-          reps: [],
+          stats: {},
         },
       ];
       return [0, 60000].map(ms => {

@@ -1,4 +1,4 @@
-import type { Session } from '../../types/records';
+import type { SessionOverview } from '../../types/records';
 import { daysAfter, daysBetween } from './calendar';
 
 export interface Adherence {
@@ -9,7 +9,7 @@ export interface Adherence {
 
 export interface PeriodReport {
   firstDay: string;
-  sessions: Session[];
+  sessions: SessionOverview[];
   completedCount: number;
   endedEarlyCount: number;
   adherence: Adherence;
@@ -20,17 +20,19 @@ export interface PeriodReport {
 }
 
 export function sessionsBetween(
-  sessions: readonly Session[],
+  sessions: readonly SessionOverview[],
   firstDay: string,
   lastDay: string,
-): Session[] {
+): SessionOverview[] {
   return sessions.filter(
     ({ localDate }) => localDate >= firstDay && localDate <= lastDay,
   );
 }
 
 /** Latest day first. After a flight west that is not the order in which she trained. */
-export function inCalendarOrder(sessions: readonly Session[]): Session[] {
+export function inCalendarOrder(
+  sessions: readonly SessionOverview[],
+): SessionOverview[] {
   return [...sessions].sort(
     (a, b) =>
       Number(a.localDate < b.localDate) - Number(a.localDate > b.localDate) ||
@@ -38,24 +40,27 @@ export function inCalendarOrder(sessions: readonly Session[]): Session[] {
   );
 }
 
-export function isCompleted(session: Session): boolean {
+export function isCompleted(session: SessionOverview): boolean {
   return session.status === 'completed';
 }
 
 /** After a flight west a session can bear tomorrow's date. It counts as today's. */
-export function dayTrained({ localDate }: Session, today: string): string {
+export function dayTrained(
+  { localDate }: SessionOverview,
+  today: string,
+): string {
   return localDate > today ? today : localDate;
 }
 
 /** The `weeks` that end today. */
 export function reportOn(
-  allSessions: readonly Session[],
+  allSessions: readonly SessionOverview[],
   weeks: number,
   today: string,
 ): PeriodReport {
   const firstDay = daysAfter(today, 1 - weeks * 7);
   const sessions = sessionsBetween(allSessions, firstDay, daysAfter(today, 1));
-  const daysOf = (list: Session[]): string[] =>
+  const daysOf = (list: SessionOverview[]): string[] =>
     list.map(session => dayTrained(session, today));
   const completed = sessions.filter(isCompleted);
   const daysTrained = new Set(daysOf(completed)).size;

@@ -1,14 +1,5 @@
-import type { ScoredRep, Session } from '../../types/records';
+import type { RepStats, ScoredRep, SessionOverview } from '../../types/records';
 import { isLift, isSlightPush } from '../repFeedback';
-
-export interface RepStats {
-  /** Reps that went the right way: up by 1° or more, with no push. */
-  liftCount: number;
-  boreDownCount: number;
-  /** Of the reps that went the right way. Null if none did. */
-  typicalLiftDeg: number | null;
-  typicalHoldSec: number | null;
-}
 
 /** The median of the values that exist: halfway between the middle two of an even number. */
 export function typical(values: readonly (number | null)[]): number | null {
@@ -31,8 +22,8 @@ export function repStats(reps: readonly ScoredRep[]): RepStats {
 }
 
 /** Each session counts once, so that one wild session does not decide it. */
-export function typicalLiftOf(sessions: readonly Session[]): number | null {
-  return typical(
-    sessions.map(session => repStats(session.reps).typicalLiftDeg),
-  );
+export function typicalLiftOf(
+  sessions: readonly SessionOverview[],
+): number | null {
+  return typical(sessions.map(session => session.stats.typicalLiftDeg));
 }

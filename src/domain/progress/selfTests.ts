@@ -1,24 +1,30 @@
 import { MIN_LIFT_DEG } from '../../constants/limits';
-import type { Session } from '../../types/records';
+import type { SessionOverview } from '../../types/records';
 import { roundToTenth } from '../../utils/format';
 import { daysBetween } from './calendar';
 
 const TEST_INTERVAL_DAYS = 7;
 
 /** A test that ended early, or measured no lift, is no result. */
-export function isTestResult({ type, status, maxPeakDeg }: Session): boolean {
+export function isTestResult({
+  type,
+  status,
+  maxPeakDeg,
+}: SessionOverview): boolean {
   return (
     type === 'test' && status === 'completed' && maxPeakDeg >= MIN_LIFT_DEG
   );
 }
 
-export function testResults(sessions: readonly Session[]): Session[] {
+export function testResults(
+  sessions: readonly SessionOverview[],
+): SessionOverview[] {
   return sessions.filter(isTestResult);
 }
 
 /** 0 when a test is due. `tests` are her results, latest first. */
 export function daysUntilTest(
-  tests: readonly Session[],
+  tests: readonly SessionOverview[],
   today: string,
 ): number {
   // A flight west can put a test on tomorrow's date; only a wrong clock puts it later.
@@ -29,6 +35,9 @@ export function daysUntilTest(
   return Math.max(0, TEST_INTERVAL_DAYS - daysSince);
 }
 
-export function peakChangeDeg(test: Session, previous: Session): number {
+export function peakChangeDeg(
+  test: SessionOverview,
+  previous: SessionOverview,
+): number {
   return roundToTenth(test.maxPeakDeg - previous.maxPeakDeg);
 }

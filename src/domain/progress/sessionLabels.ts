@@ -1,4 +1,4 @@
-import type { Session } from '../../types/records';
+import type { SessionOverview } from '../../types/records';
 import { formatDegrees } from '../../utils/format';
 import { isTestResult } from './selfTests';
 
@@ -7,13 +7,13 @@ export function peakFigure({
   type,
   maxPeakDeg,
   avgPeakDeg,
-}: Session): [name: string, value: string] {
+}: SessionOverview): [name: string, value: string] {
   return type === 'test'
     ? ['Peak', formatDegrees(maxPeakDeg)]
     : ['Avg peak', formatDegrees(avgPeakDeg)];
 }
 
-export function sessionCaveat(session: Session): string | null {
+export function sessionCaveat(session: SessionOverview): string | null {
   if (session.status === 'aborted') return 'Ended early';
   return session.type === 'test' && !isTestResult(session)
     ? 'No lift measured'

@@ -1,5 +1,5 @@
-import { level, sessionOf, traceOf } from '../../../testing/traces';
-import { reviewSession } from './sessionReview';
+import { level, sessionOf, traceOf, withStats } from '../../../testing/traces';
+import { mainTip, reviewSession } from './sessionReview';
 
 const sessionOn = (localDate, degs, options) => ({
   ...sessionOf(
@@ -15,7 +15,10 @@ const firstWeek = [
   sessionOn('2027-01-02', [9], { routine: 'test' }),
   sessionOn('2027-01-01', [2.4]),
 ];
-const review = session => reviewSession(session, [session, ...firstWeek]);
+const review = session => ({
+  ...reviewSession(withStats(session), [session, ...firstWeek].map(withStats)),
+  tip: mainTip(session),
+});
 
 test('a beginner with no correct rep reads what went right, and what has grown', () => {
   expect(

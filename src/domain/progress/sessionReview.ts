@@ -1,21 +1,20 @@
-import type { Session } from '../../types/records';
+import type { Session, SessionOverview } from '../../types/records';
 import { formatDegrees, pluralize, roundToTenth } from '../../utils/format';
 import { feedbackFor, type RepFeedback } from '../repFeedback';
 import { daysAfter } from './calendar';
-import { repStats, typicalLiftOf } from './repStats';
+import { typicalLiftOf } from './repStats';
 
 export interface SessionReview {
   headline: string;
   /** Null if no rep was a lift. */
   typicalLift: string | null;
-  tip: string;
 }
 
 /** Null unless her lift has grown. Tests are compared with tests, and training with training. */
 function gainSinceFirstWeek(
-  session: Session,
+  session: SessionOverview,
   liftDeg: number,
-  history: readonly Session[],
+  history: readonly SessionOverview[],
 ): number | null {
   const first = history[history.length - 1];
   if (!first) return null;
@@ -31,7 +30,7 @@ function gainSinceFirstWeek(
 }
 
 /** The tip that most of her reps were given. On a tie, a push matters most. */
-function mainTip(session: Session): string {
+export function mainTip(session: Pick<Session, 'reps' | 'routine'>): string {
   const tipped = session.reps
     .map((_, i) => feedbackFor(session, i))
     .filter(({ tip }) => tip);
@@ -45,21 +44,20 @@ function mainTip(session: Session): string {
   if (commonest) {
     return `${commonest.headline} in ${pluralize(count(commonest), 'rep')}. ${commonest.tip}`;
   }
-  return session.correctPct === 100
+  return session.reps.every(rep => rep.correct)
     ? 'Keep letting go fully between lifts.'
     : 'Small, steady lifts are the right start. Keep going.';
 }
 
 /** `history` is all of her sessions, latest first. */
 export function reviewSession(
-  session: Session,
-  history: readonly Session[],
+  session: SessionOverview,
+  history: readonly SessionOverview[],
 ): SessionReview {
-  const { liftCount, typicalLiftDeg } = repStats(session.reps);
+  const { liftCount, typicalLiftDeg } = session.stats;
   const review = {
     headline: `${liftCount} of ${pluralize(session.repsDone, 'lift')} went the right way.`,
     typicalLift: null,
-    tip: mainTip(session),
   };
   if (typicalLiftDeg === null) return review;
   const gain = gainSinceFirstWeek(session, typicalLiftDeg, history);

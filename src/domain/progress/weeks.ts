@@ -1,7 +1,7 @@
-import type { Session } from '../../types/records';
+import type { SessionOverview } from '../../types/records';
 import { daysAfter, daysBetween, mondayOf } from './calendar';
 import { dayTrained, isCompleted, sessionsBetween } from './periods';
-import { repStats, typical, typicalLiftOf } from './repStats';
+import { typical, typicalLiftOf } from './repStats';
 
 export interface WeekReport {
   /** Monday, unless the period starts later. */
@@ -20,7 +20,7 @@ export interface WeekReport {
 
 /** From `firstDay` to the Sunday after it, or to today. */
 export function reportOnWeek(
-  allSessions: readonly Session[],
+  allSessions: readonly SessionOverview[],
   firstDay: string,
   today: string,
 ): WeekReport {
@@ -43,10 +43,10 @@ export function reportOnWeek(
     endedEarlyCount: sessions.length - completed.length,
     typicalLiftDeg: typicalLiftOf(training),
     typicalHoldSec: typical(
-      training.map(session => repStats(session.reps).typicalHoldSec),
+      training.map(session => session.stats.typicalHoldSec),
     ),
     boreDownCount: sessions.reduce(
-      (total, session) => total + repStats(session.reps).boreDownCount,
+      (total, session) => total + session.stats.boreDownCount,
       0,
     ),
   };
@@ -54,7 +54,7 @@ export function reportOnWeek(
 
 /** Oldest first, with the weeks that she missed. */
 export function reportOnWeeks(
-  sessions: readonly Session[],
+  sessions: readonly SessionOverview[],
   firstDay: string,
   today: string,
 ): WeekReport[] {

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import {
-  type AnyRecord,
+  type WholeRecord,
   type Collection,
   deletedSessionSchema,
   deviceSchema,
@@ -27,7 +27,7 @@ export function isRecordPath(key: string): key is RecordPath {
 export function readRecord(
   path: RecordPath,
   fields: unknown,
-): AnyRecord | null {
+): WholeRecord | null {
   const result = v.safeParse(schemas[path.split('/')[0] as Collection], fields);
   return result.success ? result.output : null;
 }

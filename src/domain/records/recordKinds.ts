@@ -4,20 +4,30 @@ import type {
   Device,
   Profile,
   Session,
+  SessionOverview,
+  WholeRecord,
 } from '../../types/records';
 
-export function isDeleted(record: AnyRecord): record is DeletedSession {
+type Either = AnyRecord | WholeRecord;
+
+export function isDeleted(record: Either): record is DeletedSession {
   return 'deleted' in record && record.deleted;
 }
 
-export function isSession(record: AnyRecord | undefined): record is Session {
-  return record !== undefined && 'reps' in record;
+export function isSession(
+  record: Either | undefined,
+): record is Session | SessionOverview {
+  return record !== undefined && 'repsDone' in record;
 }
 
-export function isDevice(record: AnyRecord | undefined): record is Device {
+export function isDevice(record: Either | undefined): record is Device {
   return record !== undefined && 'serial' in record;
 }
 
-export function isProfile(record: AnyRecord | undefined): record is Profile {
+export function isProfile(record: Either | undefined): record is Profile {
   return record !== undefined && 'nickname' in record;
+}
+
+export function isRecording(record: AnyRecord): boolean {
+  return isSession(record) && record.status === 'recording';
 }

@@ -1,15 +1,12 @@
-import { memo, type ReactNode, useEffect, useState } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg from 'react-native-svg';
 import { Card } from '../../components/Card';
 import { MeasuredView } from '../../components/MeasuredView';
-import { Notice } from '../../components/Notice';
 import { AppText } from '../../components/AppText';
 import { labelsThatFit } from '../../domain/charts/labelLayout';
 import { holdSpan, liftPath, liftPoints } from '../../domain/charts/liftCurve';
 import { rangeAround } from '../../domain/charts/liftRange';
-import { useAppDispatch } from '../../hooks/useStore';
-import { loadSamples } from '../../store/userThunks';
 import type { Session } from '../../types/records';
 import type { Sample } from '../../types/training';
 import { scale, type Size } from '../../utils/scale';
@@ -26,14 +23,14 @@ import { LIFT_MARKS } from './liftMarks';
 
 const REP_LABEL_GAP = 18;
 
-type Props = Pick<Session, 'id' | 'reps' | 'routine'>;
+type Props = Pick<Session, 'reps' | 'routine'> & { samples: Sample[] };
 
 function Plot({
   reps,
   routine,
   samples,
   size,
-}: Props & { samples: Sample[]; size: Size }): ReactNode {
+}: Props & { size: Size }): ReactNode {
   const width = size.width - LABEL_WIDTH;
   const range = rangeAround(Math.max(...reps.map(rep => rep.peakDeg)));
   const x = scale([0, samples[samples.length - 1]?.tMs ?? 0], [0, width]);
@@ -71,33 +68,10 @@ function Plot({
 }
 
 export const SessionCurve = memo((session: Props): ReactNode => {
-  const dispatch = useAppDispatch();
-  const [samples, setSamples] = useState<Sample[] | 'loading' | 'unreadable'>(
-    'loading',
-  );
-
-  useEffect(() => {
-    dispatch(loadSamples(session.id)).then(loaded =>
-      setSamples(loaded ?? 'unreadable'),
-    );
-  }, [dispatch, session.id]);
-
-  if (samples === 'unreadable') {
-    return (
-      <Notice
-        tone="accent"
-        message="This session’s curve could not be read. Its results are safe."
-      />
-    );
-  }
   return (
     <Card title="Lift over time">
       <MeasuredView label="Curve of the whole session" style={styles.plot}>
-        {size =>
-          samples !== 'loading' && (
-            <Plot {...session} samples={samples} size={size} />
-          )
-        }
+        {size => <Plot {...session} size={size} />}
       </MeasuredView>
       <AppText variant="small" color="softText">
         Shaded bands are the holds, numbered by rep.

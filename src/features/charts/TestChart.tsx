@@ -6,7 +6,7 @@ import { MeasuredView } from '../../components/MeasuredView';
 import { AppText } from '../../components/AppText';
 import { useFormatDay } from '../../hooks/useFormatDay';
 import { colors } from '../../theme/colors';
-import type { Session } from '../../types/records';
+import type { SessionOverview } from '../../types/records';
 import { formatDegrees } from '../../utils/format';
 import { scale, type Size } from '../../utils/scale';
 import { ChartLine, DegreeLabels, LABEL_WIDTH } from './chartParts';
@@ -19,7 +19,7 @@ function Plot({
   tests,
   size,
 }: {
-  tests: readonly Session[];
+  tests: readonly SessionOverview[];
   size: Size;
 }): ReactNode {
   const halfDeg = Math.ceil(
@@ -62,7 +62,11 @@ function Plot({
 }
 
 /** `tests` are two results or more, latest first. */
-export function TestChart({ tests }: { tests: readonly Session[] }): ReactNode {
+export function TestChart({
+  tests,
+}: {
+  tests: readonly SessionOverview[];
+}): ReactNode {
   const formatDay = useFormatDay();
   const [latest, first] = [tests[0], tests[tests.length - 1]];
   return (

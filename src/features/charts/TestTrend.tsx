@@ -4,12 +4,16 @@ import { Card } from '../../components/Card';
 import { HStack } from '../../components/HStack';
 import { peakChangeDeg } from '../../domain/progress/selfTests';
 import { useFormatDay } from '../../hooks/useFormatDay';
-import type { Session } from '../../types/records';
+import type { SessionOverview } from '../../types/records';
 import { formatDegrees, formatSignedDegrees } from '../../utils/format';
 import { TestChart } from './TestChart';
 
 /** `tests` are her results, latest first. */
-export function TestTrend({ tests }: { tests: readonly Session[] }): ReactNode {
+export function TestTrend({
+  tests,
+}: {
+  tests: readonly SessionOverview[];
+}): ReactNode {
   const formatDay = useFormatDay();
   if (tests.length === 0) {
     return (

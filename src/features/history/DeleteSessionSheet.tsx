@@ -4,11 +4,11 @@ import { ROUTINE_LABELS } from '../../constants/labels';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { selectToday } from '../../store/selectors';
 import { deleteSession } from '../../store/userThunks';
-import type { Session } from '../../types/records';
+import type { SessionOverview } from '../../types/records';
 import { formatSessionTime } from '../../utils/dateFormat';
 
 interface Props {
-  session: Session;
+  session: SessionOverview;
   onClose: () => void;
   onDeleted?: () => void;
 }

@@ -3,9 +3,13 @@ import { AutosaveField } from '../../components/AutosaveField';
 import { NOTE_MAX_LENGTH } from '../../constants/limits';
 import { useAppDispatch } from '../../hooks/useStore';
 import { editNote } from '../../store/userThunks';
-import type { Session } from '../../types/records';
+import type { SessionOverview } from '../../types/records';
 
-export function NoteField({ session }: { session: Session }): ReactNode {
+export function NoteField({
+  session,
+}: {
+  session: SessionOverview;
+}): ReactNode {
   const dispatch = useAppDispatch();
   return (
     <AutosaveField

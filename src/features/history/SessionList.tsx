@@ -17,7 +17,7 @@ import {
   selectToday,
 } from '../../store/selectors';
 import { spacing } from '../../theme/spacing';
-import type { Session, SessionType } from '../../types/records';
+import type { SessionOverview, SessionType } from '../../types/records';
 import { formatDay } from '../../utils/dateFormat';
 import { TestTrend } from '../charts/TestTrend';
 import { DeleteSessionSheet } from './DeleteSessionSheet';
@@ -40,7 +40,7 @@ export function SessionList({ contentStyle, onOpen }: Props): ReactNode {
   const tests = useAppSelector(selectTests);
   const today = useAppSelector(selectToday);
   const [type, setType] = useState<SessionType | null>(null);
-  const [deleting, setDeleting] = useState<Session | null>(null);
+  const [deleting, setDeleting] = useState<SessionOverview | null>(null);
   const shown = useMemo(
     () =>
       inCalendarOrder(

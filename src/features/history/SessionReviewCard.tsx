@@ -1,20 +1,22 @@
 import type { ReactNode } from 'react';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
-import { reviewSession } from '../../domain/progress/sessionReview';
+import { mainTip, reviewSession } from '../../domain/progress/sessionReview';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectIsRestoring, selectSessions } from '../../store/selectors';
-import type { Session } from '../../types/records';
+import type { Rep, SessionOverview } from '../../types/records';
 
 export function SessionReviewCard({
   session,
+  reps,
 }: {
-  session: Session;
+  session: SessionOverview;
+  reps: Rep[] | null;
 }): ReactNode {
   const history = useAppSelector(selectSessions);
   // Her first week may not have arrived yet.
   const restoring = useAppSelector(selectIsRestoring);
-  const { headline, typicalLift, tip } = reviewSession(
+  const { headline, typicalLift } = reviewSession(
     session,
     restoring ? [] : history,
   );
@@ -26,9 +28,11 @@ export function SessionReviewCard({
           {typicalLift}
         </AppText>
       )}
-      <AppText variant="strong" color="softText">
-        {tip}
-      </AppText>
+      {reps && (
+        <AppText variant="strong" color="softText">
+          {mainTip({ reps, routine: session.routine })}
+        </AppText>
+      )}
     </Card>
   );
 }

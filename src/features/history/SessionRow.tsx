@@ -7,16 +7,16 @@ import { AppText } from '../../components/AppText';
 import { colors } from '../../theme/colors';
 import { radius } from '../../theme/radius';
 import { spacing } from '../../theme/spacing';
-import type { Session } from '../../types/records';
+import type { SessionOverview } from '../../types/records';
 import { SessionSummary } from './SessionSummary';
 import { SessionTitle } from './SessionTitle';
 
 const SCREEN_READER_ACTIONS = [{ name: 'delete', label: 'Delete' }];
 
 interface Props {
-  session: Session;
+  session: SessionOverview;
   onOpen: (id: string) => void;
-  onDelete: (session: Session) => void;
+  onDelete: (session: SessionOverview) => void;
 }
 
 function deleteMark(): ReactNode {

@@ -4,7 +4,7 @@ import { StatRow } from '../../components/StatRow';
 import { Pill, type PillProps } from '../../components/Pill';
 import { peakFigure, sessionCaveat } from '../../domain/progress/sessionLabels';
 import { spacing } from '../../theme/spacing';
-import type { Session, SyncState } from '../../types/records';
+import type { SessionOverview, SyncState } from '../../types/records';
 
 const SYNC_MARKS: Record<SyncState, PillProps> = {
   local: { icon: 'smartphone', label: 'Saved locally', color: 'info' },
@@ -12,7 +12,11 @@ const SYNC_MARKS: Record<SyncState, PillProps> = {
   failed: { icon: 'cloud-off', label: 'Sync failed', color: 'bad' },
 };
 
-export function SessionSummary({ session }: { session: Session }): ReactNode {
+export function SessionSummary({
+  session,
+}: {
+  session: SessionOverview;
+}): ReactNode {
   const [peakName, peak] = peakFigure(session);
   const caveat = sessionCaveat(session);
   return (

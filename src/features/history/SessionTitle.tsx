@@ -5,10 +5,14 @@ import { ROUTINE_LABELS } from '../../constants/labels';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectToday } from '../../store/selectors';
 import { spacing } from '../../theme/spacing';
-import type { Session } from '../../types/records';
+import type { SessionOverview } from '../../types/records';
 import { formatSessionTime } from '../../utils/dateFormat';
 
-export function SessionTitle({ session }: { session: Session }): ReactNode {
+export function SessionTitle({
+  session,
+}: {
+  session: SessionOverview;
+}): ReactNode {
   const today = useAppSelector(selectToday);
   return (
     <View style={styles.title}>

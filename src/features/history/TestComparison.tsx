@@ -5,7 +5,7 @@ import { isTestResult, peakChangeDeg } from '../../domain/progress/selfTests';
 import { useFormatDay } from '../../hooks/useFormatDay';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectTests } from '../../store/selectors';
-import type { Session } from '../../types/records';
+import type { SessionOverview } from '../../types/records';
 import {
   formatDegrees,
   formatSeconds,
@@ -19,7 +19,7 @@ function meaningOf(changeDeg: number): string {
     : 'Results vary from day to day. The trend over several weeks says more.';
 }
 
-function whyNotCompared(test: Session): string {
+function whyNotCompared(test: SessionOverview): string {
   if (isTestResult(test)) {
     return 'This is your first test. The next one will be compared with it.';
   }
@@ -28,7 +28,7 @@ function whyNotCompared(test: Session): string {
     : 'This test ended early, so it is not compared with the others.';
 }
 
-export function TestComparison({ test }: { test: Session }): ReactNode {
+export function TestComparison({ test }: { test: SessionOverview }): ReactNode {
   const formatDay = useFormatDay();
   const previous = useAppSelector(selectTests).find(
     other => other.startedAt < test.startedAt,

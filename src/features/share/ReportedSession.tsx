@@ -1,15 +1,18 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
-import { repStats } from '../../domain/progress/repStats';
 import { peakFigure, sessionCaveat } from '../../domain/progress/sessionLabels';
 import { colors } from '../../theme/colors';
 import { spacing } from '../../theme/spacing';
-import type { Session } from '../../types/records';
+import type { SessionOverview } from '../../types/records';
 import { formatSeconds } from '../../utils/format';
 import { SessionTitle } from '../history/SessionTitle';
 
-export function ReportedSession({ session }: { session: Session }): ReactNode {
+export function ReportedSession({
+  session,
+}: {
+  session: SessionOverview;
+}): ReactNode {
   const [peakName, peak] = peakFigure(session);
   const caveat = sessionCaveat(session);
   return (
@@ -20,7 +23,7 @@ export function ReportedSession({ session }: { session: Session }): ReactNode {
           {caveat}
         </AppText>
       )}
-      <AppText>{`${session.repsDone} of ${session.repsPlanned} reps · ${session.correctPct}% correct · ${repStats(session.reps).boreDownCount} bore down`}</AppText>
+      <AppText>{`${session.repsDone} of ${session.repsPlanned} reps · ${session.correctPct}% correct · ${session.stats.boreDownCount} bore down`}</AppText>
       <AppText color="softText">{`${peakName} ${peak} · best hold ${formatSeconds(session.bestHoldSec)}`}</AppText>
     </View>
   );

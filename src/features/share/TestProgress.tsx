@@ -7,7 +7,7 @@ import { peakChangeDeg } from '../../domain/progress/selfTests';
 import { useFormatDay } from '../../hooks/useFormatDay';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectTests } from '../../store/selectors';
-import type { Session } from '../../types/records';
+import type { SessionOverview } from '../../types/records';
 import { formatDegrees, formatSignedDegrees } from '../../utils/format';
 import { TestChart } from '../charts/TestChart';
 import { TestTrend } from '../charts/TestTrend';
@@ -16,7 +16,7 @@ import { TestTrend } from '../charts/TestTrend';
 export function TestProgress({
   testsInPeriod,
 }: {
-  testsInPeriod: readonly Session[];
+  testsInPeriod: readonly SessionOverview[];
 }): ReactNode {
   const tests = useAppSelector(selectTests);
   const formatDay = useFormatDay();

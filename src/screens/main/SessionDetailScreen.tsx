@@ -16,6 +16,7 @@ import { SessionReviewCard } from '../../features/history/SessionReviewCard';
 import { SessionSummary } from '../../features/history/SessionSummary';
 import { SessionTitle } from '../../features/history/SessionTitle';
 import { TestComparison } from '../../features/history/TestComparison';
+import { useSessionContent } from '../../features/history/useSessionContent';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectSessions } from '../../store/selectors';
 import type { AppScreenProps } from '../../types/routes';
@@ -33,6 +34,7 @@ export function SessionDetailScreen({
   const session = useAppSelector(state =>
     selectSessions(state).find(candidate => candidate.id === id),
   );
+  const content = useSessionContent(session);
   const [deleting, setDeleting] = useState(false);
 
   // Share View's Done comes back here, while a clinician may hold the phone.
@@ -50,6 +52,14 @@ export function SessionDetailScreen({
       </Screen>
     );
   }
+  if (!content) {
+    return (
+      <Screen title="Session" onBack={navigation.goBack}>
+        {null}
+      </Screen>
+    );
+  }
+  const { reps, samples } = content;
   return (
     <Screen
       title="Session"
@@ -66,7 +76,7 @@ export function SessionDetailScreen({
           message={`${ABANDONED_MESSAGE} Its finished reps are saved.`}
         />
       )}
-      <SessionReviewCard session={session} />
+      <SessionReviewCard session={session} reps={reps} />
       {session.type === 'test' && <TestComparison test={session} />}
       <Card>
         <SessionTitle session={session} />
@@ -84,8 +94,15 @@ export function SessionDetailScreen({
           }}
         />
       </Card>
-      <SessionCurve id={id} reps={session.reps} routine={session.routine} />
-      <RepTable reps={session.reps} routine={session.routine} />
+      {reps && samples ? (
+        <SessionCurve reps={reps} samples={samples} routine={session.routine} />
+      ) : (
+        <Notice
+          tone="accent"
+          message="This session’s curve could not be read. Its results are safe."
+        />
+      )}
+      {reps && <RepTable reps={reps} routine={session.routine} />}
       {noteHidden ? (
         <Button
           variant="secondary"

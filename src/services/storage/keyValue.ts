@@ -4,11 +4,27 @@ import { CodedError, errorMessage } from '../../utils/errors';
 import type { Host } from '../host';
 import type { FailurePlace } from '../system/failureReporter';
 
+// SQLite before Android 12 takes at most 999 parameters in a statement.
+const KEYS_PER_READ = 900;
+
 export async function readText(
   storage: KeyValueStorage,
   key: string,
 ): Promise<string | null> {
   return (await storage.getMany([key]))[key];
+}
+
+export async function readTexts<Key extends string>(
+  storage: KeyValueStorage,
+  keys: Key[],
+): Promise<[Key, string | null][]> {
+  const found: [Key, string | null][] = [];
+  for (let from = 0; from < keys.length; from += KEYS_PER_READ) {
+    const batch = keys.slice(from, from + KEYS_PER_READ);
+    const texts = await storage.getMany(batch);
+    for (const key of batch) found.push([key, texts[key]]);
+  }
+  return found;
 }
 
 /** Null if the text is missing or damaged. */

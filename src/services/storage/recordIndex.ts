@@ -1,7 +1,16 @@
 import { pairedByPriority } from '../../domain/records/conflict';
 import { PROFILE_PATH } from '../../domain/records/readRecord';
-import { isDevice, isSession } from '../../domain/records/recordKinds';
-import type { Device, Profile, RecordPath, Session } from '../../types/records';
+import {
+  isDevice,
+  isRecording,
+  isSession,
+} from '../../domain/records/recordKinds';
+import type {
+  Device,
+  Profile,
+  RecordPath,
+  SessionOverview,
+} from '../../types/records';
 import type { Entry } from './storedEntry';
 
 /** Immutable. A part that has not changed keeps its identity. */
@@ -10,7 +19,7 @@ export interface RecordSnapshot {
   /** The paired one. */
   device: Device | null;
   /** Latest `startedAt` first, without recordings and deleted sessions. */
-  sessions: readonly Session[];
+  sessions: readonly SessionOverview[];
   /** Records of any kind, deletes included, by their `syncState`. */
   waitingCount: number;
   failedCount: number;
@@ -24,11 +33,10 @@ export interface RecordSnapshot {
   unreadableCount: number;
 }
 
-const isRecording = (entry: Entry): boolean =>
-  isSession(entry.record) && entry.record.status === 'recording';
-
-const listed = (entry: Entry | null | undefined): Session | null =>
-  entry && isSession(entry.record) && !isRecording(entry) ? entry.record : null;
+const listed = (entry: Entry | null | undefined): SessionOverview | null =>
+  entry && isSession(entry.record) && !isRecording(entry.record)
+    ? entry.record
+    : null;
 
 /** The records in memory, arranged so that a change never sorts the history again. */
 export class RecordIndex {
@@ -37,16 +45,18 @@ export class RecordIndex {
   readonly unsent = new Map<RecordPath, Entry>();
   readonly unreadable = new Set<RecordPath>();
   private readonly devices = new Map<RecordPath, Device>();
-  private sessions: readonly Session[];
+  private readonly sessions: SessionOverview[] = [];
+  /** The copy that snapshots share, until a session changes. */
+  private published: readonly SessionOverview[] | null = null;
 
-  constructor(stored: [RecordPath, Entry | null][]) {
+  constructor(stored: Map<RecordPath, Entry | null>) {
     for (const [path, entry] of stored) {
       if (entry) this.file(path, entry);
       else this.unreadable.add(path);
+      const session = listed(entry);
+      if (session) this.sessions.push(session);
     }
-    this.sessions = stored
-      .flatMap(([, entry]) => listed(entry) ?? [])
-      .sort((a, b) => b.startedAt - a.startedAt);
+    this.sessions.sort((a, b) => b.startedAt - a.startedAt);
   }
 
   get pairedDevices(): Device[] {
@@ -73,7 +83,7 @@ export class RecordIndex {
       profile:
         (this.entries.get(PROFILE_PATH)?.record as Profile | undefined) ?? null,
       device: this.pairedDevices[0] ?? null,
-      sessions: this.sessions,
+      sessions: (this.published ??= this.sessions.slice()),
       waitingCount: unsent.length - failedCount,
       failedCount,
       phoneOnlyCount: phoneOnlyDays.length,
@@ -86,21 +96,32 @@ export class RecordIndex {
   private file(path: RecordPath, entry: Entry): void {
     this.entries.set(path, entry);
     if (isDevice(entry.record)) this.devices.set(path, entry.record);
-    if (entry.record.syncState !== 'synced' && !isRecording(entry)) {
+    if (entry.record.syncState !== 'synced' && !isRecording(entry.record)) {
       this.unsent.set(path, entry);
     }
   }
 
-  private relist(before: Session | null, after: Session | null): void {
+  private relist(
+    before: SessionOverview | null,
+    after: SessionOverview | null,
+  ): void {
     if (!before && !after) return;
-    const sessions = this.sessions.slice();
-    if (before) sessions.splice(sessions.indexOf(before), 1);
-    if (after) {
-      const older = sessions.findIndex(
-        session => session.startedAt <= after.startedAt,
-      );
-      sessions.splice(older < 0 ? sessions.length : older, 0, after);
+    const { sessions } = this;
+    if (before) {
+      sessions.splice(sessions.indexOf(before, this.placeFor(before)), 1);
     }
-    this.sessions = sessions;
+    if (after) sessions.splice(this.placeFor(after), 0, after);
+    this.published = null;
+  }
+
+  /** The index of the first session that started no later, by binary search. */
+  private placeFor({ startedAt }: SessionOverview): number {
+    let [low, high] = [0, this.sessions.length];
+    while (low < high) {
+      const middle = Math.floor((low + high) / 2);
+      if (this.sessions[middle].startedAt > startedAt) low = middle + 1;
+      else high = middle;
+    }
+    return low;
   }
 }

@@ -2,6 +2,7 @@ import uuid from 'react-native-uuid';
 import * as v from 'valibot';
 import { DEFAULT_PREFERENCES } from '../../constants/preferences';
 import { finalStatus } from '../../domain/engine/sessionDraft';
+import { repStats } from '../../domain/progress/repStats';
 import { editTime } from '../../domain/records/conflict';
 import { PROFILE_PATH } from '../../domain/records/readRecord';
 import { isSession } from '../../domain/records/recordKinds';
@@ -14,8 +15,9 @@ import {
   preferencesSchema,
   type Profile,
   type RecordPath,
-  type Session,
+  type Rep,
   type SessionDraft,
+  type SessionOverview,
   type TrainerDetails,
   type Unstamped,
 } from '../../types/records';
@@ -40,11 +42,12 @@ export interface RecordService {
   saveSession: (draft: SessionDraft, samples: Uint8Array) => Promise<void>;
   discardRecording: (id: string) => Promise<void>;
   /** Sessions that are running, or were when the app was killed. */
-  recordings: () => Session[];
+  recordings: () => SessionOverview[];
   closeRecording: (id: string) => Promise<void>;
   editNote: (id: string, notes: string) => Promise<void>;
   deleteSession: (id: string) => Promise<void>;
-  /** Null if they cannot be read. */
+  /** Each is null if it cannot be read. Sync then fetches the server's copy. */
+  loadReps: (id: string) => Promise<Rep[] | null>;
   loadSamples: (id: string) => Promise<Sample[] | null>;
 }
 
@@ -80,7 +83,7 @@ export function createRecordService(
   /** Does nothing if the session has gone, as when her other phone deleted it. */
   function changeSession(
     id: string,
-    plan: (session: Session, path: RecordPath) => Change[],
+    plan: (session: SessionOverview, path: RecordPath) => Change[],
   ): Promise<void> {
     return table.change(() => {
       const record = table.get(`sessions/${id}`)?.record;
@@ -153,14 +156,16 @@ export function createRecordService(
 
     forgetRivalDevices: () => table.change(() => forgetPaired(1)),
 
-    saveSession: (draft, samples) =>
+    saveSession: ({ reps, ...draft }, samples) =>
       table.change(() => [
         {
           ...edit(`sessions/${draft.id}`, {
             ...draft,
+            stats: repStats(reps),
             notes: '',
             deleted: false,
           }),
+          reps,
           samples,
         },
       ]),
@@ -170,11 +175,7 @@ export function createRecordService(
         session.status === 'recording' ? [{ path, entry: null }] : [],
       ),
 
-    recordings: () =>
-      table
-        .allRecords()
-        .filter(isSession)
-        .filter(session => session.status === 'recording'),
+    recordings: () => table.recordings(),
 
     closeRecording: id =>
       changeSession(id, (session, path) => [
@@ -192,6 +193,12 @@ export function createRecordService(
       changeSession(id, (_, path) => [
         { ...edit(path, { id, deleted: true }), samples: new Uint8Array() },
       ]),
+
+    loadReps: id =>
+      table.readReps(`sessions/${id}`).catch(error => {
+        reporter.report('storage.reps', error);
+        return null;
+      }),
 
     async loadSamples(id) {
       try {

@@ -1,10 +1,20 @@
 import { fromUint8Array, isValid, toUint8Array } from 'js-base64';
-import { isRecordPath } from '../../domain/records/readRecord';
-import type { AnyRecord, Device, RecordPath } from '../../types/records';
+import { withReps } from '../../domain/records/overview';
+import { isRecording, isSession } from '../../domain/records/recordKinds';
+import type {
+  AnyRecord,
+  Device,
+  RecordPath,
+  Rep,
+  SessionOverview,
+} from '../../types/records';
 import type { KeyValueStorage } from '../../types/system';
 import { observable, type Writable } from '../../utils/observable';
 import { serialQueue } from '../../utils/serialQueue';
+import type { FailureReporter } from '../system/failureReporter';
 import { readText } from './keyValue';
+import { type LoadedRecords, loadRecords } from './loadRecords';
+import type { OverviewPages } from './overviewPages';
 import { RecordIndex, type RecordSnapshot } from './recordIndex';
 import {
   type Entry,
@@ -13,17 +23,16 @@ import {
   samplesKey,
 } from './storedEntry';
 
-// SQLite before Android 12 takes at most 999 parameters in a statement.
-const KEYS_PER_READ = 900;
-
 export interface Change {
   path: RecordPath;
   /** Null purges the record and its samples. */
   entry: Entry | null;
+  /** A session's. Where left out, the stored ones stay. */
+  reps?: Rep[];
   samples?: Uint8Array;
 }
 
-/** One user's storage: a key for each record and a key for each blob. */
+/** One user's storage: a key for each record, a key for each blob, and the overview pages. */
 export class RecordTable {
   readonly snapshot: Writable<RecordSnapshot>;
   /** Rises whenever sync has something new to do. */
@@ -31,28 +40,31 @@ export class RecordTable {
   /** Runs a task while no change is under way. */
   readonly exclusively = serialQueue();
   private readonly index: RecordIndex;
+  private readonly pages: OverviewPages;
   private readonly storage: KeyValueStorage;
   private readonly damage = new Map<RecordPath, 'found' | 'tried'>();
-  private erased = false;
+  private closed = false;
 
-  static async open(storage: KeyValueStorage): Promise<RecordTable> {
-    const paths = (await storage.getAllKeys()).filter(isRecordPath);
-    const stored: [RecordPath, Entry | null][] = [];
-    while (paths.length > 0) {
-      const batch = paths.splice(0, KEYS_PER_READ);
-      const texts = await storage.getMany(batch);
-      for (const path of batch) {
-        stored.push([path, entryFromText(path, texts[path])]);
-      }
-    }
-    return new RecordTable(storage, new RecordIndex(stored));
+  static async open(
+    storage: KeyValueStorage,
+    reporter: FailureReporter,
+  ): Promise<RecordTable> {
+    const loaded = await loadRecords(storage);
+    await loaded.pages
+      .save(storage)
+      .catch(error => reporter.report('storage.overviews', error));
+    return new RecordTable(storage, loaded);
   }
 
-  private constructor(storage: KeyValueStorage, index: RecordIndex) {
+  private constructor(
+    storage: KeyValueStorage,
+    { entries, pages }: LoadedRecords,
+  ) {
     this.storage = storage;
-    this.index = index;
-    this.snapshot = observable(index.snapshot());
-    index.unreadable.forEach(path => this.reportDamage(path));
+    this.pages = pages;
+    this.index = new RecordIndex(entries);
+    this.snapshot = observable(this.index.snapshot());
+    this.index.unreadable.forEach(path => this.reportDamage(path));
   }
 
   get(path: RecordPath): Entry | undefined {
@@ -93,14 +105,17 @@ export class RecordTable {
     this.damage.set(path, 'tried');
   }
 
-  allRecords(): AnyRecord[] {
-    return [...this.index.entries.values()].map(entry => entry.record);
-  }
-
   pathsWhere(matches: (record: AnyRecord) => boolean): RecordPath[] {
     return [...this.index.entries]
       .filter(([, entry]) => matches(entry.record))
       .map(([path]) => path);
+  }
+
+  recordings(): SessionOverview[] {
+    return [...this.index.entries.values()]
+      .map(entry => entry.record)
+      .filter(record => isSession(record))
+      .filter(isRecording);
   }
 
   /** The first is her trainer; any others are to be forgotten. */
@@ -111,7 +126,7 @@ export class RecordTable {
   /** `plan` sees every earlier change, so her edit and a pull cannot cross. */
   change(plan: () => Change[]): Promise<void> {
     return this.exclusively(async () => {
-      const changes = this.erased ? [] : plan();
+      const changes = this.closed ? [] : plan();
       if (changes.length === 0) return;
       try {
         await this.write(changes.filter(change => change.entry));
@@ -125,6 +140,14 @@ export class RecordTable {
     });
   }
 
+  /** Null, and reported, if the session's record is damaged. */
+  async readReps(path: RecordPath): Promise<Rep[] | null> {
+    const record = entryFromText(path, await this.readText(path))?.record;
+    if (isSession(record)) return record.reps;
+    this.reportDamage(path);
+    return null;
+  }
+
   async readSamples(path: RecordPath): Promise<Uint8Array | null> {
     const text = await this.readText(samplesKey(path));
     return text && isValid(text) ? toUint8Array(text) : null;
@@ -136,29 +159,61 @@ export class RecordTable {
 
   writeText(key: string, text: string): Promise<void> {
     return this.exclusively(async () => {
-      if (!this.erased) await this.storage.setMany({ [key]: text });
+      if (!this.closed) await this.storage.setMany({ [key]: text });
     });
+  }
+
+  /** After the changes already asked for, takes no more: another table may open the same storage. */
+  close(): void {
+    this.exclusively(async () => (this.closed = true));
   }
 
   /** Removes everything, and lets nothing that is still in flight write again. */
   erase(): Promise<void> {
-    this.erased = true;
+    this.closed = true;
     return this.exclusively(() => this.storage.clear());
   }
 
   private async write(changes: Change[]): Promise<void> {
     if (changes.length === 0) return;
     const texts: Record<string, string> = {};
-    for (const { path, entry, samples } of changes) {
-      // Only the server's copy may replace damaged text. Her own edit sets it aside.
-      if (entry && !entry.onServer && this.index.unreadable.has(path)) {
-        texts[`damaged/${path}`] = (await this.readText(path)) ?? '';
-      }
-      if (entry) texts[path] = entryToText(entry);
-      if (samples) texts[samplesKey(path)] = fromUint8Array(samples);
+    for (const change of changes) {
+      Object.assign(texts, await this.textsFor(change));
     }
-    await this.storage.setMany(texts);
+    for (const { path, entry } of changes) this.pages.set(path, entry);
+    try {
+      await this.pages.save(this.storage, texts);
+    } catch (error) {
+      for (const { path } of changes) this.pages.set(path, this.get(path));
+      throw error;
+    }
     for (const { path, entry } of changes) this.index.set(path, entry);
+  }
+
+  private async textsFor({
+    path,
+    entry,
+    reps,
+    samples,
+  }: Change): Promise<Record<string, string>> {
+    const texts: Record<string, string> = {};
+    if (!entry) return texts;
+    // Only the server's copy may replace damaged text. Her own edit sets it aside.
+    if (!entry.onServer && this.index.unreadable.has(path)) {
+      texts[`damaged/${path}`] = (await this.readText(path)) ?? '';
+    }
+    // If a session's reps cannot be read, its page alone holds the edit.
+    const itsReps = isSession(entry.record)
+      ? (reps ?? (await this.readReps(path)))
+      : [];
+    if (itsReps) {
+      texts[path] = entryToText({
+        ...entry,
+        record: withReps(entry.record, itsReps),
+      });
+    }
+    if (samples) texts[samplesKey(path)] = fromUint8Array(samples);
+    return texts;
   }
 
   private async purge(changes: Change[]): Promise<void> {
@@ -166,6 +221,10 @@ export class RecordTable {
     await this.storage.removeMany(
       changes.flatMap(({ path }) => [path, samplesKey(path)]),
     );
-    for (const { path } of changes) this.index.set(path, null);
+    for (const { path } of changes) {
+      this.index.set(path, null);
+      this.pages.set(path, null);
+    }
+    await this.pages.save(this.storage);
   }
 }

@@ -1,4 +1,4 @@
-import type { Session } from '../../types/records';
+import type { SessionOverview } from '../../types/records';
 import type { Stoppable } from '../../types/system';
 import { type Observable, observable } from '../../utils/observable';
 import type { Host } from '../host';
@@ -6,7 +6,7 @@ import type { RecordService } from './recordService';
 
 export interface Recovery {
   /** Sessions that were running when the app was last killed. */
-  sessions: readonly Session[];
+  sessions: readonly SessionOverview[];
   /** They are safe, but cannot join her history until the phone has room. */
   needsSpace: boolean;
 }

@@ -1,17 +1,17 @@
 import * as v from 'valibot';
 import { readRecord } from '../../domain/records/readRecord';
-import type { AnyRecord, RecordPath } from '../../types/records';
+import type { AnyRecord, RecordPath, WholeRecord } from '../../types/records';
 import { parseStored } from './keyValue';
 
-export interface Entry {
-  record: AnyRecord;
+export interface Entry<Held = AnyRecord> {
+  record: Held;
   /** Some version of it is known to have reached the server. */
   onServer: boolean;
   /** `updatedAt` of the server's copy that her unsent edits were made on. */
   baseUpdatedAt?: number;
 }
 
-const envelopeSchema = v.object({
+export const envelopeSchema = v.object({
   onServer: v.boolean(),
   baseUpdatedAt: v.optional(v.number()),
   record: v.unknown(),
@@ -21,7 +21,7 @@ export function samplesKey(sessionPath: RecordPath): string {
   return sessionPath.replace('sessions/', 'samples/');
 }
 
-export function entryToText(entry: Entry): string {
+export function entryToText(entry: Entry<WholeRecord>): string {
   return JSON.stringify({ schema: 1, ...entry });
 }
 
@@ -29,7 +29,7 @@ export function entryToText(entry: Entry): string {
 export function entryFromText(
   path: RecordPath,
   text: string | null,
-): Entry | null {
+): Entry<WholeRecord> | null {
   const stored = parseStored(envelopeSchema, text);
   const record = readRecord(path, stored?.record);
   return stored && record && { ...stored, record };

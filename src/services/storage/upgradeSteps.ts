@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import type { KeyValueStorage } from '../../types/system';
 import { parseStored, readText } from './keyValue';
+import { loadRecords } from './loadRecords';
 import type { UpgradeStep } from './upgrade';
 
 const format1Journal = v.object({
@@ -31,7 +32,13 @@ async function convertJournal(storage: KeyValueStorage): Promise<void> {
   await storage.removeMany(['sync/1']);
 }
 
+async function toFormat2(storage: KeyValueStorage): Promise<void> {
+  await convertJournal(storage);
+  const { pages } = await loadRecords(storage);
+  await pages.save(storage);
+}
+
 /** In order. A step that has been released never changes. */
 export const UPGRADE_STEPS: readonly UpgradeStep[] = [
-  { toFormat: 2, run: convertJournal, canWait: true },
+  { toFormat: 2, run: toFormat2, canWait: true },
 ];

@@ -1,6 +1,7 @@
 import { dequal } from 'dequal/lite';
 import { reconcile } from '../../domain/records/conflict';
 import { withoutFutureTimes } from '../../domain/records/futureTimes';
+import { withoutReps } from '../../domain/records/overview';
 import {
   isDeleted,
   isDevice,
@@ -33,7 +34,10 @@ export function adoptCopies(
           return table.has(path) ? [{ path, entry: null }] : [];
         }
 
-        const theirs = believable(stored, Math.floor(syncedMicros / 1000) + 1);
+        const theirs = believable(
+          withoutReps(stored),
+          Math.floor(syncedMicros / 1000) + 1,
+        );
         const ours = entry?.record;
         let record = ours ? reconcile(ours, theirs) : theirs;
         // iOS gives each phone its own id for the same trainer.
@@ -49,7 +53,9 @@ export function adoptCopies(
           {
             path,
             entry: { ...entry, record, onServer: true },
-            samples: isSession(record) && !isWhole ? samples : undefined,
+            ...(isSession(stored) &&
+              isSession(record) &&
+              !isWhole && { reps: stored.reps, samples }),
           },
         ];
       },

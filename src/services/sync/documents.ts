@@ -13,10 +13,10 @@ import {
 import { readRecord } from '../../domain/records/readRecord';
 import { isDeleted, isSession } from '../../domain/records/recordKinds';
 import type {
-  AnyRecord,
+  WholeRecord,
   DeletedSession,
   RecordPath,
-  Session,
+  SessionOverview,
 } from '../../types/records';
 
 /** The companion website and older phones read this, so documents gain only optional fields. */
@@ -25,7 +25,7 @@ export const SERVER_SCHEMA = 1;
 export interface ServerCopy {
   path: RecordPath;
   /** Null if this release cannot read the document. */
-  record: AnyRecord | null;
+  record: WholeRecord | null;
   samples?: Uint8Array;
   /** `syncedAt` at the server's full precision, which a cursor needs. */
   syncedMicros: number;
@@ -43,7 +43,7 @@ function convertTimes(
 }
 
 export function wholeDocument(
-  record: AnyRecord,
+  record: WholeRecord,
   samples: Uint8Array | null,
 ): DocumentData {
   const fields = convertTimes(record, Timestamp.fromMillis);
@@ -60,7 +60,9 @@ export function wholeDocument(
 }
 
 /** All that can change in a session. A delete takes the health data with it. */
-export function sessionUpdate(record: Session | DeletedSession): DocumentData {
+export function sessionUpdate(
+  record: SessionOverview | DeletedSession,
+): DocumentData {
   return {
     ...(isDeleted(record)
       ? Object.fromEntries(

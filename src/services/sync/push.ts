@@ -1,4 +1,5 @@
 import { editTime } from '../../domain/records/conflict';
+import { withReps } from '../../domain/records/overview';
 import { isDeleted, isSession } from '../../domain/records/recordKinds';
 import { correctedNow } from '../../domain/records/serverClock';
 import type {
@@ -11,26 +12,51 @@ import { refresh } from './adopt';
 import type { Pass } from './pass';
 import type { Remote } from './remote';
 
+/** Records are marked as sent in batches, because each marking refreshes the screens. */
+const BATCH_SIZE = 100;
+const BATCH_MS = 2000;
+
+/** Each record as the server accepted it. */
+type Accepted = Map<RecordPath, AnyRecord>;
+
 /** False if any record was refused. The others go on. */
 export async function pushUnsent(pass: Pass): Promise<boolean> {
+  const { clock, table } = pass;
+  const accepted: Accepted = new Map();
   const refused: RecordPath[] = [];
-  for (const path of pass.table.unsentPaths()) {
-    if (!(await pushRecord(pass, path))) refused.push(path);
+  let markedUptime = clock.uptime();
+  try {
+    for (const path of table.unsentPaths()) {
+      if (!(await pushRecord(pass, path, accepted))) refused.push(path);
+      if (
+        accepted.size >= BATCH_SIZE ||
+        clock.uptime() - markedUptime >= BATCH_MS
+      ) {
+        await markSent(table, accepted);
+        markedUptime = clock.uptime();
+      }
+    }
+  } finally {
+    await markSent(table, accepted);
   }
-  await markFailed(pass.table, refused);
+  await markFailed(table, refused);
   return refused.length === 0;
 }
 
-async function pushRecord(pass: Pass, path: RecordPath): Promise<boolean> {
+async function pushRecord(
+  pass: Pass,
+  path: RecordPath,
+  accepted: Accepted,
+): Promise<boolean> {
   const record = pass.table.get(path)?.record;
   // What this release cannot read, she may delete but not overwrite.
   const deletes = record !== undefined && isDeleted(record);
   if (!deletes && pass.journal.get().skipped.includes(path)) return false;
-  if (await send(pass, path, 'changes')) return true;
+  if (await send(pass, path, 'changes', accepted)) return true;
 
   const theirs = await refresh(pass, path);
   const isUnreadable = theirs !== null && theirs.record === null;
-  return (deletes || !isUnreadable) && send(pass, path, 'whole');
+  return (deletes || !isUnreadable) && send(pass, path, 'whole', accepted);
 }
 
 export function markFailed(
@@ -56,6 +82,7 @@ async function send(
   { clock, journal, table, ask }: Pass,
   path: RecordPath,
   part: 'changes' | 'whole',
+  accepted: Accepted,
 ): Promise<boolean> {
   // In one turn, so that a delete cannot come between a record and its samples.
   const outgoing = await table.exclusively(async () => {
@@ -81,16 +108,19 @@ async function send(
           ),
       };
     }
-    const samples = isSession(record) ? await table.readSamples(path) : null;
+    const [reps, samples] = isSession(record)
+      ? await Promise.all([table.readReps(path), table.readSamples(path)])
+      : [null, null];
     return {
       record,
-      request: (remote: Remote) => remote.put(path, record, samples),
+      request: (remote: Remote) =>
+        remote.put(path, withReps(record, reps ?? []), samples),
     };
   });
   if (!outgoing) return true;
-  const accepted = await ask(outgoing.request);
-  if (accepted) await markSent(table, path, outgoing.record);
-  return accepted;
+  if (!(await ask(outgoing.request))) return false;
+  accepted.set(path, outgoing.record);
+  return true;
 }
 
 /** A phone on 0.1.0 follows a delete only if it is later than that phone's own edit. */
@@ -98,23 +128,26 @@ function stampedAsSent(record: DeletedSession, now: number): DeletedSession {
   return { ...record, updatedAt: editTime(now, record) };
 }
 
-function markSent(
-  table: RecordTable,
-  path: RecordPath,
-  sent: AnyRecord,
-): Promise<void> {
-  return table.change(() => {
-    const record = table.get(path)?.record;
-    if (!record) return [];
-    const editedMeanwhile = record.updatedAt !== sent.updatedAt;
-    if (editedMeanwhile) return [{ path, entry: { record, onServer: true } }];
-    return [
-      {
-        path,
-        entry: isDeleted(record)
-          ? null
-          : { record: { ...record, syncState: 'synced' }, onServer: true },
-      },
-    ];
-  });
+async function markSent(table: RecordTable, accepted: Accepted): Promise<void> {
+  await table.change(() =>
+    [...accepted].flatMap(([path, sent]): Change[] => {
+      const entry = table.get(path);
+      if (!entry) return [];
+      const editedMeanwhile = entry.record.updatedAt !== sent.updatedAt;
+      if (editedMeanwhile) {
+        return [{ path, entry: { ...entry, onServer: true } }];
+      }
+      if (isDeleted(sent)) return [{ path, entry: null }];
+      return [
+        {
+          path,
+          entry: {
+            record: { ...entry.record, syncState: 'synced' },
+            onServer: true,
+          },
+        },
+      ];
+    }),
+  );
+  accepted.clear();
 }

@@ -15,11 +15,11 @@ import {
 } from 'firebase/firestore/lite';
 import { isDeleted } from '../../domain/records/recordKinds';
 import type {
-  AnyRecord,
+  WholeRecord,
   Collection,
   DeletedSession,
   RecordPath,
-  Session,
+  SessionOverview,
 } from '../../types/records';
 import { CodedError, codeOf } from '../../utils/errors';
 import type { Backend } from '../backend/backend';
@@ -52,12 +52,12 @@ export interface Page {
 export interface Remote {
   put: (
     path: RecordPath,
-    record: AnyRecord,
+    record: WholeRecord,
     samples: Uint8Array | null,
   ) => Promise<boolean>;
   update: (
     path: RecordPath,
-    record: Session | DeletedSession,
+    record: SessionOverview | DeletedSession,
   ) => Promise<boolean>;
   get: (path: RecordPath) => Promise<ServerCopy | null>;
   page: (

@@ -624,7 +624,11 @@ test("a damaged record or blob is replaced by the server's copy, or removed by i
   b.network = async (send, verb) =>
     verb === 'page' ? { copies: [], next: null } : send();
   await b.relaunch();
-  expect(await b.records.loadSamples('blob')).toBeNull();
+  expect([
+    await b.records.loadSamples('blob'),
+    await b.records.loadReps('record'),
+    await b.records.loadReps('deleted'),
+  ]).toEqual([null, null, null]);
   await b.syncNow();
   expect(await b.records.loadSamples('blob')).toEqual(someCurve);
   expect(JSON.parse(stored.get('sessions/record')).record.reps).toHaveLength(2);

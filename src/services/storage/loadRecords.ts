@@ -1,0 +1,41 @@
+import { withoutReps } from '../../domain/records/overview';
+import { isRecordPath } from '../../domain/records/readRecord';
+import type { RecordPath } from '../../types/records';
+import type { KeyValueStorage } from '../../types/system';
+import { readTexts } from './keyValue';
+import { isPageKey, OverviewPages } from './overviewPages';
+import { type Entry, entryFromText } from './storedEntry';
+
+export interface LoadedRecords {
+  /** Null for a damaged record. */
+  entries: Map<RecordPath, Entry | null>;
+  pages: OverviewPages;
+}
+
+/** Reads the pages, and then only the records that they lack. The records' keys decide what exists. */
+export async function loadRecords(
+  storage: KeyValueStorage,
+): Promise<LoadedRecords> {
+  const keys = await storage.getAllKeys();
+  const pages = new OverviewPages(
+    await readTexts(storage, keys.filter(isPageKey)),
+  );
+  const entries = new Map<RecordPath, Entry | null>();
+  const lacking: RecordPath[] = [];
+  for (const path of keys.filter(isRecordPath)) {
+    const entry = pages.get(path);
+    if (entry) entries.set(path, entry);
+    else lacking.push(path);
+  }
+
+  for (const path of pages.paths()) {
+    if (!entries.has(path)) pages.set(path, null);
+  }
+  for (const [path, text] of await readTexts(storage, lacking)) {
+    const stored = entryFromText(path, text);
+    const entry = stored && { ...stored, record: withoutReps(stored.record) };
+    entries.set(path, entry);
+    pages.set(path, entry);
+  }
+  return { entries, pages };
+}

@@ -1,0 +1,112 @@
+import uuid from 'react-native-uuid';
+import * as v from 'valibot';
+import {
+  isDeleted,
+  isRecording,
+  isSession,
+} from '../../domain/records/recordKinds';
+import {
+  deletedSessionSchema,
+  type RecordPath,
+  sessionOverviewSchema,
+} from '../../types/records';
+import type { KeyValueStorage } from '../../types/system';
+import { parseStored } from './keyValue';
+import { type Entry, envelopeSchema } from './storedEntry';
+
+const PREFIX = 'overviews/';
+const PAGE_SIZE = 100;
+
+const pageSchema = v.array(
+  v.object({
+    ...envelopeSchema.entries,
+    record: v.union([sessionOverviewSchema, deletedSessionSchema]),
+  }),
+);
+
+interface Page {
+  key: string;
+  entries: Map<RecordPath, Entry>;
+}
+
+export function isPageKey(key: string): boolean {
+  return key.startsWith(PREFIX);
+}
+
+/** A running session is saved at every rep, so it joins a page only when it ends. */
+function belongsInPage({ record }: Entry): boolean {
+  return isSession(record) ? !isRecording(record) : isDeleted(record);
+}
+
+/**
+ * A second copy of each session, without its reps and a hundred to a key, which launch
+ * reads instead of the records. A lost or damaged page is built again from them.
+ */
+export class OverviewPages {
+  private readonly pages: Page[] = [];
+  private readonly pageOf = new Map<RecordPath, Page>();
+  /** Pages whose stored text is out of date. */
+  private readonly stale = new Set<Page>();
+
+  constructor(stored: [key: string, text: string | null][]) {
+    for (const [key, text] of stored) {
+      const page = this.addPage(key);
+      const entries = parseStored(pageSchema, text);
+      if (!entries) this.stale.add(page);
+      for (const entry of entries ?? []) {
+        this.place(page, `sessions/${entry.record.id}`, entry);
+      }
+    }
+  }
+
+  get(path: RecordPath): Entry | undefined {
+    return this.pageOf.get(path)?.entries.get(path);
+  }
+
+  paths(): RecordPath[] {
+    return [...this.pageOf.keys()];
+  }
+
+  set(path: RecordPath, entry: Entry | null | undefined): void {
+    let page = this.pageOf.get(path);
+    if (entry && belongsInPage(entry)) {
+      page ??= this.pageWithRoom();
+      this.place(page, path, entry);
+    } else {
+      page?.entries.delete(path);
+      this.pageOf.delete(path);
+    }
+    if (page) this.stale.add(page);
+  }
+
+  /** Stores the pages that are out of date, in one transaction with `texts`. */
+  async save(
+    storage: KeyValueStorage,
+    texts: Record<string, string> = {},
+  ): Promise<void> {
+    const all = { ...texts };
+    for (const { key, entries } of this.stale) {
+      all[key] = JSON.stringify([...entries.values()]);
+    }
+    if (Object.keys(all).length > 0) await storage.setMany(all);
+    this.stale.clear();
+  }
+
+  private place(page: Page, path: RecordPath, entry: Entry): void {
+    page.entries.set(path, entry);
+    this.pageOf.set(path, page);
+  }
+
+  private pageWithRoom(): Page {
+    return (
+      this.pages.find(page => page.entries.size < PAGE_SIZE) ??
+      this.addPage(PREFIX + uuid.v4())
+    );
+  }
+
+  private addPage(key: string): Page {
+    const page = { key, entries: new Map() };
+    this.pages.push(page);
+    return page;
+  }
+}

@@ -1,0 +1,72 @@
+import storedByVersion1 from '../../../testing/storedByVersion1.json';
+import storedByVersion2 from '../../../testing/storedByVersion2.json';
+import { someCurve, testPhone } from '../../../testing/testPhone';
+import { withReps } from '../../domain/records/overview';
+import { isRecordPath } from '../../domain/records/readRecord';
+
+const FORMAT_1_JOURNAL =
+  '{"cursors":{"sessions":{"micros":1799053200000000,"movedAt":1799053200000,"settled":false}},"lastSyncedAt":1799053200000,"skipped":[]}';
+
+function phoneWith(sample) {
+  const phone = testPhone();
+  phone.trainer.switchOn(false);
+  const stored = phone.disk.contents('steady-her');
+  Object.entries(sample).forEach(([key, text]) => stored.set(key, text));
+  return Object.assign(phone, { stored });
+}
+
+async function expectWhole({ records }, sample) {
+  const { profile, device, sessions } = records.snapshot.get();
+  const whole = await Promise.all(
+    sessions.map(async session =>
+      withReps(session, await records.loadReps(session.id)),
+    ),
+  );
+  const written = Object.keys(sample)
+    .filter(isRecordPath)
+    .map(key => JSON.parse(sample[key]).record);
+  expect(new Set([profile, device, ...whole])).toEqual(new Set(written));
+  expect(await records.loadSamples(sessions[0].id)).toEqual(someCurve);
+}
+
+test.each([
+  [1, storedByVersion1],
+  [2, storedByVersion2],
+])(
+  'what format %d stored opens whole, also on a full disk',
+  async (_, sample) => {
+    const phone = phoneWith(sample);
+    for (const full of [true, false, false]) {
+      phone.disk.full = full;
+      await expectWhole(await phone.open(), sample);
+    }
+  },
+);
+
+test.each(['kill', 'full disk'])(
+  'the upgrade from format 1 loses nothing to a %s at any write',
+  async mishap => {
+    let write = 1;
+    for (; ; write++) {
+      const phone = phoneWith({
+        ...storedByVersion1,
+        'sync/1': FORMAT_1_JOURNAL,
+      });
+      if (!(await phone.disk.interrupt(phone.open, mishap, write))) break;
+      const app = await phone.open();
+      await expectWhole(app, storedByVersion1);
+      expect(app.sync.status.get()).toMatchObject({
+        restored: true,
+        lastSyncedAt: 1799053200000,
+      });
+      expect(JSON.parse(phone.stored.get('sync')).cursors).toEqual({
+        sessions: 1799052900000000,
+      });
+      expect([phone.stored.get('format'), phone.stored.has('sync/1')]).toEqual([
+        '2',
+        false,
+      ]);
+    }
+    expect(write).toBeGreaterThan(3);
+  },
+);
