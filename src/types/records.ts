@@ -10,10 +10,11 @@ export const timeSchema = v.pipe(
   v.maxValue(Date.UTC(9999, 0)),
 );
 
-const daySchema = v.pipe(
+export const daySchema = v.pipe(
   v.string(),
   v.isoDate(),
   v.check(day => {
+    if (day.slice(8) <= '28') return true;
     const [year, month, date] = day.split('-').map(Number);
     return isExists(year, month - 1, date);
   }),

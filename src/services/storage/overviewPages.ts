@@ -6,23 +6,35 @@ import {
   isSession,
 } from '../../domain/records/recordKinds';
 import {
+  daySchema,
   deletedSessionSchema,
   type RecordPath,
-  sessionOverviewSchema,
+  timeSchema,
 } from '../../types/records';
 import type { KeyValueStorage } from '../../types/system';
 import { parseStored } from './keyValue';
-import { type Entry, envelopeSchema } from './storedEntry';
+import type { Entry } from './storedEntry';
 
 const PREFIX = 'overviews/';
 const PAGE_SIZE = 100;
 
-const pageSchema = v.array(
+// Each entry was checked in full as a record. Checking that again would be half of
+// a long history's launch, so this has only the fields that could crash a screen.
+const essentials = v.array(
   v.object({
-    ...envelopeSchema.entries,
-    record: v.union([sessionOverviewSchema, deletedSessionSchema]),
+    record: v.union([
+      v.object({
+        id: v.string(),
+        startedAt: timeSchema,
+        localDate: daySchema,
+        notes: v.string(),
+        stats: v.object({}),
+      }),
+      deletedSessionSchema,
+    ]),
   }),
 );
+const pageSchema = v.custom<Entry[]>(entries => v.is(essentials, entries));
 
 interface Page {
   key: string;

@@ -43,6 +43,7 @@ export class RecordIndex {
   readonly entries = new Map<RecordPath, Entry>();
   /** The sync queue. */
   readonly unsent = new Map<RecordPath, Entry>();
+  readonly recordings = new Map<RecordPath, SessionOverview>();
   readonly unreadable = new Set<RecordPath>();
   private readonly devices = new Map<RecordPath, Device>();
   private readonly sessions: SessionOverview[] = [];
@@ -66,6 +67,7 @@ export class RecordIndex {
   set(path: RecordPath, entry: Entry | null): void {
     this.relist(listed(this.entries.get(path)), listed(entry));
     this.unsent.delete(path);
+    this.recordings.delete(path);
     this.unreadable.delete(path);
     if (entry) this.file(path, entry);
     else this.entries.delete(path);
@@ -96,7 +98,9 @@ export class RecordIndex {
   private file(path: RecordPath, entry: Entry): void {
     this.entries.set(path, entry);
     if (isDevice(entry.record)) this.devices.set(path, entry.record);
-    if (entry.record.syncState !== 'synced' && !isRecording(entry.record)) {
+    if (isSession(entry.record) && isRecording(entry.record)) {
+      this.recordings.set(path, entry.record);
+    } else if (entry.record.syncState !== 'synced') {
       this.unsent.set(path, entry);
     }
   }

@@ -1,6 +1,6 @@
 import { fromUint8Array, isValid, toUint8Array } from 'js-base64';
 import { withReps } from '../../domain/records/overview';
-import { isRecording, isSession } from '../../domain/records/recordKinds';
+import { isSession } from '../../domain/records/recordKinds';
 import type {
   AnyRecord,
   Device,
@@ -112,10 +112,7 @@ export class RecordTable {
   }
 
   recordings(): SessionOverview[] {
-    return [...this.index.entries.values()]
-      .map(entry => entry.record)
-      .filter(record => isSession(record))
-      .filter(isRecording);
+    return [...this.index.recordings.values()];
   }
 
   /** The first is her trainer; any others are to be forgotten. */
