@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { type ColorName, colors } from '../theme/colors';
 import { spacing } from '../theme/spacing';
 import { AppText } from './AppText';
+import { BelowTheFold } from './BelowTheFold';
 
 interface Props {
   label: string;
@@ -29,27 +30,31 @@ export function Table({ label, columns, rows }: Props): ReactNode {
           </AppText>
         ))}
       </View>
-      {rows.map(({ cells, color, lastCellColor = color }, rowIndex) => (
-        <View
-          key={rowIndex}
-          role="row"
-          accessible
-          aria-label={cells.map((cell, i) => `${names[i]} ${cell}`).join(', ')}
-          style={[styles.row, styles.ruled]}
-        >
-          {cells.map((cell, i) => (
-            <AppText
-              key={names[i]}
-              role="cell"
-              variant="tag"
-              color={i === cells.length - 1 ? lastCellColor : color}
-              style={widths[i]}
-            >
-              {cell}
-            </AppText>
-          ))}
-        </View>
-      ))}
+      <BelowTheFold>
+        {rows.map(({ cells, color, lastCellColor = color }, rowIndex) => (
+          <View
+            key={rowIndex}
+            role="row"
+            accessible
+            aria-label={cells
+              .map((cell, i) => `${names[i]} ${cell}`)
+              .join(', ')}
+            style={[styles.row, styles.ruled]}
+          >
+            {cells.map((cell, i) => (
+              <AppText
+                key={names[i]}
+                role="cell"
+                variant="tag"
+                color={i === cells.length - 1 ? lastCellColor : color}
+                style={widths[i]}
+              >
+                {cell}
+              </AppText>
+            ))}
+          </View>
+        ))}
+      </BelowTheFold>
     </View>
   );
 }

@@ -73,7 +73,7 @@ export function SessionList({ contentStyle, onOpen }: Props): ReactNode {
     <>
       <FlatList
         data={shown}
-        initialNumToRender={4}
+        initialNumToRender={3}
         windowSize={7}
         contentContainerStyle={[contentStyle, styles.list]}
         ListHeaderComponent={

@@ -1,5 +1,6 @@
 import { type ReactNode, useMemo } from 'react';
 import { AppText } from '../../components/AppText';
+import { BelowTheFold } from '../../components/BelowTheFold';
 import { Card } from '../../components/Card';
 import { StatRow } from '../../components/StatRow';
 import { correctHoldLabel, correctMeaning } from '../../constants/labels';
@@ -68,9 +69,11 @@ export function ClinicianReport({ weeks }: { weeks: number }): ReactNode {
           Angles are the probe’s tilt from its resting position, not a measure
           of muscle strength.
         </AppText>
-        {latest.map(session => (
-          <ReportedSession key={session.id} session={session} />
-        ))}
+        <BelowTheFold>
+          {latest.map(session => (
+            <ReportedSession key={session.id} session={session} />
+          ))}
+        </BelowTheFold>
         {latest.length === 0 && (
           <AppText color="softText">No sessions in this period.</AppText>
         )}

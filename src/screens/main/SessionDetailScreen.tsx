@@ -1,5 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { AppText } from '../../components/AppText';
+import { BelowTheFold } from '../../components/BelowTheFold';
 import { HStack } from '../../components/HStack';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -103,26 +104,28 @@ export function SessionDetailScreen({
         />
       )}
       {reps && <RepTable reps={reps} routine={session.routine} />}
-      {noteHidden ? (
-        <Button
-          variant="secondary"
-          icon="lock"
-          label="Show my notes"
-          onPress={() => setNoteHidden(false)}
-        />
-      ) : (
-        <NoteField session={session} />
-      )}
-      <HStack>
-        <Button
-          fill
-          variant="danger"
-          icon="trash-2"
-          label="Delete"
-          onPress={() => setDeleting(true)}
-        />
-        <Button fill icon="eye" label="Share" onPress={share} />
-      </HStack>
+      <BelowTheFold>
+        {noteHidden ? (
+          <Button
+            variant="secondary"
+            icon="lock"
+            label="Show my notes"
+            onPress={() => setNoteHidden(false)}
+          />
+        ) : (
+          <NoteField session={session} />
+        )}
+        <HStack>
+          <Button
+            fill
+            variant="danger"
+            icon="trash-2"
+            label="Delete"
+            onPress={() => setDeleting(true)}
+          />
+          <Button fill icon="eye" label="Share" onPress={share} />
+        </HStack>
+      </BelowTheFold>
       {deleting && (
         <DeleteSessionSheet
           session={session}
