@@ -73,7 +73,7 @@ test(`a release signs up, pairs over ble-plx, trains, syncs and deletes the acco
     PRIVACY_POLICY_URL: 'https://example.com/privacy',
   });
   const trainer = new StandInTrainer(systemClock);
-  trainer.wearer.settings = WEARER_SCRIPTS.lifelike(9);
+  trainer.wearer.settings = WEARER_SCRIPTS.lifelike(7);
   air.reset(systemClock, [trainer]);
   // She follows the vibrations alone: one buzz is Lift.
   const oneBuzz = Platform.select({ ios: '0', android: '0,400' });
@@ -143,7 +143,7 @@ test(`a release signs up, pairs over ble-plx, trains, syncs and deletes the acco
   const rendered = await rendersDuring(900);
   // 18 frames move the gauge. Only the line's ink is repainted, at its own slow pace.
   expect(moves.mock.calls.length).toBeGreaterThanOrEqual(12);
-  expect([3, 4]).toContain(
+  expect([1, 2]).toContain(
     rendered.filter(name => name === 'ChartLine').length,
   );
   const restOfScreen = [

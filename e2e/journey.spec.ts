@@ -37,7 +37,7 @@ test('from signing up to deleting the account', async ({ she, browser }) => {
   await elsewhere.taps(/Last session/);
   await expect(elsewhere.field('Notes')).toHaveValue(`${NOTE}mid-wo`);
   await expect(
-    elsewhere.field('Curve of the whole session').locator('path'),
+    elsewhere.field('Curve of the whole session').locator('path').last(),
   ).toBeVisible();
   await elsewhere.taps('Share');
   await elsewhere.reads('Sessions completed', '2');

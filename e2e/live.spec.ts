@@ -96,12 +96,12 @@ test('a 3° lift finishes with what went right, and is marked on her next gauge'
   await she.sees('Usual 3°', 'Stay above');
 });
 
-test('with reduced motion, the time left moves only in steps', async ({
+test('with reduced motion, the line moves only in steps', async ({
   she,
   page,
 }) => {
   const isGliding = () =>
-    page.getByTestId('time-left').evaluate(bar => {
+    page.getByTestId('live-line').evaluate(bar => {
       const [from, to] = bar.getAnimations()[0].effect.getKeyframes();
       return from.transform !== to.transform;
     });

@@ -7,31 +7,32 @@ import {
 } from 'react-native';
 
 export interface GlideViewProps extends ViewProps {
-  from: number;
-  to: number;
+  distance: number;
   durationMs: number;
+  /** The glide starts again when this changes. */
+  startKey: number;
 }
 
-/** A view that the native animation driver moves sideways at a steady pace. */
+/** A view that the native animation driver moves left at a steady pace. */
 export function GlideView({
-  from,
-  to,
+  distance,
   durationMs,
+  startKey,
   style,
   ...view
 }: GlideViewProps): ReactNode {
-  const translateX = useAnimatedValue(from);
+  const translateX = useAnimatedValue(0);
   useLayoutEffect(() => {
-    translateX.setValue(from);
+    translateX.setValue(0);
     const glide = Animated.timing(translateX, {
-      toValue: to,
+      toValue: -distance,
       duration: durationMs,
       easing: Easing.linear,
       useNativeDriver: true,
     });
     glide.start();
     return () => glide.stop();
-  }, [translateX, from, to, durationMs]);
+  }, [translateX, distance, durationMs, startKey]);
   return (
     <Animated.View style={[style, { transform: [{ translateX }] }]} {...view} />
   );

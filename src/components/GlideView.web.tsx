@@ -4,18 +4,18 @@ import type { GlideViewProps } from './GlideView';
 
 /** A browser has no native animation driver; its compositor does the same job. */
 export function GlideView({
-  from,
-  to,
+  distance,
   durationMs,
+  startKey,
   ...view
 }: GlideViewProps): ReactNode {
   const ref = useRef<View & HTMLElement>(null);
   useLayoutEffect(() => {
     const glide = ref.current!.animate(
-      { transform: [`translateX(${from}px)`, `translateX(${to}px)`] },
+      { transform: ['translateX(0px)', `translateX(${-distance}px)`] },
       { duration: durationMs, fill: 'forwards' },
     );
     return () => glide.cancel();
-  }, [from, to, durationMs]);
+  }, [distance, durationMs, startKey]);
   return <View ref={ref} {...view} />;
 }

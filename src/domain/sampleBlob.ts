@@ -23,7 +23,10 @@ const zigzag = (n: number): number => (n < 0 ? -2 * n - 1 : 2 * n);
 const unzigzag = (n: number): number => (n % 2 ? -(n + 1) / 2 : n / 2);
 
 /** The format is in docs/data.md; the companion website reads it too. */
-export function encodeSamples(samples: readonly Sample[]): Uint8Array {
+export function encodeSamples(
+  samples: readonly Sample[],
+  { compress = true } = {},
+): Uint8Array {
   const deltas = (field: keyof Sample): number[] =>
     samples.map((sample, i) => sample[field] - (samples[i - 1]?.[field] ?? 0));
   const bytes: number[] = [];
@@ -34,9 +37,10 @@ export function encodeSamples(samples: readonly Sample[]): Uint8Array {
     varint.encode(value, bytes, bytes.length);
   }
   // Times are one long run and angles are noise, so other matches only cost bits.
-  const deflated = zlib.deflateSync(ZlibBuffer.from(bytes), {
-    strategy: zlib.Z_RLE,
-  });
+  const deflated = zlib.deflateSync(
+    ZlibBuffer.from(bytes),
+    compress ? { strategy: zlib.Z_RLE } : { level: 0 },
+  );
   const blob = new Uint8Array(deflated.length + 1);
   blob[0] = BLOB_VERSION;
   blob.set(deflated, 1);

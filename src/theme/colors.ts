@@ -16,7 +16,6 @@ export const colors = {
   info: '#91bdf8',
 
   deepBad: '#b3202f',
-  restZone: 'rgba(43, 44, 51, 0.75)',
   holdTint: '#57420c',
   restTint: '#081a30',
   holdBand: 'rgba(240, 206, 120, 0.13)',

@@ -1,6 +1,9 @@
 declare module 'react-zlib-js' {
   const zlib: {
-    deflateSync(bytes: Uint8Array, options?: { strategy: number }): Uint8Array;
+    deflateSync(
+      bytes: Uint8Array,
+      options?: { strategy?: number; level?: number },
+    ): Uint8Array;
     inflateSync(
       bytes: Uint8Array,
       options?: { finishFlush: number },

@@ -4,6 +4,7 @@ import { typicalLiftOf } from '../progress/repStats';
 
 const RECENT_SESSIONS = 5;
 const FIRST_GUESS_DEG = 7;
+const REST_ZONE_DEG = 0.5;
 const HEADROOM = 1.2;
 
 export type LiftRange = readonly [lowestDeg: number, highestDeg: number];
@@ -31,4 +32,9 @@ export function gaugePeakDeg(
       peakDeg >= rangeAround(sizedFor)[1] ? peakDeg : sizedFor,
     usualDeg ?? FIRST_GUESS_DEG,
   );
+}
+
+/** Near Rest the gauge stays still, so that breathing looks like neither a lift nor a push. */
+export function shownLiftDeg(liftDeg: number | null): number {
+  return liftDeg === null || Math.abs(liftDeg) <= REST_ZONE_DEG ? 0 : liftDeg;
 }

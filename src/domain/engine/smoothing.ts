@@ -74,7 +74,11 @@ export function unwrapAngle(
   angleTenths: number,
   earlier: readonly Sample[],
 ): number {
-  if (earlier.length === 0) return angleTenths;
+  const last = earlier[earlier.length - 1];
+  if (!last || Math.abs(angleTenths - last.angleTenths) < TURN_TENTHS / 8) {
+    return angleTenths;
+  }
+  // The last sample alone may be a wild one.
   const recent = median(anglesOf(earlier.slice(-SMOOTHING_SAMPLES)));
   return (
     angleTenths + TURN_TENTHS * Math.round((recent - angleTenths) / TURN_TENTHS)

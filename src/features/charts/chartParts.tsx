@@ -1,5 +1,5 @@
 import type { ComponentProps, ReactNode } from 'react';
-import { Line, Path, Rect, Text } from 'react-native-svg';
+import { Line, Path, Text } from 'react-native-svg';
 import { spreadLabels } from '../../domain/charts/labelLayout';
 import { colors } from '../../theme/colors';
 import { typography } from '../../theme/typography';
@@ -40,15 +40,10 @@ export function HoldBands({
   x: Scale;
   height: number;
 }): ReactNode {
-  return holds.map(({ fromMs, toMs }) => (
-    <Rect
-      key={fromMs}
-      x={x(fromMs)}
-      width={x(toMs) - x(fromMs)}
-      height={height}
-      fill={colors.holdBand}
-    />
-  ));
+  const bands = holds.map(
+    ({ fromMs, toMs }) => `M${x(fromMs)} 0H${x(toMs)}V${height}H${x(fromMs)}z`,
+  );
+  return <Path d={bands.join('')} fill={colors.holdBand} />;
 }
 
 export function LiftGuides({

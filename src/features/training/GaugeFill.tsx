@@ -1,15 +1,18 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TranslateView } from '../../components/TranslateView';
+import { shownLiftDeg } from '../../domain/charts/liftRange';
 import { colors } from '../../theme/colors';
 import type { Scale } from '../../utils/scale';
 import { useLiveValue } from './useLiveSignal';
 
 /** Two blocks that wait behind the Rest line: one slides up for a lift, the other down for a push. */
 export function GaugeFill({ y }: { y: Scale }): ReactNode {
-  const lift = useLiveValue(({ liftDeg }) => y(Math.max(0, liftDeg ?? 0)));
+  const lift = useLiveValue(({ liftDeg }) =>
+    y(Math.max(0, shownLiftDeg(liftDeg))),
+  );
   const push = useLiveValue(
-    ({ liftDeg }) => y(Math.min(0, liftDeg ?? 0)) - y(0),
+    ({ liftDeg }) => y(Math.min(0, shownLiftDeg(liftDeg))) - y(0),
   );
   return (
     <View style={StyleSheet.absoluteFill}>

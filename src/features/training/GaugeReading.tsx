@@ -1,32 +1,35 @@
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { TARGET_DEG } from '../../constants/limits';
+import { shownLiftDeg } from '../../domain/charts/liftRange';
 import { colors } from '../../theme/colors';
 import { radius } from '../../theme/radius';
+import type { LiveSignal } from '../../types/training';
 import { formatDegrees } from '../../utils/format';
 import { useLiveSignal } from './useLiveSignal';
 
 /** A small lift needs its tenths. Over the target they would only flicker. */
-function readingOf(liftDeg: number): string {
+function readingOf({ liftDeg }: LiveSignal): string | null {
+  if (liftDeg === null) return null;
   return formatDegrees(
-    Math.abs(liftDeg) < TARGET_DEG ? liftDeg : Math.trunc(liftDeg),
+    Math.abs(liftDeg) < TARGET_DEG
+      ? shownLiftDeg(liftDeg)
+      : Math.trunc(liftDeg),
   );
 }
 
-const Reading = memo(AppText);
-
 export function GaugeReading(): ReactNode {
-  const { liftDeg } = useLiveSignal(signal => signal.liftDeg === null);
+  const reading = useLiveSignal(readingOf, signal => signal.liftDeg === null);
   return (
-    <Reading
-      variant={liftDeg === null ? 'strong' : 'large'}
+    <AppText
+      variant={reading === null ? 'strong' : 'large'}
       maxFontSizeMultiplier={1}
       centered
       style={styles.reading}
     >
-      {liftDeg === null ? 'No signal' : readingOf(liftDeg)}
-    </Reading>
+      {reading ?? 'No signal'}
+    </AppText>
   );
 }
 

@@ -19,8 +19,7 @@ import { HoldLevelMark } from './HoldLevelMark';
 
 const LABELS_WIDTH = 84;
 const LABEL_HEIGHT = typography.tag.lineHeight;
-/** Dimmed this far from Rest, so that breathing does not look like a lift or a push. */
-const REST_ZONE_DEG = 0.5;
+
 const HATCH_GAP = 14;
 
 interface Props {
@@ -86,7 +85,7 @@ function Dial({ peakDeg, usualDeg, size }: Props & { size: Size }): ReactNode {
               y1={y(deg)}
               y2={y(deg)}
               stroke={colors[color]}
-              strokeWidth={3}
+              strokeWidth={deg === 0 ? 6 : 3}
               strokeDasharray={color === 'accent' ? '10 6' : undefined}
             />
           ))}
@@ -94,17 +93,7 @@ function Dial({ peakDeg, usualDeg, size }: Props & { size: Size }): ReactNode {
         <View style={styles.fill}>
           <GaugeFill y={y} />
         </View>
-        <View
-          style={[
-            styles.restZone,
-            {
-              top: y(REST_ZONE_DEG),
-              height: y(-REST_ZONE_DEG) - y(REST_ZONE_DEG),
-            },
-          ]}
-        >
-          <View style={styles.restLine} />
-        </View>
+
         <GaugeReading />
         <HoldLevelMark y={y} />
       </View>
@@ -121,14 +110,6 @@ export const LiftGauge = memo(
 );
 
 const styles = StyleSheet.create({
-  restZone: {
-    position: 'absolute',
-    left: 0,
-    right: 0,
-    justifyContent: 'center',
-    backgroundColor: colors.restZone,
-  },
-  restLine: { height: 3, backgroundColor: colors.softText },
   gauge: { borderRadius: radius.card, backgroundColor: colors.page },
   label: { position: 'absolute', left: spacing.sm },
   track: { flex: 1, marginLeft: LABELS_WIDTH, marginRight: spacing.md },

@@ -3,6 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BackButton } from '../../components/BackButton';
 import { HStack } from '../../components/HStack';
+import { ROUTINES } from '../../constants/routines';
 import { gaugePeakDeg } from '../../domain/charts/liftRange';
 import { isHolding, promptOf } from '../../domain/trainingState';
 import { useAppSelector } from '../../hooks/useStore';
@@ -57,9 +58,15 @@ export function LiveLayout({ training, onBack }: Props): ReactNode {
         <TimeBar prompt={prompt} routine={routine} />
       </View>
       <LiftGauge peakDeg={peakDeg} usualDeg={usualDeg} style={styles.gauge} />
-      {!prompt?.canStartAnyway && <LiveLine peakDeg={peakDeg} />}
+      {!prompt?.canStartAnyway && (
+        <LiveLine peakDeg={peakDeg} running={prompt !== null} />
+      )}
       <RepBadge training={training} />
-      <LiveControls training={training} />
+      <LiveControls
+        storageError={prompt && training.storageError}
+        canStartAnyway={prompt?.canStartAnyway ?? false}
+        hasAllReps={reps.length === ROUTINES[routine].reps}
+      />
     </View>
   );
 }

@@ -1,102 +1,88 @@
-import { memo, type ReactNode, useMemo } from 'react';
+import { memo, type ReactNode, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg from 'react-native-svg';
+import { GlideView } from '../../components/GlideView';
 import { MeasuredView } from '../../components/MeasuredView';
-import { TranslateView } from '../../components/TranslateView';
 import { LIVE_WINDOW_MS } from '../../constants/limits';
 import { liftPath } from '../../domain/charts/liftCurve';
-import { type LiftRange, rangeAround } from '../../domain/charts/liftRange';
-import { colors } from '../../theme/colors';
-import { radius } from '../../theme/radius';
-import { spacing } from '../../theme/spacing';
+import { rangeAround } from '../../domain/charts/liftRange';
+import { useReducedMotion } from '../../hooks/useReducedMotion';
 import { type Scale, scale, type Size } from '../../utils/scale';
 import { ChartLine, HoldBands, LiftGuides } from '../charts/chartParts';
-import { useLiveSignal, useLiveValue } from './useLiveSignal';
+import { REPAINT_MS, useLiveSignal } from './useLiveSignal';
 
-const PEN_SIZE = 12;
-const PEN_INSET = spacing.md;
-/** The picture is moved along the paper in steps, and reaches two of them ahead. */
-const STEP_MS = 3000;
+const LINE_MARGIN = 3;
 
+/** How long one glide lasts. The picture has room for that much more of the line. */
+const GLIDE_MS = 5000;
+
+const Guides = memo(LiftGuides);
 const Bands = memo(HoldBands);
 
-function Ink({
+interface Props {
+  peakDeg: number;
+  running: boolean;
+}
+
+/** It glides left, and twice a second its newest part is drawn just out of sight. */
+function ScrollingLine({
   y,
-  pointsPerMs,
-  height,
+  size,
+  running,
 }: {
   y: Scale;
-  pointsPerMs: number;
-  height: number;
-}): ReactNode {
-  const { nowMs, points, holds } = useLiveSignal(signal => signal.holds);
-  const fromMs = nowMs - (nowMs % STEP_MS) - LIVE_WINDOW_MS;
-  const spanMs = LIVE_WINDOW_MS + 2 * STEP_MS;
-  const width = spanMs * pointsPerMs;
-  const x = useMemo(
-    () => scale([fromMs, fromMs + spanMs], [0, width]),
-    [fromMs, spanMs, width],
-  );
-  return (
-    <Svg
-      width={width}
-      height={height}
-      style={[styles.ink, { left: fromMs * pointsPerMs }]}
-    >
-      <Bands holds={holds} x={x} height={height} />
-      <ChartLine path={liftPath(points, x, y)} />
-    </Svg>
-  );
-}
-
-/** Like a chart recorder: each frame slides the paper and moves the pen. */
-function Recorder({
-  range,
-  size,
-}: {
-  range: LiftRange;
   size: Size;
+  running: boolean;
 }): ReactNode {
-  const penX = size.width - PEN_INSET;
-  const pointsPerMs = penX / LIVE_WINDOW_MS;
-  const y = scale(range, [size.height - PEN_SIZE / 2, PEN_SIZE / 2]);
-  const paperOffset = useLiveValue(({ nowMs }) => penX - nowMs * pointsPerMs);
-  const penOffset = useLiveValue(({ liftDeg }) =>
-    liftDeg === null ? -PEN_SIZE : y(liftDeg),
+  const { nowMs, points, holds } = useLiveSignal(
+    signal => signal,
+    signal => signal.holds,
+  );
+  const glides = !useReducedMotion() && running;
+  const [startMs, setStartMs] = useState(nowMs);
+  if (nowMs - startMs > (glides ? GLIDE_MS - 2 * REPAINT_MS : 0)) {
+    setStartMs(nowMs);
+  }
+
+  const visibleMs = LIVE_WINDOW_MS - REPAINT_MS;
+  const pointsPerMs = size.width / visibleMs;
+  const width = (LIVE_WINDOW_MS + GLIDE_MS) * pointsPerMs;
+  const x = useMemo(
+    () => scale([startMs - LIVE_WINDOW_MS, startMs + GLIDE_MS], [0, width]),
+    [startMs, width],
   );
   return (
-    <>
-      <Svg {...size}>
-        <LiftGuides y={y} width={size.width} />
+    <GlideView
+      testID="live-line"
+      distance={glides ? GLIDE_MS * pointsPerMs : 0}
+      durationMs={GLIDE_MS}
+      startKey={startMs}
+      style={{ width }}
+    >
+      <Svg width={width} height={size.height}>
+        <Bands holds={holds} x={x} height={size.height} />
+        <Guides y={y} width={width} />
+        <ChartLine path={liftPath(points, x, y)} />
       </Svg>
-      <TranslateView
-        axis="X"
-        offset={paperOffset}
-        style={StyleSheet.absoluteFill}
-      >
-        <Ink y={y} pointsPerMs={pointsPerMs} height={size.height} />
-      </TranslateView>
-      <TranslateView axis="Y" offset={penOffset} style={styles.pen} />
-    </>
+    </GlideView>
   );
 }
 
-export const LiveLine = memo(({ peakDeg }: { peakDeg: number }): ReactNode => (
+export const LiveLine = memo(({ peakDeg, running }: Props): ReactNode => (
   <MeasuredView label="Your lift over the last 15 seconds" style={styles.line}>
-    {size => <Recorder range={rangeAround(peakDeg)} size={size} />}
+    {size => (
+      <ScrollingLine
+        y={scale(rangeAround(peakDeg), [
+          size.height - LINE_MARGIN,
+          LINE_MARGIN,
+        ])}
+        size={size}
+        running={running}
+      />
+    )}
   </MeasuredView>
 ));
 
 const styles = StyleSheet.create({
   line: { flexGrow: 1, minHeight: 32, overflow: 'hidden' },
-  ink: { position: 'absolute' },
-  pen: {
-    position: 'absolute',
-    top: -PEN_SIZE / 2,
-    right: PEN_INSET - PEN_SIZE / 2,
-    width: PEN_SIZE,
-    height: PEN_SIZE,
-    borderRadius: radius.round,
-    backgroundColor: colors.accent,
-  },
 });

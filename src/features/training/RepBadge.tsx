@@ -1,65 +1,87 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { coachingFor } from '../../domain/coaching';
-import { feedbackDetail, latestFeedback } from '../../domain/repFeedback';
+import {
+  feedbackDetail,
+  latestFeedback,
+  type RepFeedback,
+} from '../../domain/repFeedback';
 import { promptOf } from '../../domain/trainingState';
 import { type ColorName, colors } from '../../theme/colors';
 import { radius } from '../../theme/radius';
 import { spacing } from '../../theme/spacing';
-import type { Prompt, TrainingState } from '../../types/training';
+import type { TrainingState } from '../../types/training';
 import { TONE_MARKS } from './toneMarks';
 
-function adviceFor(prompt: Prompt | null): string | null {
-  if (prompt?.canStartAnyway) {
-    return 'The trainer keeps moving, so your rest is unclear. If you start anyway, this rep may be misread.';
-  }
-  return prompt?.cue === 'keepStill' ? 'Put the phone down and let go.' : null;
-}
+const UNSTEADY =
+  'The trainer keeps moving, so your rest is unclear. If you start anyway, this rep may be misread.';
 
-/** The latest verdict, as a block of its colour. In its absence, what to do meanwhile. */
-export function RepBadge({ training }: { training: TrainingState }): ReactNode {
-  const advice = adviceFor(promptOf(training));
-  const feedback = latestFeedback(training);
-  if (advice || !feedback) {
+const Advice = memo(({ text }: { text: string }): ReactNode => (
+  <View testID="verdict" style={styles.badge}>
+    <AppText
+      variant={text === UNSTEADY ? 'strong' : 'heading'}
+      maxFontSizeMultiplier={1}
+      centered
+    >
+      {text}
+    </AppText>
+  </View>
+));
+
+const Verdict = memo(
+  ({
+    tone,
+    headline,
+    detail,
+  }: Pick<RepFeedback, 'tone' | 'headline'> & {
+    detail: string;
+  }): ReactNode => {
+    const { icon, color } = TONE_MARKS[tone];
+    // Light on dark, so that a push differs from a lift by more than its hue.
+    const [fill, textColor]: ColorName[] =
+      tone === 'down' ? ['deepBad', 'text'] : [color, 'page'];
     return (
-      <View testID="verdict" style={styles.badge}>
-        <AppText
-          variant={promptOf(training)?.canStartAnyway ? 'strong' : 'heading'}
-          maxFontSizeMultiplier={1}
-          centered
-        >
-          {advice ?? 'Keep breathing'}
+      <View
+        testID="verdict"
+        accessible
+        style={[styles.badge, { backgroundColor: colors[fill] }]}
+      >
+        <View style={styles.headline}>
+          <Icon name={icon} color={textColor} size={28} />
+          <AppText
+            variant="large"
+            color={textColor}
+            maxFontSizeMultiplier={1}
+            fill
+          >
+            {headline}
+          </AppText>
+        </View>
+        <AppText variant="strong" color={textColor} maxFontSizeMultiplier={1.3}>
+          {detail}
         </AppText>
       </View>
     );
+  },
+);
+
+/** The latest verdict, as a block of its colour. In its absence, what to do meanwhile. */
+export function RepBadge({ training }: { training: TrainingState }): ReactNode {
+  const prompt = promptOf(training);
+  if (prompt?.canStartAnyway) return <Advice text={UNSTEADY} />;
+  if (prompt?.cue === 'keepStill') {
+    return <Advice text="Put the phone down and let go." />;
   }
-  const { icon, color } = TONE_MARKS[feedback.tone];
-  // Light on dark, so that a push differs from a lift by more than its hue.
-  const [fill, textColor]: ColorName[] =
-    feedback.tone === 'down' ? ['deepBad', 'text'] : [color, 'page'];
+  const feedback = latestFeedback(training);
+  if (!feedback) return <Advice text="Keep breathing" />;
   return (
-    <View
-      testID="verdict"
-      accessible
-      style={[styles.badge, { backgroundColor: colors[fill] }]}
-    >
-      <View style={styles.headline}>
-        <Icon name={icon} color={textColor} size={28} />
-        <AppText
-          variant="large"
-          color={textColor}
-          maxFontSizeMultiplier={1}
-          fill
-        >
-          {feedback.headline}
-        </AppText>
-      </View>
-      <AppText variant="strong" color={textColor} maxFontSizeMultiplier={1.3}>
-        {coachingFor(training) ?? feedbackDetail(feedback)}
-      </AppText>
-    </View>
+    <Verdict
+      tone={feedback.tone}
+      headline={feedback.headline}
+      detail={coachingFor(training) ?? feedbackDetail(feedback)}
+    />
   );
 }
 

@@ -4,7 +4,7 @@ import type { Observable } from '../../utils/observable';
 import { LiveSignalContext } from './LiveSignalContext';
 
 /** Moving a picture is cheap and follows every frame. Repainting one is not. */
-const REPAINT_MS = 250;
+export const REPAINT_MS = 500;
 
 /** A value that follows the signal without rendering anything. */
 export function useLiveValue<T>(
@@ -24,10 +24,11 @@ export function useLiveValue<T>(
   };
 }
 
-/** Renders the caller four times a second, and at once if what `urgent` picks changes. */
-export function useLiveSignal(
+/** What `pick` finds, read twice a second, and at once if what `urgent` finds changes. */
+export function useLiveSignal<T>(
+  pick: (signal: LiveSignal) => T,
   urgent: (signal: LiveSignal) => unknown,
-): LiveSignal {
+): T {
   const source = useContext(LiveSignalContext);
   const shown = useRef(source.get());
   return useSyncExternalStore(source.subscribe, () => {
@@ -38,7 +39,7 @@ export function useLiveSignal(
     ) {
       shown.current = latest;
     }
-    return shown.current;
+    return pick(shown.current);
   });
 }
 

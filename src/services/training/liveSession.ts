@@ -61,6 +61,8 @@ export class LiveSession {
       this.storedReps = finishedReps;
       this.storedAsEnded = ended;
       this.store();
+      // Saving and rendering together would hold up a frame. The verdict shows at the next one.
+      if (kind === 'running') return;
     }
     this.show();
   }
@@ -72,12 +74,12 @@ export class LiveSession {
       ? { kind: 'saved', sessionId: draft.id }
       : { kind: 'empty' };
     this.ending = { kind: 'saving' };
-    this.show();
+    if (ended) this.show();
     try {
       if (draft) {
         await this.parts.records.saveSession(
           draft,
-          encodeSamples(this.engine.samples),
+          encodeSamples(this.engine.samples, { compress: ended }),
         );
       }
       this.storageError = null;
