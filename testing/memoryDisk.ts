@@ -48,7 +48,10 @@ export function memoryDisk() {
           Object.entries(texts).forEach(([key, text]) => store.set(key, text));
         }),
         removeMany: call(keys => keys.forEach(key => store.delete(key))),
-        clear: call(() => store.clear()),
+        clear: call(() => {
+          if (disk.unreadable) throw new Error('The disk did not answer.');
+          store.clear();
+        }),
       };
     },
   };

@@ -82,6 +82,7 @@ export function createAppServices(
 
   async function switchUser(): Promise<void> {
     const uid = activeUid(account.state.get(), isInSession());
+    if (account.state.get().kind === 'unreadable') return;
     if (uid !== null && uid === openUid) return;
     await closeUser();
     openError.set(null);
@@ -122,8 +123,7 @@ export function createAppServices(
       if (options?.removeData && current.kind === 'signedIn') {
         await eraseLocal(current.uid);
       }
-      await account.signOut();
-      await followAccount();
+      await account.signOut().finally(followAccount);
     },
     stop() {
       unsubscribe();

@@ -336,10 +336,23 @@ test('signing out can take her data off the phone, and leaves it on the server',
   ]);
 });
 
+test('if her data cannot be removed she is told, stays signed in, and loses nothing after it', async () => {
+  a.disk.unreadable = true;
+  await expect(a.app.signOut({ removeData: true })).rejects.toThrow(
+    'did not answer',
+  );
+  a.disk.unreadable = false;
+  await a.records.saveSession(aSession('next'), someSamples);
+  await a.relaunch();
+  expect(a.sessions()).toHaveLength(2);
+});
+
 test('a failed read at launch offers Retry and keeps her token', async () => {
   a.disk.unreadable = true;
   await a.relaunch();
   expect(selectFlow(createAppStore(a.app).getState())).toBe('opening');
+  await a.clock.advance(0);
+  expect(a.reminders).not.toBeNull();
   a.disk.unreadable = false;
   await a.app.retryOpen();
   expect([

@@ -168,7 +168,11 @@ export class RecordTable {
   /** Removes everything, and lets nothing that is still in flight write again. */
   erase(): Promise<void> {
     this.closed = true;
-    return this.exclusively(() => this.storage.clear());
+    return this.exclusively(() => this.storage.clear()).catch(error => {
+      // Her data is still here, so what she does next must be stored.
+      this.closed = false;
+      throw error;
+    });
   }
 
   private async write(changes: Change[]): Promise<void> {
