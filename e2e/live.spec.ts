@@ -67,7 +67,7 @@ test('she can try a lift before she starts, and the phone remembers spoken cues'
   await she.taps('Start Training');
   await she.waits(2);
   await page.keyboard.down('ArrowUp');
-  await she.sees(/^3°$/);
+  await she.sees('3.0°');
   await page.keyboard.up('ArrowUp');
   const spoken = she.app.getByRole('switch', { name: 'Spoken cues' });
   await expect(spoken).not.toBeChecked();

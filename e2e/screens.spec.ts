@@ -74,7 +74,7 @@ test('training is accessible on a small phone', async ({ she }) => {
   await she.sets('Bearing down', true);
   await she.starts();
   await she.waits(4);
-  await inspect(she, 'bearing-down', '−4°');
+  await inspect(she, 'bearing-down', '−4.0°');
   await she.waits(4);
   await inspect(she, 'verdict', 'Do not push');
   await she.taps('Pause');

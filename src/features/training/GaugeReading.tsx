@@ -12,11 +12,10 @@ import { useLiveSignal } from './useLiveSignal';
 /** A small lift needs its tenths. Over the target they would only flicker. */
 function readingOf({ liftDeg }: LiveSignal): string | null {
   if (liftDeg === null) return null;
-  return formatDegrees(
-    Math.abs(liftDeg) < TARGET_DEG
-      ? shownLiftDeg(liftDeg)
-      : Math.trunc(liftDeg),
-  );
+  if (Math.abs(liftDeg) >= TARGET_DEG) {
+    return formatDegrees(Math.trunc(liftDeg));
+  }
+  return `${shownLiftDeg(liftDeg).toFixed(1)}°`.replace('-', '−');
 }
 
 export function GaugeReading(): ReactNode {

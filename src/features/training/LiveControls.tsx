@@ -14,11 +14,11 @@ import {
 interface Props {
   storageError: string | null;
   canStartAnyway: boolean;
-  hasAllReps: boolean;
+  canFinish: boolean;
 }
 
 export const LiveControls = memo(
-  ({ storageError, canStartAnyway, hasAllReps }: Props): ReactNode => {
+  ({ storageError, canStartAnyway, canFinish }: Props): ReactNode => {
     const dispatch = useAppDispatch();
     return (
       <>
@@ -37,7 +37,7 @@ export const LiveControls = memo(
             onPress={() => dispatch(startAnyway())}
           />
         )}
-        {hasAllReps ? (
+        {canFinish ? (
           <Button
             icon="check"
             label="Finish"

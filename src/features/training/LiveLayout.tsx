@@ -65,7 +65,8 @@ export function LiveLayout({ training, onBack }: Props): ReactNode {
       <LiveControls
         storageError={prompt && training.storageError}
         canStartAnyway={prompt?.canStartAnyway ?? false}
-        hasAllReps={reps.length === ROUTINES[routine].reps}
+        // A test needs its last rest, which tells a lift from a hip movement.
+        canFinish={routine !== 'test' && reps.length === ROUTINES[routine].reps}
       />
     </View>
   );
