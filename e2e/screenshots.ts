@@ -22,18 +22,22 @@ async function takeScreenshots() {
   await page.goto(process.env.STEADY_PREVIEW);
   await she.joins();
   await she.loadsSampleHistory();
+  await she.text('only on this phone').waitFor({ state: 'hidden' });
   await shoot('home', 'Synced');
   await she.opens('History');
   await shoot('history', 'This week');
   await she.taps('Share');
-  await shoot('share', 'Latest sessions');
+  await shoot('share', 'bore down');
   await she.taps('Done');
   await she.opens('Home');
   await she.sets('Lifelike', true);
+  await she.sets('Strength', 6);
   await she.starts();
-  await she.waits(50.5);
+  await she.waits(48);
+  // The line glides in real time, and needs a moment to catch up.
+  await page.waitForTimeout(4000);
   await shoot('live', 'Hold');
-  await she.waits(4);
+  await page.waitForTimeout(4000);
   await shoot('verdict', 'Correct lift');
   await browser.close();
 }
