@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useLayoutEffect, useRef, useState } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import type { Size } from '../utils/scale';
 
@@ -12,16 +12,32 @@ interface Props {
 /** A picture that is drawn to the size that the layout gives it. */
 export function MeasuredView({ label, style, children }: Props): ReactNode {
   const [size, setSize] = useState<Size | null>(null);
+  const ref = useRef<View>(null);
+
+  function resize(width: number, height: number): void {
+    // A hidden screen measures 0 by 0.
+    if (width > 0) {
+      setSize(old =>
+        old?.width === width && old.height === height ? old : { width, height },
+      );
+    }
+  }
+  // Sooner than `onLayout`, so that the picture appears with its screen.
+  useLayoutEffect(
+    () =>
+      ref.current?.measure((_x, _y, width, height) => resize(width, height)),
+    [],
+  );
+
   return (
     <View
+      ref={ref}
       accessible
       role="img"
       aria-label={label}
       style={style}
-      // A hidden screen measures 0 by 0.
       onLayout={({ nativeEvent: { layout } }) =>
-        layout.width > 0 &&
-        setSize({ width: layout.width, height: layout.height })
+        resize(layout.width, layout.height)
       }
     >
       <View style={StyleSheet.absoluteFill}>{size && children(size)}</View>

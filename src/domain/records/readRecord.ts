@@ -19,8 +19,10 @@ const schemas = {
 
 export const COLLECTIONS = Object.keys(schemas) as Collection[];
 
+const RECORD_PATH = new RegExp(`^(${COLLECTIONS.join('|')})/`);
+
 export function isRecordPath(key: string): key is RecordPath {
-  return COLLECTIONS.some(collection => key.startsWith(`${collection}/`));
+  return RECORD_PATH.test(key);
 }
 
 /** Null if the fields are damaged. Fields that the schema lacks are left out. */

@@ -8,7 +8,7 @@ import { type Entry, entryFromText } from './storedEntry';
 
 export interface LoadedRecords {
   /** Null for a damaged record. */
-  entries: Map<RecordPath, Entry | null>;
+  entries: [RecordPath, Entry | null][];
   pages: OverviewPages;
 }
 
@@ -20,21 +20,19 @@ export async function loadRecords(
   const pages = new OverviewPages(
     await readTexts(storage, keys.filter(isPageKey)),
   );
-  const entries = new Map<RecordPath, Entry | null>();
+  const entries: LoadedRecords['entries'] = [];
   const lacking: RecordPath[] = [];
   for (const path of keys.filter(isRecordPath)) {
     const entry = pages.get(path);
-    if (entry) entries.set(path, entry);
+    if (entry) entries.push([path, entry]);
     else lacking.push(path);
   }
 
-  for (const path of pages.paths()) {
-    if (!entries.has(path)) pages.set(path, null);
-  }
+  if (entries.length < pages.size) pages.keepOnly(new Set(keys));
   for (const [path, text] of await readTexts(storage, lacking)) {
     const stored = entryFromText(path, text);
     const entry = stored && { ...stored, record: withoutReps(stored.record) };
-    entries.set(path, entry);
+    entries.push([path, entry]);
     pages.set(path, entry);
   }
   return { entries, pages };

@@ -5,12 +5,7 @@ import {
   isRecording,
   isSession,
 } from '../../domain/records/recordKinds';
-import {
-  daySchema,
-  deletedSessionSchema,
-  type RecordPath,
-  timeSchema,
-} from '../../types/records';
+import { daySchema, type RecordPath, timeSchema } from '../../types/records';
 import type { KeyValueStorage } from '../../types/system';
 import { parseStored } from './keyValue';
 import type { Entry } from './storedEntry';
@@ -20,21 +15,20 @@ const PAGE_SIZE = 100;
 
 // Each entry was checked in full as a record. Checking that again would be half of
 // a long history's launch, so this has only the fields that could crash a screen.
-const essentials = v.array(
-  v.object({
-    record: v.union([
-      v.object({
-        id: v.string(),
-        startedAt: timeSchema,
-        localDate: daySchema,
-        notes: v.string(),
-        stats: v.object({}),
-      }),
-      deletedSessionSchema,
-    ]),
-  }),
+function isSound(entry: Entry | null): boolean {
+  const record = entry?.record;
+  if (typeof record?.id !== 'string') return false;
+  if (!isSession(record)) return isDeleted(record);
+  return (
+    'stats' in record &&
+    v.is(timeSchema, record.startedAt) &&
+    v.is(daySchema, record.localDate)
+  );
+}
+
+const pageSchema = v.custom<Entry[]>(
+  page => Array.isArray(page) && page.every(isSound),
 );
-const pageSchema = v.custom<Entry[]>(entries => v.is(essentials, entries));
 
 interface Page {
   key: string;
@@ -75,8 +69,14 @@ export class OverviewPages {
     return this.pageOf.get(path)?.entries.get(path);
   }
 
-  paths(): RecordPath[] {
-    return [...this.pageOf.keys()];
+  get size(): number {
+    return this.pageOf.size;
+  }
+
+  keepOnly(keys: Set<string>): void {
+    for (const path of this.pageOf.keys()) {
+      if (!keys.has(path)) this.set(path, null);
+    }
   }
 
   set(path: RecordPath, entry: Entry | null | undefined): void {

@@ -50,7 +50,7 @@ export class RecordIndex {
   /** The copy that snapshots share, until a session changes. */
   private published: readonly SessionOverview[] | null = null;
 
-  constructor(stored: Map<RecordPath, Entry | null>) {
+  constructor(stored: [RecordPath, Entry | null][]) {
     for (const [path, entry] of stored) {
       if (entry) this.file(path, entry);
       else this.unreadable.add(path);
