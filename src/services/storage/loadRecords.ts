@@ -3,7 +3,7 @@ import { isRecordPath } from '../../domain/records/readRecord';
 import type { RecordPath } from '../../types/records';
 import type { KeyValueStorage } from '../../types/system';
 import { readTexts } from './keyValue';
-import { isPageKey, OverviewPages } from './overviewPages';
+import { isPageKey, OverviewPages, readPages } from './overviewPages';
 import { type Entry, entryFromText } from './storedEntry';
 
 export interface LoadedRecords {
@@ -16,19 +16,21 @@ export interface LoadedRecords {
 export async function loadRecords(
   storage: KeyValueStorage,
 ): Promise<LoadedRecords> {
-  const keys = await storage.getAllKeys();
-  const pages = new OverviewPages(
-    await readTexts(storage, keys.filter(isPageKey)),
-  );
-  const entries: LoadedRecords['entries'] = [];
-  const lacking: RecordPath[] = [];
-  for (const path of keys.filter(isRecordPath)) {
-    const entry = pages.get(path);
-    if (entry) entries.push([path, entry]);
-    else lacking.push(path);
-  }
+  const pages = new OverviewPages();
+  const numbered = await readPages(storage);
+  // Listing ten years of keys is slow, so the database does it while the pages are parsed.
+  const listing = storage.getAllKeys();
+  pages.load(numbered);
+  const keys = await listing;
+  const hidden = keys.filter(key => isPageKey(key) && !pages.hasPage(key));
+  pages.load(await readTexts(storage, hidden));
 
-  if (entries.length < pages.size) pages.keepOnly(new Set(keys));
+  const paths = keys.filter(isRecordPath);
+  const lacking = paths.filter(path => !pages.has(path));
+  if (pages.size > paths.length - lacking.length) {
+    pages.keepOnly(new Set(paths));
+  }
+  const entries: LoadedRecords['entries'] = pages.entries();
   for (const [path, text] of await readTexts(storage, lacking)) {
     const stored = entryFromText(path, text);
     const entry = stored && { ...stored, record: withoutReps(stored.record) };

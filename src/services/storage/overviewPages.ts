@@ -1,4 +1,3 @@
-import uuid from 'react-native-uuid';
 import * as v from 'valibot';
 import {
   isDeleted,
@@ -7,11 +6,12 @@ import {
 } from '../../domain/records/recordKinds';
 import { daySchema, type RecordPath, timeSchema } from '../../types/records';
 import type { KeyValueStorage } from '../../types/system';
-import { parseStored } from './keyValue';
+import { parseStored, readTexts } from './keyValue';
 import type { Entry } from './storedEntry';
 
 const PREFIX = 'overviews/';
 const PAGE_SIZE = 100;
+const PAGES_PER_READ = 20;
 
 // Each entry was checked in full as a record. Checking that again would be half of
 // a long history's launch, so this has only the fields that could crash a screen.
@@ -35,8 +35,25 @@ interface Page {
   entries: Map<RecordPath, Entry>;
 }
 
+type StoredPage = [key: string, text: string | null];
+
 export function isPageKey(key: string): boolean {
   return key.startsWith(PREFIX);
+}
+
+/** Finds the pages by their numbers, without listing the keys. A lost page may hide later ones. */
+export async function readPages(
+  storage: KeyValueStorage,
+): Promise<StoredPage[]> {
+  const found: StoredPage[] = [];
+  while (found.every(([, text]) => text !== null)) {
+    const keys = Array.from(
+      { length: PAGES_PER_READ },
+      (_, i) => PREFIX + (found.length + i),
+    );
+    found.push(...(await readTexts(storage, keys)));
+  }
+  return found.filter(([, text]) => text !== null);
 }
 
 /** A running session is saved at every rep, so it joins a page only when it ends. */
@@ -54,7 +71,7 @@ export class OverviewPages {
   /** Pages whose stored text is out of date. */
   private readonly stale = new Set<Page>();
 
-  constructor(stored: [key: string, text: string | null][]) {
+  load(stored: StoredPage[]): void {
     for (const [key, text] of stored) {
       const page = this.addPage(key);
       const entries = parseStored(pageSchema, text);
@@ -65,8 +82,16 @@ export class OverviewPages {
     }
   }
 
-  get(path: RecordPath): Entry | undefined {
-    return this.pageOf.get(path)?.entries.get(path);
+  hasPage(key: string): boolean {
+    return this.pages.some(page => page.key === key);
+  }
+
+  has(path: RecordPath): boolean {
+    return this.pageOf.has(path);
+  }
+
+  entries(): [RecordPath, Entry][] {
+    return this.pages.flatMap(page => [...page.entries]);
   }
 
   get size(): number {
@@ -112,8 +137,14 @@ export class OverviewPages {
   private pageWithRoom(): Page {
     return (
       this.pages.find(page => page.entries.size < PAGE_SIZE) ??
-      this.addPage(PREFIX + uuid.v4())
+      this.addPage(this.firstFreeKey())
     );
+  }
+
+  private firstFreeKey(): string {
+    let number = 0;
+    while (this.hasPage(PREFIX + number)) number++;
+    return PREFIX + number;
   }
 
   private addPage(key: string): Page {

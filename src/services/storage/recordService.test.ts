@@ -146,6 +146,25 @@ test.each([
   expect(JSON.parse(stored.get(key))).toHaveLength(3);
 });
 
+test('a lost page costs only its own records, however many pages follow it', async () => {
+  for (let i = 0; i < 2100; i++) {
+    const entry = JSON.parse(stored.get('sessions/a'));
+    Object.assign(entry.record, { id: `s${i}`, syncState: 'synced' });
+    stored.set(`sessions/s${i}`, JSON.stringify(entry));
+  }
+  await reopen();
+  const [keys, before] = [pageKeys().sort(), ids().sort()];
+  expect([keys.length, before.length]).toEqual([22, 2103]);
+
+  stored.delete('overviews/1');
+  phone.disk.keysRead.length = 0;
+  await reopen();
+  expect([pageKeys().sort(), ids().sort()]).toEqual([keys, before]);
+  expect(
+    phone.disk.keysRead.filter(key => key.startsWith('sessions/s')),
+  ).toHaveLength(100);
+});
+
 test('a kill between removing a record and rewriting its page leaves nothing of it', async () => {
   stored.delete('sessions/b');
   await reopen();
