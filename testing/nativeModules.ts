@@ -1,6 +1,9 @@
 // The native halves that Jest lacks. None of the app's own modules is replaced.
-import { NativeModules } from 'react-native';
+import { NativeModules, View } from 'react-native';
 import 'react-native-gesture-handler/jestSetup';
+
+// A phone's views can measure themselves, and those of Jest's preset cannot.
+View.prototype.getBoundingClientRect = () => ({ width: 350, height: 150 });
 
 // Android's pickers are system dialogs. In this one she picks 20:15.
 for (const name of [

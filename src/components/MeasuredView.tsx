@@ -14,7 +14,9 @@ export function MeasuredView({ label, style, children }: Props): ReactNode {
   const [size, setSize] = useState<Size | null>(null);
   const ref = useRef<View>(null);
 
-  function resize(width: number, height: number): void {
+  function resize(box: Size): void {
+    // The two ways of measuring differ by a fraction, which is no reason to draw again.
+    const [width, height] = [Math.round(box.width), Math.round(box.height)];
     // A hidden screen measures 0 by 0.
     if (width > 0) {
       setSize(old =>
@@ -23,11 +25,9 @@ export function MeasuredView({ label, style, children }: Props): ReactNode {
     }
   }
   // Sooner than `onLayout`, so that the picture appears with its screen.
-  useLayoutEffect(
-    () =>
-      ref.current?.measure((_x, _y, width, height) => resize(width, height)),
-    [],
-  );
+  useLayoutEffect(() => {
+    if (ref.current) resize(ref.current.getBoundingClientRect());
+  }, []);
 
   return (
     <View
@@ -36,9 +36,7 @@ export function MeasuredView({ label, style, children }: Props): ReactNode {
       role="img"
       aria-label={label}
       style={style}
-      onLayout={({ nativeEvent: { layout } }) =>
-        resize(layout.width, layout.height)
-      }
+      onLayout={event => resize(event.nativeEvent.layout)}
     >
       <View style={StyleSheet.absoluteFill}>{size && children(size)}</View>
     </View>

@@ -73,8 +73,10 @@ export function SessionList({ contentStyle, onOpen }: Props): ReactNode {
     <>
       <FlatList
         data={shown}
-        initialNumToRender={3}
-        windowSize={7}
+        initialNumToRender={2}
+        // A tap has to wait for the batch that is being built.
+        maxToRenderPerBatch={3}
+        windowSize={5}
         contentContainerStyle={[contentStyle, styles.list]}
         ListHeaderComponent={
           <View style={styles.top}>

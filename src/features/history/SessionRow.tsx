@@ -46,7 +46,6 @@ export const SessionRow = memo(
       >
         <Touchable
           style={cardStyle}
-
           onPress={() => dragged.current || onOpen(session.id)}
           accessibilityActions={SCREEN_READER_ACTIONS}
           onAccessibilityAction={() => onDelete(session)}
