@@ -1,5 +1,5 @@
 import type { Preferences, SessionOverview } from '../types/records';
-import { momentOf } from '../utils/timeZone';
+import { momentOf, systemTimeZone } from '../utils/timeZone';
 import { dayOf, daysAfter } from './progress/calendar';
 import { isCompleted } from './progress/periods';
 
@@ -19,12 +19,15 @@ export function reminderText(discreet: boolean): string {
     : 'Time for your pelvic floor training';
 }
 
-/** When her latest completed session ended. `sessions` are latest first. */
-export function lastTrainedAt(
+/** When her latest completed session ended, if that can still skip a reminder. `sessions` are latest first. */
+export function justTrainedAt(
   sessions: readonly SessionOverview[],
+  now: number,
 ): number | null {
   const latest = sessions.find(isCompleted);
-  return latest ? latest.startedAt + latest.durationSec * 1000 : null;
+  if (!latest) return null;
+  const endedAt = latest.startedAt + latest.durationSec * 1000;
+  return now - endedAt <= JUST_TRAINED_MS ? endedAt : null;
 }
 
 /** Always as many times, so that each plan replaces the whole of the one before it. */
@@ -35,6 +38,7 @@ export function planReminders(
 ): ReminderPlan | null {
   if (!reminderTime) return null;
   const today = dayOf(now);
+  const zone = systemTimeZone();
   const isNeedless = (time: number): boolean =>
     trainedAt !== null &&
     time >= trainedAt &&
@@ -42,7 +46,7 @@ export function planReminders(
   return {
     text: reminderText(discreetNotifications),
     times: Array.from({ length: DAYS_AHEAD + 2 }, (_, day) =>
-      momentOf(daysAfter(today, day), reminderTime),
+      momentOf(daysAfter(today, day), reminderTime, zone),
     )
       .filter(time => time > now && !isNeedless(time))
       .slice(0, DAYS_AHEAD),

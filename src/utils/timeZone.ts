@@ -1,7 +1,7 @@
 // Hermes's Date keeps the zone that it started in, even after a flight. Intl asks the system each time.
 import { TZDateMini, tzOffset } from '@date-fns/tz';
 
-function systemTimeZone(): string {
+export function systemTimeZone(): string {
   return new Intl.DateTimeFormat().resolvedOptions().timeZone;
 }
 
@@ -19,16 +19,13 @@ export function wallClock(
   return { day: iso.slice(0, 10), time: iso.slice(11, 16) };
 }
 
-export function momentOf(day: string, time: string): number {
+export function momentOf(
+  day: string,
+  time: string,
+  zone = systemTimeZone(),
+): number {
   const [year, month, date, hours, minutes] = `${day}-${time}`
     .split(/[-:]/)
     .map(Number);
-  return new TZDateMini(
-    year,
-    month - 1,
-    date,
-    hours,
-    minutes,
-    systemTimeZone(),
-  ).getTime();
+  return new TZDateMini(year, month - 1, date, hours, minutes, zone).getTime();
 }

@@ -70,3 +70,19 @@ test.each([
     ]).toEqual([!skips, 30]);
   },
 );
+
+test('old sessions, as a restore brings them, schedule nothing again', async () => {
+  await prefer({ reminderTime: '08:00' });
+  const schedule = jest.spyOn(phone.host.notifier, 'schedule');
+  for (const daysAgo of [3, 2, 1]) {
+    await app.records.saveSession(
+      aSession(`s${daysAgo}`, {
+        status: 'completed',
+        startedAt: phone.clock.now() - daysAgo * 86_400_000,
+      }),
+      someSamples,
+    );
+    await phone.clock.advance(0);
+  }
+  expect(schedule).toHaveBeenCalledTimes(0);
+});

@@ -1,6 +1,6 @@
 import { dequal } from 'dequal/lite';
 import {
-  lastTrainedAt,
+  justTrainedAt,
   planReminders,
   type ReminderPlan,
 } from '../../domain/reminderPlan';
@@ -43,9 +43,8 @@ export function createReminderService(
 
   const currentPlan = (): ReminderPlan | null => {
     const { profile, sessions } = snapshot.get();
-    return (
-      profile && planReminders(profile, clock.now(), lastTrainedAt(sessions))
-    );
+    const now = clock.now();
+    return profile && planReminders(profile, now, justTrainedAt(sessions, now));
   };
 
   async function schedule(mayPrompt: boolean): Promise<ReminderStatus> {
@@ -79,7 +78,7 @@ export function createReminderService(
   const basisOf = ({ profile, sessions }: RecordSnapshot): unknown[] => [
     profile?.reminderTime,
     profile?.discreetNotifications,
-    lastTrainedAt(sessions),
+    justTrainedAt(sessions, clock.now()),
   ];
   let before = snapshot.get();
   const subscriptions = [
