@@ -6,19 +6,14 @@ import { isSession } from './recordKinds';
 /** Clocks that are right still differ a little. firestore.rules allows the same. */
 export const FUTURE_MARGIN_MS = 60_000;
 
-function futureTimes(
-  record: AnyRecord,
-  now: number,
-): [field: string, time: number][] {
-  const fields: Record<string, unknown> = record;
-  return TIME_FIELDS.map((field): [string, number] => [
-    field,
-    Number(fields[field]),
-  ]).filter(([, time]) => time > now + FUTURE_MARGIN_MS);
+function futureFields(fields: Record<string, unknown>, now: number): string[] {
+  return TIME_FIELDS.filter(
+    field => Number(fields[field]) > now + FUTURE_MARGIN_MS,
+  );
 }
 
 export function hasFutureTime(record: AnyRecord, now: number): boolean {
-  return futureTimes(record, now).length > 0;
+  return futureFields(record, now).length > 0;
 }
 
 /** Brings back each time that a wrong clock put after `now`, and marks the record to be sent. */
@@ -27,10 +22,11 @@ export function withoutFutureTimes(
   now: number,
   correct: (time: number, field: string) => number,
 ): AnyRecord {
-  const wrong = futureTimes(record, now);
+  const fields: Record<string, unknown> = record;
+  const wrong = futureFields(fields, now);
   if (wrong.length === 0) return record;
   const times = Object.fromEntries(
-    wrong.map(([field, time]) => [field, correct(time, field)]),
+    wrong.map(field => [field, correct(Number(fields[field]), field)]),
   );
   return {
     ...record,
