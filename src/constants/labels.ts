@@ -20,13 +20,15 @@ export const ROUTINE_LABELS: Record<Routine, string> = {
   test: 'Self-Test',
 };
 
-export function correctHoldLabel(routine: Routine): string {
+function correctHoldLabel(routine: Routine): string {
   return formatSeconds((ROUTINES[routine].holdMs * CORRECT_HOLD_PCT) / 100_000);
 }
 
 export function correctMeaning(routine: Routine): string {
   return `Correct means ${formatDegrees(TARGET_DEG)} or more, held for ${correctHoldLabel(routine)}`;
 }
+
+export const CORRECT_DEFINITION = `${correctMeaning('quick')} (${correctHoldLabel('test')} in a test).`;
 
 export const ABANDONED_MESSAGE = `This session ended after ${MAX_PAUSE_MS / 60_000} minutes paused.`;
 

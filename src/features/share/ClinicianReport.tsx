@@ -3,7 +3,7 @@ import { AppText } from '../../components/AppText';
 import { BelowTheFold } from '../../components/BelowTheFold';
 import { Card } from '../../components/Card';
 import { StatRow } from '../../components/StatRow';
-import { correctHoldLabel, correctMeaning } from '../../constants/labels';
+import { CORRECT_DEFINITION } from '../../constants/labels';
 import { type Adherence, reportOn } from '../../domain/progress/periods';
 import { testResults } from '../../domain/progress/selfTests';
 import { reportOnWeeks } from '../../domain/progress/weeks';
@@ -65,7 +65,7 @@ export function ClinicianReport({ weeks }: { weeks: number }): ReactNode {
       )}
       <Card title="Latest sessions">
         <AppText variant="small" color="softText">
-          {correctMeaning('quick')} ({correctHoldLabel('test')} in a test).
+          {CORRECT_DEFINITION}
           Angles are the probe’s tilt from its resting position, not a measure
           of muscle strength.
         </AppText>

@@ -1,5 +1,6 @@
 import { dayOf } from '../../domain/progress/calendar';
-import type { Cancel, Clock, AppStatus, Stoppable } from '../../types/system';
+import type { Clock, AppStatus, Stoppable } from '../../types/system';
+import { cancelSlot } from '../../utils/cancelSlot';
 import { type Observable, observable } from '../../utils/observable';
 
 const MINUTE_MS = 60_000;
@@ -10,12 +11,11 @@ export function watchToday(
   appState: Observable<AppStatus>,
 ): Observable<string> & Stoppable {
   const today = observable('');
-  let cancel: Cancel | undefined;
+  const timer = cancelSlot();
 
   function look(): void {
     today.set(dayOf(clock.now()));
-    cancel?.();
-    cancel = clock.after(MINUTE_MS - (clock.now() % MINUTE_MS), look);
+    timer.replace(clock.after(MINUTE_MS - (clock.now() % MINUTE_MS), look));
   }
   const unsubscribe = appState.subscribe(look);
   look();
@@ -23,7 +23,7 @@ export function watchToday(
   return {
     ...today,
     stop() {
-      cancel?.();
+      timer.cancel();
       unsubscribe();
     },
   };

@@ -1,5 +1,6 @@
-import type { Cancel, Stoppable } from '../../types/system';
+import type { Stoppable } from '../../types/system';
 import type { BluetoothAccess, BluetoothProblem } from '../../types/trainer';
+import { cancelSlot } from '../../utils/cancelSlot';
 import { type Observable, observable } from '../../utils/observable';
 import type { Host } from '../host';
 import type { Permission } from './trainerLink';
@@ -23,15 +24,14 @@ export function monitorAccess({
   'link' | 'permissions' | 'appState' | 'reporter'
 >): AccessMonitor {
   const state = observable<BluetoothAccess>('checking');
-  let stopWatching: Cancel | null = null;
+  const watch = cancelSlot();
   let refused = false;
   let stopped = false;
 
   function apply(permission: Permission): void {
-    stopWatching?.();
-    stopWatching = null;
+    watch.cancel();
     if (stopped) return;
-    if (permission === 'granted') stopWatching = link.watchBluetooth(state.set);
+    if (permission === 'granted') watch.replace(link.watchBluetooth(state.set));
     // Android's check cannot tell a refusal from a question never asked.
     else state.set(refused ? 'denied' : permission);
   }
@@ -57,7 +57,7 @@ export function monitorAccess({
     stop() {
       stopped = true;
       stopAppState();
-      stopWatching?.();
+      watch.cancel();
     },
   };
 }

@@ -1,5 +1,5 @@
-import type { Cancel } from '../../types/system';
 import type { NearbyTrainer, Pairing } from '../../types/trainer';
+import { cancelSlot } from '../../utils/cancelSlot';
 import { observable } from '../../utils/observable';
 import { mergeSighting, trainerName } from '../../domain/nearbyTrainers';
 import { errorMessage } from '../../utils/errors';
@@ -18,7 +18,7 @@ export class PairingFlow {
   private readonly context: LinkContext;
   private readonly records: RecordService;
   private readonly access: AccessMonitor;
-  private cancelWork: Cancel | null = null;
+  private readonly work = cancelSlot();
   private bluetoothUsable = false;
 
   constructor(
@@ -57,10 +57,10 @@ export class PairingFlow {
           ? this.access.report(problem)
           : this.show({ kind: 'scanFailed', message: SCAN_REFUSED }),
     );
-    this.cancelWork = () => {
+    this.work.replace(() => {
       cancelDeadline();
       stopScan();
-    };
+    });
   }
 
   pair(trainer: NearbyTrainer): void {
@@ -71,7 +71,7 @@ export class PairingFlow {
     const fail = (message: string): void =>
       finish({ kind: 'pairFailed', trainer, message });
     this.show(pairing);
-    this.cancelWork = openChannel(this.context, trainer.bleId, {
+    const closeChannel = openChannel(this.context, trainer.bleId, {
       mayPrompt: true,
       onOpen: details =>
         this.records
@@ -85,6 +85,7 @@ export class PairingFlow {
           ),
       onEnd: end => end !== 'dropped' && fail(NO_ANSWER),
     });
+    this.work.replace(closeChannel);
   }
 
   leave(): void {
@@ -92,8 +93,7 @@ export class PairingFlow {
   }
 
   private show(next: Pairing): void {
-    this.cancelWork?.();
-    this.cancelWork = null;
+    this.work.cancel();
     this.state.set(next);
   }
 }
