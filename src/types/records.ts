@@ -120,21 +120,6 @@ export const sessionSchema = v.object({
   reps: v.array(repSchema),
 });
 
-/** What lists and charts need from a session's reps. It is worked out on the phone, and never sent. */
-export const repStatsSchema = v.object({
-  /** Reps that went the right way: up by 1° or more, with no push. */
-  liftCount: v.number(),
-  boreDownCount: v.number(),
-  /** Of the reps that went the right way. Null if none did. */
-  typicalLiftDeg: v.nullable(v.number()),
-  typicalHoldSec: v.nullable(v.number()),
-});
-
-export const sessionOverviewSchema = v.object({
-  ...v.omit(sessionSchema, ['reps']).entries,
-  stats: repStatsSchema,
-});
-
 export const deletedSessionSchema = v.object({
   ...owned,
   deleted: v.literal(true),
@@ -147,9 +132,19 @@ export type Device = v.InferOutput<typeof deviceSchema>;
 export type Rep = v.InferOutput<typeof repSchema>;
 export type Session = v.InferOutput<typeof sessionSchema>;
 export type DeletedSession = v.InferOutput<typeof deletedSessionSchema>;
-export type RepStats = v.InferOutput<typeof repStatsSchema>;
+
+/** What lists and charts need from a session's reps. It is worked out on the phone, and never sent. */
+export interface RepStats {
+  /** Reps that went the right way: up by 1° or more, with no push. */
+  liftCount: number;
+  boreDownCount: number;
+  /** Of the reps that went the right way. Null if none did. */
+  typicalLiftDeg: number | null;
+  typicalHoldSec: number | null;
+}
+
 /** A session without its reps. */
-export type SessionOverview = v.InferOutput<typeof sessionOverviewSchema>;
+export type SessionOverview = Omit<Session, 'reps'> & { stats: RepStats };
 /** A record as it is stored and sent. */
 export type WholeRecord = Profile | Device | Session | DeletedSession;
 /** A record as it is kept in memory. */

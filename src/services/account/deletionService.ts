@@ -163,10 +163,11 @@ export function createDeletionService(
     recheck,
     async request() {
       const uid = signedIn()?.uid;
-      const canSend = uid !== undefined && online.get();
-      if (canSend) await inTurn(() => request(uid));
-      if (canSend && state.get() !== 'notBegun') return;
-      if (canSend) state.set('none');
+      if (uid !== undefined && online.get()) {
+        await inTurn(() => request(uid));
+        if (state.get() !== 'notBegun') return;
+        state.set('none');
+      }
       throw new Error(
         'The request did not reach the server, so nothing was removed. Check your connection and try again.',
       );
