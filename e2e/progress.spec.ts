@@ -16,7 +16,7 @@ test('Share View opens with her first test and her latest, even if the first is 
     await she.completes('Self-Test');
   }
   await she.taps('Share');
-  await she.sees('+4°', 'held for 4 s (2.4 s in a test)');
+  await she.sees('+4°', 'held for 4 s (2.4 s in a test). Angles are');
   await she.reads('First, Wed 8 Jan', '3°');
   await she.reads('Latest, Tue 8 Apr', '7°');
   await expect(she.text('A second test')).toHaveCount(0);

@@ -65,9 +65,8 @@ export function ClinicianReport({ weeks }: { weeks: number }): ReactNode {
       )}
       <Card title="Latest sessions">
         <AppText variant="small" color="softText">
-          {CORRECT_DEFINITION}
-          Angles are the probe’s tilt from its resting position, not a measure
-          of muscle strength.
+          {CORRECT_DEFINITION} Angles are the probe’s tilt from its resting
+          position, not a measure of muscle strength.
         </AppText>
         <BelowTheFold>
           {latest.map(session => (
