@@ -1,9 +1,9 @@
-import type { ReminderPlan } from '../src/domain/reminderPlan';
 import type { Host } from '../src/services/host';
 import { watchAppState } from '../src/services/system/appState';
 import { createFailureReporter } from '../src/services/system/failureReporter';
 import { systemClock } from '../src/services/system/systemClock';
 import type { Permission } from '../src/services/trainer/trainerLink';
+import type { ReminderPlan } from '../src/types/reminders';
 import { observable } from '../src/utils/observable';
 import { openPreviewStorage } from './previewStorage';
 import { followPrompt, previewLink } from './previewTrainer';

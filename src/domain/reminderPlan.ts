@@ -1,4 +1,5 @@
 import type { Preferences, SessionOverview } from '../types/records';
+import type { ReminderPlan } from '../types/reminders';
 import { momentOf, systemTimeZone } from '../utils/timeZone';
 import { dayOf, daysAfter } from './progress/calendar';
 import { isCompleted } from './progress/periods';
@@ -7,11 +8,6 @@ import { isCompleted } from './progress/periods';
 const DAYS_AHEAD = 30;
 /** A reminder this soon after a completed session is left out. */
 const JUST_TRAINED_MS = 3 * 3_600_000;
-
-export interface ReminderPlan {
-  text: string;
-  times: number[];
-}
 
 export function reminderText(discreet: boolean): string {
   return discreet

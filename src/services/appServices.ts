@@ -1,6 +1,6 @@
 import { activeUid } from '../domain/activeUser';
 import { NO_SIGNAL } from '../domain/engine/liveWindow';
-import type { Stoppable } from '../types/system';
+import type { FailureReporter, Stoppable } from '../types/system';
 import type { LiveSignal } from '../types/training';
 import { errorMessage } from '../utils/errors';
 import { type Observable, observable } from '../utils/observable';
@@ -17,7 +17,6 @@ import {
 import type { Backend } from './backend/backend';
 import type { Host } from './host';
 import { firestoreRemote } from './sync/remote';
-import type { FailureReporter } from './system/failureReporter';
 import { watchToday } from './system/today';
 import {
   openUserDatabase,

@@ -1,10 +1,13 @@
-import type { Clock, KeyValueStorage, AppStatus } from '../types/system';
-import type { Prompt } from '../types/training';
+import type { Notifier } from '../types/reminders';
+import type {
+  AppStatus,
+  Clock,
+  FailureReporter,
+  KeyValueStorage,
+} from '../types/system';
+import type { Alerts, Prompt } from '../types/training';
 import type { Observable } from '../utils/observable';
-import type { Notifier } from './reminders/reminderService';
-import type { FailureReporter } from './system/failureReporter';
 import type { BluetoothPermissions, TrainerLink } from './trainer/trainerLink';
-import type { Alerts } from './training/cueAlerts';
 
 /** All that the services need from the phone, the browser preview or a test. */
 export interface Host {

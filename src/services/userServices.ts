@@ -1,6 +1,7 @@
 import { correctedNow } from '../domain/records/serverClock';
 import { isUnderWay, promptOf } from '../domain/trainingState';
 import type { KeyValueStorage, Stoppable } from '../types/system';
+import type { Alerts } from '../types/training';
 import { type Observable, observable } from '../utils/observable';
 import type { Host } from './host';
 import {
@@ -25,7 +26,7 @@ import {
   createTrainerManager,
   type TrainerManager,
 } from './trainer/trainerManager';
-import { alertOnCues, type Alerts } from './training/cueAlerts';
+import { alertOnCues } from './training/cueAlerts';
 import {
   createTrainingService,
   type TrainingService,

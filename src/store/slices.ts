@@ -8,10 +8,10 @@ import {
 import { DEFAULT_PHONE_SETTINGS } from '../services/storage/phoneSettings';
 import type { RecordSnapshot } from '../services/storage/recordIndex';
 import { NOTHING_RECOVERED } from '../services/storage/recovery';
-import type { Failure } from '../services/system/failureReporter';
 import type { AccountState, Deletion } from '../types/account';
 import type { ReminderStatus } from '../types/reminders';
 import type { SyncStatus } from '../types/sync';
+import type { Failure } from '../types/system';
 import type { Connection, Pairing, BluetoothAccess } from '../types/trainer';
 import type { TrainingState } from '../types/training';
 

@@ -1,4 +1,5 @@
 import type { AsyncStorage } from '@react-native-async-storage/async-storage';
+import type { Observable } from '../utils/observable';
 
 export type Cancel = () => void;
 
@@ -21,4 +22,21 @@ export interface Clock {
 export interface Stoppable {
   /** Releases every listener, timer and connection. */
   stop: () => void;
+}
+
+export interface Failure {
+  occurredAt: number;
+  place: string;
+  code: string;
+}
+
+/** An area of the app, and the step that failed. */
+export type FailurePlace =
+  `${'account' | 'bluetooth' | 'reminders' | 'screen' | 'storage' | 'sync' | 'training'}.${string}`;
+
+/** Keeps the latest failures on the phone. A message can quote her data, so none is kept. */
+export interface FailureReporter {
+  /** Latest first. */
+  failures: Observable<readonly Failure[]>;
+  report: (place: FailurePlace, error: unknown) => void;
 }

@@ -80,3 +80,11 @@ export interface LiveSignal {
   /** Holds that touch the window. The same array until one comes, goes or is cut. */
   holds: readonly Span[];
 }
+
+export interface Alerts {
+  buzz: (times: number) => void;
+  /** For a screen reader, if one is on. */
+  announce: (text: string) => void;
+  /** Aloud, at once or not at all. Silent while a screen reader is on. */
+  speak: (text: string) => void;
+}

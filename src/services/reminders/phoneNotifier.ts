@@ -5,7 +5,7 @@ import notifee, {
   TriggerType,
 } from '@notifee/react-native';
 import { openSettings } from 'react-native-permissions';
-import type { Notifier } from './reminderService';
+import type { Notifier } from '../../types/reminders';
 
 export const phoneNotifier: Notifier = {
   async isAllowed(mayPrompt) {

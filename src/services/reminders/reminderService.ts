@@ -1,10 +1,6 @@
 import { dequal } from 'dequal/lite';
-import {
-  justTrainedAt,
-  planReminders,
-  type ReminderPlan,
-} from '../../domain/reminderPlan';
-import type { ReminderStatus } from '../../types/reminders';
+import { justTrainedAt, planReminders } from '../../domain/reminderPlan';
+import type { ReminderPlan, ReminderStatus } from '../../types/reminders';
 import type { Stoppable } from '../../types/system';
 import { type Observable, observable } from '../../utils/observable';
 import { serialQueue } from '../../utils/serialQueue';
@@ -13,14 +9,6 @@ import type { PhoneSettings } from '../storage/phoneSettings';
 import type { RecordSnapshot } from '../storage/recordIndex';
 import type { RecordService } from '../storage/recordService';
 import type { StoredValue } from '../storage/storedValue';
-
-export interface Notifier {
-  isAllowed: (mayPrompt: boolean) => Promise<boolean>;
-  /** Replaces whatever was scheduled. */
-  schedule: (plan: ReminderPlan) => Promise<void>;
-  cancelAll: () => Promise<void>;
-  openSettings: () => Promise<void>;
-}
 
 /** Keeps the phone's notifications in step with her profile. */
 export interface ReminderService extends Stoppable {

@@ -1,8 +1,7 @@
 import * as v from 'valibot';
-import type { KeyValueStorage } from '../../types/system';
+import type { FailurePlace, KeyValueStorage } from '../../types/system';
 import { CodedError, errorMessage } from '../../utils/errors';
 import type { Host } from '../host';
-import type { FailurePlace } from '../system/failureReporter';
 
 // SQLite before Android 12 takes at most 999 parameters in a statement.
 const KEYS_PER_READ = 900;

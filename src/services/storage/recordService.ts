@@ -21,9 +21,9 @@ import {
   type TrainerDetails,
   type Unstamped,
 } from '../../types/records';
+import type { FailureReporter } from '../../types/system';
 import type { Sample } from '../../types/training';
 import type { Observable } from '../../utils/observable';
-import type { FailureReporter } from '../system/failureReporter';
 import type { RecordSnapshot } from './recordIndex';
 import type { Change, RecordTable } from './recordTable';
 

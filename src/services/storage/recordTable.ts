@@ -8,10 +8,9 @@ import type {
   Rep,
   SessionOverview,
 } from '../../types/records';
-import type { KeyValueStorage } from '../../types/system';
+import type { FailureReporter, KeyValueStorage } from '../../types/system';
 import { observable, type Writable } from '../../utils/observable';
 import { serialQueue } from '../../utils/serialQueue';
-import type { FailureReporter } from '../system/failureReporter';
 import { readText } from './keyValue';
 import { type LoadedRecords, loadRecords } from './loadRecords';
 import type { OverviewPages } from './overviewPages';

@@ -1,6 +1,5 @@
-import type { KeyValueStorage } from '../../types/system';
+import type { FailureReporter, KeyValueStorage } from '../../types/system';
 import { CodedError } from '../../utils/errors';
-import type { FailureReporter } from '../system/failureReporter';
 import { readText } from './keyValue';
 
 const FORMAT_KEY = 'format';

@@ -10,7 +10,7 @@ import {
 import type { AnyRecord, RecordPath } from '../../types/records';
 import type { Change, RecordTable } from '../storage/recordTable';
 import type { ServerCopy } from './documents';
-import type { Pass } from './pass';
+import type { SyncContext } from './syncContext';
 
 /** Nothing in a document can have happened after the server received it. The correction is sent back. */
 function believable(stored: AnyRecord, receivedAt: number): AnyRecord {
@@ -65,10 +65,10 @@ export function adoptCopies(
 
 /** Fetches one document and adopts it. Null if the server has none. */
 export async function refresh(
-  { table, ask }: Pass,
+  { table, callServer }: SyncContext,
   path: RecordPath,
 ): Promise<ServerCopy | null> {
-  const copy = await ask(remote => remote.get(path));
+  const copy = await callServer(remote => remote.get(path));
   if (copy) await adoptCopies(table, [copy]);
   return copy;
 }

@@ -10,14 +10,14 @@ import {
 } from '../../domain/records/serverClock';
 import type { Entry } from '../storage/storedEntry';
 import { refresh } from './adopt';
-import type { Pass } from './pass';
+import type { SyncContext } from './syncContext';
 
 /** A reading is used again while the phone's clock says that it is this fresh. */
 const FRESH_MS = 60_000;
 
 /** Learns the server's time, which it returns, and leaves no time of hers in the future. */
-export async function correctClock(pass: Pass): Promise<number> {
-  const { clock, table, journal, ask } = pass;
+export async function correctClock(pass: SyncContext): Promise<number> {
+  const { clock, table, journal, callServer } = pass;
   const previous = journal.get().clock;
   const askedAt = clock.now();
   const reading =
@@ -25,7 +25,7 @@ export async function correctClock(pass: Pass): Promise<number> {
     Math.abs(askedAt + previous.offsetMs - previous.serverAt) < FRESH_MS
       ? previous
       : readClock(
-          await ask(remote => remote.serverTime()),
+          await callServer(remote => remote.serverTime()),
           askedAt,
           clock.now(),
           previous,

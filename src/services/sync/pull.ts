@@ -1,7 +1,7 @@
 import type { Collection } from '../../types/records';
 import { codeOf } from '../../utils/errors';
 import { adoptCopies } from './adopt';
-import type { Pass } from './pass';
+import type { SyncContext } from './syncContext';
 import type { Page } from './remote';
 
 /** A write can become visible after one with a later `syncedAt`, but not this long after. */
@@ -14,7 +14,7 @@ const MAX_PAGE_GROWTH = 8;
 const PAGE_MS = 5000;
 
 export async function pullChanges(
-  { clock, table, journal, ask }: Pass,
+  { clock, table, journal, callServer }: SyncContext,
   name: Collection,
   serverAt: number,
 ): Promise<void> {
@@ -27,7 +27,7 @@ export async function pullChanges(
   async function nextPage(): Promise<Page> {
     const startUptime = clock.uptime();
     try {
-      const page = await ask(remote =>
+      const page = await callServer(remote =>
         remote.page(name, fromMicros, after, size),
       );
       const growth = Math.min(

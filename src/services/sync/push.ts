@@ -9,7 +9,7 @@ import type {
 } from '../../types/records';
 import type { Change, RecordTable } from '../storage/recordTable';
 import { refresh } from './adopt';
-import type { Pass } from './pass';
+import type { SyncContext } from './syncContext';
 import type { Remote } from './remote';
 
 /** Records are marked as sent in batches, because each marking refreshes the screens. */
@@ -20,7 +20,7 @@ const BATCH_MS = 2000;
 type Accepted = Map<RecordPath, AnyRecord>;
 
 /** False if any record was refused. The others go on. */
-export async function pushUnsent(pass: Pass): Promise<boolean> {
+export async function pushUnsent(pass: SyncContext): Promise<boolean> {
   const { clock, table } = pass;
   const accepted: Accepted = new Map();
   const refused: RecordPath[] = [];
@@ -44,7 +44,7 @@ export async function pushUnsent(pass: Pass): Promise<boolean> {
 }
 
 async function pushRecord(
-  pass: Pass,
+  pass: SyncContext,
   path: RecordPath,
   accepted: Accepted,
 ): Promise<boolean> {
@@ -79,7 +79,7 @@ export function markFailed(
 
 /** True once there is nothing left to do for this record in this pass. */
 async function send(
-  { clock, journal, table, ask }: Pass,
+  { clock, journal, table, callServer }: SyncContext,
   path: RecordPath,
   part: 'changes' | 'whole',
   accepted: Accepted,
@@ -118,7 +118,7 @@ async function send(
     };
   });
   if (!outgoing) return true;
-  if (!(await ask(outgoing.request))) return false;
+  if (!(await callServer(outgoing.request))) return false;
   accepted.set(path, outgoing.record);
   return true;
 }

@@ -6,7 +6,8 @@ import { withDeadline } from '../../utils/deadline';
 import { CodedError, codeOf } from '../../utils/errors';
 import { type Observable, observable } from '../../utils/observable';
 import type { Host } from '../host';
-import { type Pass, runPass } from './pass';
+import { runPass } from './pass';
+import type { SyncContext } from './syncContext';
 import { markFailed } from './push';
 import { isRefusal, type Remote } from './remote';
 
@@ -22,7 +23,9 @@ export interface SyncService extends Stoppable {
 }
 
 interface Parts
-  extends Pick<Host, 'appState' | 'online' | 'reporter'>, Omit<Pass, 'ask'> {
+  extends
+    Pick<Host, 'appState' | 'online' | 'reporter'>,
+    Omit<SyncContext, 'callServer'> {
   remote: Remote;
   /** No pass runs meanwhile. */
   isTraining: Observable<boolean>;
@@ -79,9 +82,9 @@ export function createSyncService(parts: Parts): SyncService {
     }
   }
 
-  const pass: Pass = {
+  const pass: SyncContext = {
     ...parts,
-    async ask(request) {
+    async callServer(request) {
       checkMayGoOn();
       // Each retry is more patient, in case the link is only slow.
       const deadlineMs =

@@ -1,6 +1,12 @@
 import * as v from 'valibot';
 import { timeSchema } from '../../types/records';
-import type { Clock, KeyValueStorage } from '../../types/system';
+import type {
+  Clock,
+  Failure,
+  FailurePlace,
+  FailureReporter,
+  KeyValueStorage,
+} from '../../types/system';
 import { type Observable, observable } from '../../utils/observable';
 import { serialQueue } from '../../utils/serialQueue';
 import { parseStored, readText } from '../storage/keyValue';
@@ -15,19 +21,6 @@ const failureSchema = v.object({
   place: v.string(),
   code: v.string(),
 });
-
-export type Failure = v.InferOutput<typeof failureSchema>;
-
-/** An area of the app, and the step that failed. */
-export type FailurePlace =
-  `${'account' | 'bluetooth' | 'reminders' | 'screen' | 'storage' | 'sync' | 'training'}.${string}`;
-
-/** Keeps the latest failures on the phone. A message can quote her data, so none is kept. */
-export interface FailureReporter {
-  /** Latest first. */
-  failures: Observable<readonly Failure[]>;
-  report: (place: FailurePlace, error: unknown) => void;
-}
 
 /** The code of the error, then those of its causes. async-storage calls its code `type`. */
 function codesOf(error: unknown, depth = 3): string[] {

@@ -9,11 +9,10 @@ import {
   type Subscription,
 } from 'react-native-ble-plx';
 import { CHARACTERISTICS, TRAINER_SERVICE } from '../../domain/protocol';
-import type { Clock } from '../../types/system';
+import type { Clock, FailureReporter } from '../../types/system';
 import type { BluetoothAccess, BluetoothProblem } from '../../types/trainer';
 import { withDeadline } from '../../utils/deadline';
 import { CodedError } from '../../utils/errors';
-import type { FailureReporter } from '../system/failureReporter';
 import { withBleCode } from './bleErrors';
 import { readIdentity } from './bleIdentity';
 import { ATTEMPT_MS, type TrainerLink } from './trainerLink';

@@ -1,9 +1,8 @@
 import { decodeFrame } from '../../domain/protocol';
 import type { TrainerDetails } from '../../types/records';
-import type { Cancel, Clock } from '../../types/system';
+import type { Cancel, Clock, FailureReporter } from '../../types/system';
 import type { Frame } from '../../types/trainer';
 import { CodedError } from '../../utils/errors';
-import type { FailureReporter } from '../system/failureReporter';
 import {
   ATTEMPT_MS,
   type LinkStep,

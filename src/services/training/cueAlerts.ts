@@ -4,17 +4,9 @@ import { coachingFor } from '../../domain/coaching';
 import { feedbackDetail, latestFeedback } from '../../domain/repFeedback';
 import { isHerOwnPause, promptOf } from '../../domain/trainingState';
 import type { Connection } from '../../types/trainer';
-import type { TrainingState } from '../../types/training';
+import type { Alerts, TrainingState } from '../../types/training';
 import type { Observable, Unsubscribe } from '../../utils/observable';
 import type { PhoneSettings } from '../storage/phoneSettings';
-
-export interface Alerts {
-  buzz: (times: number) => void;
-  /** For a screen reader, if one is on. */
-  announce: (text: string) => void;
-  /** Aloud, at once or not at all. Silent while a screen reader is on. */
-  speak: (text: string) => void;
-}
 
 /** Lets her follow a session without looking at it. */
 export function alertOnCues(

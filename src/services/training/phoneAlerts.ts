@@ -1,8 +1,7 @@
 import * as Speech from 'expo-speech';
 import { AccessibilityInfo, Platform, Vibration } from 'react-native';
-import type { Clock } from '../../types/system';
-import type { FailureReporter } from '../system/failureReporter';
-import type { Alerts } from './cueAlerts';
+import type { Clock, FailureReporter } from '../../types/system';
+import type { Alerts } from '../../types/training';
 
 /** A cue spoken later than this would mislead her. */
 const TOO_LATE_MS = 400;

@@ -1,0 +1,15 @@
+import type { Clock } from '../../types/system';
+import type { RecordService } from '../storage/recordService';
+import type { RecordTable } from '../storage/recordTable';
+import type { Remote } from './remote';
+import type { SyncJournal } from './syncJournal';
+
+/** What the steps of a pass work with. */
+export interface SyncContext {
+  clock: Clock;
+  table: RecordTable;
+  records: RecordService;
+  journal: SyncJournal;
+  /** Rejects at the request's deadline, and once the pass has to stop. */
+  callServer: <T>(request: (remote: Remote) => Promise<T>) => Promise<T>;
+}
