@@ -16,9 +16,9 @@ service cloud.firestore {
       return request.auth != null && request.auth.uid == uid;
     }
 
-    // No edit was made after it arrived, whatever a wrong clock stamped on it.
+    // Format 1's rules let in any date. One long after its document's arrival counts as that arrival.
     function believed(time) {
-      return time > resource.data.syncedAt + duration.value(1, 'm') ? resource.data.syncedAt : time;
+      return time > resource.data.syncedAt + duration.value(1, 'd') ? resource.data.syncedAt : time;
     }
 
     function withCommon(fields) {
@@ -40,7 +40,7 @@ service cloud.firestore {
         && isText(next.id, 128)
         && next.userId == uid
         && next.schema == 1
-        && next.updatedAt is timestamp
+        && isTime(next.updatedAt)
         && next.syncedAt == request.time
         // Her other phone's token outlives the account by up to an hour.
         && !exists(/databases/$(database)/documents/deletedAccounts/$(uid));
@@ -59,15 +59,23 @@ service cloud.firestore {
       return value >= 0 && value <= most;
     }
 
-    // A date that the calendar lacks is an error too.
+    // A phone's clock may be ahead by up to a day.
+    function isTime(value) {
+      return value >= timestamp.value(0) && value <= request.time + duration.value(1, 'd');
+    }
+
+    // A date that the calendar lacks is an error too. Her zone may add 14 hours.
     function isDay(value) {
+      let midnight = timestamp.date(int(value[0:4]), int(value[5:7]), int(value[8:10]));
       return value.matches('[0-9]{4}-[0-9]{2}-[0-9]{2}')
-        && timestamp.date(int(value[0:4]), int(value[5:7]), int(value[8:10])).month() == int(value[5:7]);
+        && midnight.month() == int(value[5:7])
+        && value >= '1969-12-31'
+        && midnight <= request.time + duration.value(38, 'h');
     }
 
     // Each setting goes to its own later edit. Without a stamp, updatedAt stands for it.
     function isLatest(p, setting, stamp) {
-      return p.get(stamp, p.updatedAt) is timestamp
+      return isTime(p.get(stamp, p.updatedAt))
         && (resource == null || follows(
           p.get(stamp, p.updatedAt),
           believed(resource.data.get(stamp, resource.data.updatedAt)),
@@ -90,7 +98,7 @@ service cloud.firestore {
         && (p.nickname == null || isText(p.nickname, 40))
         && (p.reminderTime == null || p.reminderTime.matches('([01][0-9]|2[0-3]):[0-5][0-9]'))
         && p.discreetNotifications is bool
-        && p.createdAt is timestamp;
+        && isTime(p.createdAt);
     }
 
     function isDevice(d) {
@@ -100,7 +108,7 @@ service cloud.firestore {
         && isText(d.serial, 512)
         && isText(d.firmware, 512)
         && isCount(d.lastBattery, 100)
-        && d.pairedAt is timestamp
+        && isTime(d.pairedAt)
         && d.state in ['paired', 'forgotten']
         && (resource == null || resource.data.state == 'paired' || d.state == 'forgotten');
     }
@@ -131,7 +139,7 @@ service cloud.firestore {
         && (reps.size() == 0 || (isRep(reps[0]) && isRep(reps[reps.size() - 1])));
     }
 
-    function isSession(s) {
+    function isNewSession(s) {
       return mayEdit(s, [
           'deviceId', 'type', 'routine', 'startedAt', 'localDate', 'durationSec', 'repsPlanned', 'repsDone',
           'avgPeakDeg', 'maxPeakDeg', 'bestHoldSec', 'correctPct', 'notes', 'status', 'syncState', 'deleted',
@@ -140,7 +148,7 @@ service cloud.firestore {
         && isText(s.deviceId, 128)
         && s.type in ['training', 'test']
         && s.routine in ['quick', 'standard', 'test']
-        && s.startedAt is timestamp
+        && isTime(s.startedAt)
         && isDay(s.localDate)
         && math.abs(s.get('utcOffsetMin', 0)) <= 1440
         && isCount(s.durationSec, 86400)
@@ -155,9 +163,19 @@ service cloud.firestore {
         && s.syncState == 'synced'
         && s.deleted == false
         && s.samples is bytes
-        && areReps(s.reps)
-        // A delete is final, and a phone with a damaged blob cannot replace a sound one.
-        && (resource == null || (resource.data.deleted == false && s.samples == resource.data.samples));
+        && s.samples.size() <= 300000
+        && areReps(s.reps);
+    }
+
+    // A delete is final, and a phone with a damaged copy cannot replace a sound one.
+    function isNoteEdit(s) {
+      return mayEdit(s, ['notes', 'replacedNote'])
+        && isText(s.notes, 500)
+        && isText(s.get('replacedNote', ''), 2000);
+    }
+
+    function isTombstone(t) {
+      return mayWrite(t) && t.keys().hasOnly(withCommon(['deleted']));
     }
 
     match /profile/{id} {
@@ -174,8 +192,8 @@ service cloud.firestore {
       allow read: if isOwner();
       allow create, update: if request.resource.data.id == id
         && (request.resource.data.deleted == true
-          ? mayWrite(request.resource.data) && request.resource.data.keys().hasOnly(withCommon(['deleted']))
-          : isSession(request.resource.data));
+          ? isTombstone(request.resource.data)
+          : resource == null ? isNewSession(request.resource.data) : isNoteEdit(request.resource.data));
     }
   }
 }

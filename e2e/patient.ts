@@ -5,8 +5,9 @@ import {
   serverDocuments,
   uidOf,
 } from '../testing/emulatorAdmin';
+import { serverClockFor } from './serverClock';
 
-/** A Wednesday morning, long past: the app lets no session stay in the server's future. */
+/** A Wednesday morning, long past: the rules refuse a date in the emulator's future. */
 export const FIRST_DAY = new Date(2025, 0, 8, 9);
 const ROUTINE_SECONDS = { 'Start Training': 154, 'Self-Test': 43 };
 
@@ -109,8 +110,10 @@ export const test = base.extend({
     const errors = [];
     page.on('pageerror', error => errors.push(error));
     await page.clock.install({ time: FIRST_DAY });
+    const server = await serverClockFor(page);
     await page.goto('/');
-    await provide(patientAt(page));
+    await provide({ ...patientAt(page), server });
+    await page.unrouteAll({ behavior: 'ignoreErrors' });
     expect(errors).toEqual([]);
   },
 });

@@ -18,8 +18,7 @@ export const until = (source, holds) =>
     check(source.get());
   });
 
-export const isWrite = verb =>
-  ['put', 'update', 'deleteAccount'].includes(verb);
+export const isWrite = verb => ['send', 'deleteAccount'].includes(verb);
 
 /** What can become of a request. */
 export const networks = {

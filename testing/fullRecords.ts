@@ -30,6 +30,7 @@ export const fullRecords = {
     ...draft,
     ...owned,
     notes: 'Easier today',
+    replacedNote: 'Tired',
     deleted: false,
     reps: Array(20).fill({
       ...reps[0],

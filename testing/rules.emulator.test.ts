@@ -23,6 +23,7 @@ import storedByVersion1 from './storedByVersion1.json';
 import { settings } from './emulatorAdmin';
 
 const at = Timestamp.fromMillis;
+const hoursAhead = hours => at(Date.now() + hours * 3_600_000);
 const common = {
   id: 'x',
   userId: 'her',
@@ -31,7 +32,7 @@ const common = {
   syncedAt: serverTimestamp(),
 };
 const deleted = { ...common, deleted: true };
-// Each is shaped as 0.1.0 writes it, with no optional field.
+// Each is shaped as in format 1, with no optional field.
 const session = {
   ...JSON.parse(storedByVersion1['sessions/s']).record,
   ...common,
@@ -109,10 +110,12 @@ describe.each(Object.entries(valid))('%s', (path, data) => {
   test.each([
     { userId: 'stranger' },
     { role: 'admin' },
-    { plan: 'paid' },
+    { tier: 'paid' },
     { extra: 1 },
     { schema: 2 },
     { updatedAt: 1000 },
+    { updatedAt: at(-1) },
+    { updatedAt: hoursAhead(25) },
     { syncedAt: at(0) },
     { id: 7 },
   ])('refuses %j', wrong =>
@@ -151,8 +154,8 @@ describe.each(Object.entries(valid))('%s', (path, data) => {
     );
   });
 
-  test('takes a true time after one from the future', async () => {
-    await write(path, { ...data, updatedAt: at(Date.now() + 86_400_000) });
+  test('takes a true time after one that format 1 left in the future', async () => {
+    await asServer(path, { ...data, updatedAt: hoursAhead(1000) });
     await expectOnlySecond(
       () => write(path, data),
       () => write(path, { ...data, updatedAt: at(Date.now() + 1000) }),
@@ -160,18 +163,18 @@ describe.each(Object.entries(valid))('%s', (path, data) => {
   });
 
   test('keeps a field that the server added', async () => {
-    await asServer(path, { ...data, plan: 'free' });
+    await asServer(path, { ...data, tier: 'free' });
     const later = { ...data, updatedAt: at(1001) };
     await assertFails(write(path, later));
     await expectOnlySecond(
-      () => write(path, { ...later, plan: 'paid' }),
-      () => write(path, { ...later, plan: 'free' }),
+      () => write(path, { ...later, tier: 'paid' }),
+      () => write(path, { ...later, tier: 'free' }),
     );
     await assertFails(
       write(path, {
         ...later,
         updatedAt: at(1002),
-        plan: 'free',
+        tier: 'free',
         role: 'admin',
       }),
     );
@@ -193,9 +196,22 @@ test.each([
   [SESSION, 'avgPeakDeg', '8', 8],
   [SESSION, 'maxPeakDeg', NaN, 0],
   [SESSION, 'repsDone', 11, 10],
-  [SESSION, 'localDate', '2027-13-01', '2027-12-01'],
-  [SESSION, 'localDate', '2027-02-29', '2028-02-29'],
-  [SESSION, 'localDate', '2027-09-31', '2027-09-08'],
+  [SESSION, 'localDate', '2023-13-01', '2023-12-01'],
+  [SESSION, 'localDate', '2023-02-29', '2024-02-29'],
+  [SESSION, 'localDate', '2023-09-31', '2023-09-08'],
+  [SESSION, 'localDate', '9999-01-01', '2023-09-08'],
+  [SESSION, 'localDate', '1900-01-01', '1970-01-01'],
+  [SESSION, 'startedAt', hoursAhead(25), hoursAhead(23)],
+  [PROFILE, 'createdAt', hoursAhead(25), hoursAhead(23)],
+  [PROFILE, 'nicknameEditedAt', hoursAhead(25), hoursAhead(23)],
+  [DEVICE, 'pairedAt', hoursAhead(25), hoursAhead(23)],
+  [
+    SESSION,
+    'samples',
+    ...[300_001, 300_000].map(size =>
+      Bytes.fromUint8Array(new Uint8Array(size)),
+    ),
+  ],
   [SESSION, 'utcOffsetMin', -1441, -300],
   [SESSION, 'samples', 'AQ==', session.samples],
   [SESSION, 'reps', Array(21).fill(rep), Array(20).fill(rep)],
@@ -245,6 +261,9 @@ test('a session is marked as deleted, never removed, and that is final whatever 
 test.each([
   [DEVICE, { state: 'forgotten' }],
   [SESSION, { samples: Bytes.fromBase64String('Ag==') }],
+  [SESSION, { reps: [rep] }],
+  [SESSION, { startedAt: at(5) }],
+  [SESSION, { maxPeakDeg: 9 }],
 ])('%s keeps %j once it has it', async (path, fields) => {
   await write(path, { ...valid[path], ...fields });
   const later = { ...valid[path], updatedAt: at(1001) };
@@ -267,8 +286,6 @@ test.each([
     () => write(PROFILE, { ...later, ...change, [stamp]: at(500) }),
     () => write(PROFILE, { ...later, ...change, [stamp]: at(501) }),
   );
-  // As 0.1.0 writes it, with no stamps.
-  await assertSucceeds(write(PROFILE, { ...profile, updatedAt: at(2001) }));
 });
 
 test('only she can read her deletion marker', async () => {

@@ -10,8 +10,7 @@ import { goodLift, sessionOf, traceOf } from './traces';
 
 const offline = () => Promise.reject(new Error('No network.'));
 export const offlineRemote = {
-  put: offline,
-  update: offline,
+  send: offline,
   get: offline,
   page: offline,
   isAccountDeleted: offline,

@@ -23,7 +23,7 @@ export const deleteAccount = onCall(
       );
     }
 
-    const { expectedUid = uid, receiptId = null } = request.data ?? {};
+    const { expectedUid, receiptId = null } = request.data ?? {};
     // A request that was held up must not delete whoever has signed in since.
     if (expectedUid !== uid) {
       throw new HttpsError(

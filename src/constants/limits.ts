@@ -26,4 +26,5 @@ export const BATTERY_BLOCK_PCT = 5;
 
 /** In UTF-16 units, as both JavaScript and the Firestore rules count. */
 export const NOTE_MAX_LENGTH = 500;
+export const REPLACED_NOTE_MAX_LENGTH = 2000;
 export const NICKNAME_MAX_LENGTH = 40;

@@ -19,7 +19,7 @@ import type { Host } from './host';
 import { firestoreRemote } from './sync/remote';
 import { watchToday } from './system/today';
 import {
-  openUserDatabase,
+  openUserStorage,
   openUserServices,
   type UserServices,
 } from './userServices';
@@ -73,7 +73,7 @@ export function createAppServices(
 
   function eraseLocal(uid: string): Promise<void> {
     return inTurn(async () => {
-      if (uid !== openUid) return openUserDatabase(host, uid).clear();
+      if (uid !== openUid) return openUserStorage(host, uid).clear();
       await user.get()?.erase();
       await closeUser();
     });

@@ -1,4 +1,3 @@
-import { correctedNow } from '../domain/records/serverClock';
 import { isUnderWay, promptOf } from '../domain/trainingState';
 import type { KeyValueStorage, Stoppable } from '../types/system';
 import type { Alerts } from '../types/training';
@@ -9,6 +8,7 @@ import {
   type ReminderService,
 } from './reminders/reminderService';
 import { openDatabase } from './storage/keyValue';
+import { loadIndex } from './storage/loadIndex';
 import { openPhoneSettings, type PhoneSettings } from './storage/phoneSettings';
 import {
   createRecordService,
@@ -19,6 +19,7 @@ import { recoverRecordings, type Recovery } from './storage/recovery';
 import type { StoredValue } from './storage/storedValue';
 import { upgradeStorage } from './storage/upgrade';
 import { UPGRADE_STEPS } from './storage/upgradeSteps';
+import { userDatabase } from './storage/userDatabase';
 import type { Remote } from './sync/remote';
 import { openJournal } from './sync/syncJournal';
 import { createSyncService, type SyncService } from './sync/syncService';
@@ -45,7 +46,7 @@ export interface UserServices extends Stoppable {
   erase: () => Promise<void>;
 }
 
-export function openUserDatabase(host: Host, uid: string): KeyValueStorage {
+export function openUserStorage(host: Host, uid: string): KeyValueStorage {
   return openDatabase(host, `steady-${uid}`);
 }
 
@@ -55,16 +56,18 @@ export async function openUserServices(
   remote: Remote,
   onAccountDeleted: () => void,
 ): Promise<UserServices> {
-  const storage = openUserDatabase(host, uid);
+  const storage = openUserStorage(host, uid);
   await upgradeStorage(storage, UPGRADE_STEPS, host.reporter);
-  const table = await RecordTable.open(storage, host.reporter);
+  const database = userDatabase(storage);
+  const table = new RecordTable(
+    database,
+    await loadIndex(storage, host.reporter),
+  );
   const [journal, phoneSettings] = await Promise.all([
-    openJournal(table),
-    openPhoneSettings(table),
+    openJournal(database),
+    openPhoneSettings(database),
   ]);
-  const stampNow = (): number =>
-    correctedNow(host.clock.now(), journal.get().clock);
-  const records = createRecordService(table, uid, stampNow, host.reporter);
+  const records = createRecordService(host, table, uid);
   const recovery = await recoverRecordings(host, records);
 
   const isTraining = observable(false);
@@ -95,13 +98,13 @@ export async function openUserServices(
     training,
     reminders,
     recovery,
-    erase: () => table.erase(),
+    erase: database.erase,
     stop() {
       [sync, training, trainer, reminders, recovery].forEach(service =>
         service.stop(),
       );
       subscriptions.forEach(unsubscribe => unsubscribe());
-      table.close();
+      database.close();
     },
   };
 }

@@ -49,7 +49,7 @@ export function selectHasStrandedSessions({
   records,
   today,
 }: RootState): boolean {
-  const since = records?.phoneOnlySince;
+  const since = records?.phoneOnlyDays[0];
   return since ? daysBetween(since, today) >= STRANDED_DAYS : false;
 }
 

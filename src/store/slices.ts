@@ -57,6 +57,7 @@ export const mirrors = {
     restored: false,
     serverProfile: 'unknown',
     skippedCount: 0,
+    clockIsWrong: false,
   }),
   access: mirror<BluetoothAccess>('access', 'checking'),
   connection: mirror<Connection>('connection', { kind: 'idle' }),

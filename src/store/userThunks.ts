@@ -26,6 +26,9 @@ function tidyUp(run: (user: UserServices) => void): () => AppThunk<void> {
 
 export const savePreferences = command(user => user.records.saveProfile);
 export const editNote = command(user => user.records.editNote);
+export const dismissReplacedNote = command(
+  user => user.records.dismissReplacedNote,
+);
 export const deleteSession = command(user => user.records.deleteSession);
 export const forgetDevice = command(user => user.records.forgetDevice);
 export const loadSessionContent = command(

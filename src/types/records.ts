@@ -117,10 +117,13 @@ export const sessionSchema = v.object({
   bestHoldSec: v.number(),
   correctPct: v.number(),
   notes: noteSchema,
+  /** Text that a note from her other phone replaced unseen, until she dismisses it. */
+  replacedNote: v.optional(v.string()),
   reps: v.array(repSchema),
 });
 
-export const deletedSessionSchema = v.object({
+/** What is left of a deleted record, so that her other phone deletes it too. */
+export const tombstoneSchema = v.object({
   ...owned,
   deleted: v.literal(true),
 });
@@ -131,7 +134,7 @@ export type Profile = v.InferOutput<typeof profileSchema>;
 export type Device = v.InferOutput<typeof deviceSchema>;
 export type Rep = v.InferOutput<typeof repSchema>;
 export type Session = v.InferOutput<typeof sessionSchema>;
-export type DeletedSession = v.InferOutput<typeof deletedSessionSchema>;
+export type Tombstone = v.InferOutput<typeof tombstoneSchema>;
 
 /** What lists and charts need from a session's reps. It is worked out on the phone, and never sent. */
 export interface RepStats {
@@ -145,10 +148,6 @@ export interface RepStats {
 
 /** A session without its reps. */
 export type SessionOverview = Omit<Session, 'reps'> & { stats: RepStats };
-/** A record as it is stored and sent. */
-export type WholeRecord = Profile | Device | Session | DeletedSession;
-/** A record as it is kept in memory. */
-export type AnyRecord = Profile | Device | SessionOverview | DeletedSession;
 
 export type SyncState = Session['syncState'];
 export type Routine = Session['routine'];
@@ -168,6 +167,51 @@ export type TrainerDetails = Omit<
 /** What training produces. */
 export type SessionDraft = Omit<Unstamped<Session>, 'notes' | 'deleted'>;
 
-export type Collection = 'profile' | 'devices' | 'sessions';
-/** Both its key on the phone and its place under `users/{uid}`. */
-export type RecordPath = `${Collection}/${string}`;
+/** What each collection holds. `COLLECTIONS` must have a row for each. */
+export interface Records {
+  profile: Profile;
+  devices: Device;
+  sessions: Session;
+}
+
+/** What is kept of each in memory. */
+export interface Overviews extends Omit<Records, 'sessions'> {
+  sessions: SessionOverview;
+}
+
+export type Collection = keyof Records;
+/** Both a record's key on the phone and its place under `users/{uid}`. */
+export type RecordPath<C extends Collection = Collection> = `${C}/${string}`;
+export type StoredRecord<C extends Collection = Collection> =
+  Records[C] | Tombstone;
+
+const originSchema = v.object({
+  /** Rises with each record that this phone makes, whatever its clock does. */
+  order: v.number(),
+  /** By the phone's clock. */
+  madeAt: v.number(),
+  /** The latest `updatedAt` that had been synced by then. */
+  notBeforeAt: v.number(),
+});
+
+export type Origin = v.InferOutput<typeof originSchema>;
+
+export const entrySchema = v.object({
+  record: v.unknown(),
+  /** Some version of it is known to have reached the server. */
+  onServer: v.boolean(),
+  /** `updatedAt` of each version that her unsent edits were made on. */
+  seenVersions: v.optional(v.array(v.number())),
+  /** Kept until it is first sent. Null once its dates have been put right. */
+  origin: v.nullish(originSchema),
+});
+
+/** A record, with what only this phone knows about it. */
+export type Entry<Held = StoredRecord> = Omit<
+  v.InferOutput<typeof entrySchema>,
+  'record'
+> & { record: Held };
+
+export type ListedEntry<C extends Collection = Collection> = Entry<
+  Overviews[C] | Tombstone
+>;

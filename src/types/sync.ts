@@ -14,4 +14,6 @@ export interface SyncStatus {
   serverProfile: 'unknown' | 'checked' | 'unreadable';
   /** Documents on the server that this release cannot read. */
   skippedCount: number;
+  /** The latest pass found this phone's clock over a day out. */
+  clockIsWrong: boolean;
 }

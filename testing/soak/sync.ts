@@ -7,6 +7,7 @@ import { dice } from '../dice';
 import { newEmail, serverDocuments } from '../emulatorAdmin';
 import { aSession, someCurve, someSamples } from '../testPhone';
 import { runSoak } from './runSoak';
+import { soakClock } from './wrongClock';
 
 const STEPS = 30;
 const DAY = 86_400_000;
@@ -21,6 +22,7 @@ function lastWrites() {
   const writes = {};
   return {
     add: (what, phone, value) => (writes[what] ??= new Map()).set(phone, value),
+    of: what => [...(writes[what]?.values() ?? [])],
     check(what, value, untouched) {
       const rightful = [...(writes[what]?.values() ?? [untouched])];
       assert.ok(
@@ -36,6 +38,7 @@ async function soakAccount(seed) {
   const phones = [cloudPhone(), cloudPhone()];
   const [a, b] = phones;
   const [written, living, heldBack] = [lastWrites(), new Set(), []];
+  const seenNotes = new Set();
   // Her day passes faster than the emulator's, so the server's time is simulated too.
   let trueNow = Date.UTC(2025, 0, 6);
   for (const phone of phones) {
@@ -74,9 +77,12 @@ async function soakAccount(seed) {
       someSamples,
     );
   };
-  const note = withSession((phone, { id }, step) => {
-    written.add(id, phone, `note ${step}`);
-    return phone.records.editNote(id, `note ${step}`);
+  const note = withSession(async (phone, { id }, step) => {
+    // A damaged session takes no note until the server's copy has come.
+    if (!(await phone.records.loadReps(id))) return;
+    seenNotes.add(phone.sessions().find(session => session.id === id)?.notes);
+    written.add(id, phone, `note ${step}.`);
+    return phone.records.editNote(id, `note ${step}.`);
   });
   const changeSetting = (phone, step) => {
     const setting = oneOf(Object.keys(SETTINGS));
@@ -92,15 +98,15 @@ async function soakAccount(seed) {
   };
   const damage = withSession((phone, session) => {
     const stored = phone.disk.contents(`steady-${uid}`);
-    const { profile, waitingCount, failedCount } = phone.records.snapshot.get();
+    const { profile } = phone.records.snapshot.get();
     // What was never sent has no other copy.
     const [key, isOnServer] = oneOf([
       [`sessions/${session.id}`, session.syncState === 'synced'],
       [`samples/${session.id}`, session.syncState === 'synced'],
       ['profile/main', profile?.syncState === 'synced'],
-      [[...stored.keys()].find(isPageKey), waitingCount + failedCount === 0],
+      [[...stored.keys()].find(isPageKey), true],
     ]);
-    if (isOnServer) stored.set(key, 'AAAA');
+    if (isOnServer && key) stored.set(key, 'AAAA');
     return phone.relaunch();
   });
   const moves = [
@@ -121,7 +127,8 @@ async function soakAccount(seed) {
         landingLate,
         slow,
       ])),
-    phone => (phone.clockErrorMs = oneOf([0, DAY, -DAY, 90_000, 300_000])),
+    phone =>
+      (phone.clockErrorMs = oneOf([0, 3 * DAY, -3 * DAY, DAY / 3, 90_000])),
     phone => phone.relaunch(),
     phone => phone.sync.syncNow(),
     () => heldBack.pop()?.(),
@@ -175,7 +182,13 @@ async function soakAccount(seed) {
     const [profile] = await serverDocuments(uid, 'profile');
     for (const phone of phones) {
       const snapshot = phone.records.snapshot.get();
-      for (const { id, notes } of snapshot.sessions) {
+      for (const { id, notes, replacedNote = '' } of snapshot.sessions) {
+        for (const text of written.of(id)) {
+          assert.ok(
+            seenNotes.has(text) || (notes + replacedNote).includes(text),
+            `"${text}" was replaced unseen, and lost`,
+          );
+        }
         written.check(id, notes, '');
         assert.equal(notes, onServer.find(session => session.id === id).notes);
         assert.deepEqual(await phone.records.loadSamples(id), someCurve);
@@ -186,7 +199,7 @@ async function soakAccount(seed) {
         assert.equal(snapshot.profile[setting], profile[setting]);
       }
       assert.equal(
-        snapshot.waitingCount + snapshot.failedCount + snapshot.unreadableCount,
+        snapshot.unsentCount + snapshot.unreadableCount,
         0,
         'something was never sent or repaired',
       );
@@ -196,4 +209,4 @@ async function soakAccount(seed) {
   }
 }
 
-runSoak(200, soakAccount, 3);
+runSoak(200, seed => soakAccount(seed).then(() => soakClock(seed)), 3);

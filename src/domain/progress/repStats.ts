@@ -10,6 +10,9 @@ export function typical(values: readonly (number | null)[]): number | null {
     : null;
 }
 
+/** Raise it when `repStats` changes, so that each phone works its overviews out again. */
+export const OVERVIEW_VERSION = 1;
+
 export function repStats(reps: readonly ScoredRep[]): RepStats {
   const upward = reps.filter(rep => rep.fault !== 'bearingDown');
   const lifts = upward.filter(rep => isLift(rep) && !isSlightPush(rep));

@@ -1,3 +1,4 @@
+import { dequal } from 'dequal/lite';
 import type { Preferences, Profile } from '../../types/records';
 
 /** Each setting, and the field that says when she last changed it. */
@@ -29,7 +30,7 @@ export function changeSettings(
 ): Profile {
   const changed = { ...withSettingStamps(profile), ...next };
   for (const setting of SETTINGS) {
-    if (next[setting] !== profile[setting]) {
+    if (!dequal(next[setting], profile[setting])) {
       changed[STAMPS[setting]] = changedAt;
     }
   }

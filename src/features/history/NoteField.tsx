@@ -1,8 +1,11 @@
 import type { ReactNode } from 'react';
+import { AppText } from '../../components/AppText';
+import { AsyncButton } from '../../components/AsyncButton';
 import { AutosaveField } from '../../components/AutosaveField';
+import { Notice } from '../../components/Notice';
 import { NOTE_MAX_LENGTH } from '../../constants/limits';
 import { useAppDispatch } from '../../hooks/useStore';
-import { editNote } from '../../store/userThunks';
+import { dismissReplacedNote, editNote } from '../../store/userThunks';
 import type { SessionOverview } from '../../types/records';
 
 export function NoteField({
@@ -12,13 +15,28 @@ export function NoteField({
 }): ReactNode {
   const dispatch = useAppDispatch();
   return (
-    <AutosaveField
-      multiline
-      label="Notes"
-      placeholder="How did it feel?"
-      maxLength={NOTE_MAX_LENGTH}
-      stored={session.notes}
-      onStore={text => dispatch(editNote(session.id, text))}
-    />
+    <>
+      <AutosaveField
+        multiline
+        label="Notes"
+        placeholder="How did it feel?"
+        maxLength={NOTE_MAX_LENGTH}
+        stored={session.notes}
+        onStore={text => dispatch(editNote(session.id, text))}
+      />
+      {Boolean(session.replacedNote) && (
+        <Notice
+          tone="info"
+          message="Two phones changed this note. The later text is above. This is the earlier:"
+        >
+          <AppText selectable>{session.replacedNote}</AppText>
+          <AsyncButton
+            variant="link"
+            label="Dismiss"
+            onPress={() => dispatch(dismissReplacedNote(session.id))}
+          />
+        </Notice>
+      )}
+    </>
   );
 }

@@ -9,7 +9,9 @@ import { syncNow } from '../../store/userThunks';
 export function StrandedNotice(): ReactNode {
   const dispatch = useAppDispatch();
   const stranded = useAppSelector(selectHasStrandedSessions);
-  const count = useAppSelector(state => state.records?.phoneOnlyCount ?? 0);
+  const count = useAppSelector(
+    state => state.records?.phoneOnlyDays.length ?? 0,
+  );
   const { activity, problem } = useAppSelector(state => state.sync);
   if (!stranded) return null;
   return (

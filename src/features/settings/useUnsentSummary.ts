@@ -6,8 +6,8 @@ import { pluralize } from '../../utils/format';
 export function useUnsentSummary(): string | null {
   return useAppSelector(({ records }) => {
     if (!records) return null;
-    const { phoneOnlyCount, waitingCount, failedCount } = records;
-    const others = waitingCount + failedCount - phoneOnlyCount;
+    const phoneOnlyCount = records.phoneOnlyDays.length;
+    const others = records.unsentCount - phoneOnlyCount;
     const sentences = [
       phoneOnlyCount > 0 && `${phoneOnlyLabel(phoneOnlyCount)}.`,
       others > 0 &&

@@ -11,6 +11,7 @@ import { SessionSummary } from '../../features/history/SessionSummary';
 import { SessionTitle } from '../../features/history/SessionTitle';
 import { StrandedNotice } from '../../features/history/StrandedNotice';
 import { ThisWeekCard } from '../../features/history/ThisWeekCard';
+import { WrongDateNotice } from '../../features/history/WrongDateNotice';
 import { ReminderTrouble } from '../../features/settings/RemindersCard';
 import { ConnectionChip } from '../../features/trainer/ConnectionChip';
 import { useAppSelector } from '../../hooks/useStore';
@@ -40,6 +41,7 @@ export function HomeScreen(): ReactNode {
       <DeletionNotice />
       <RecoveryNotice />
       <RestoreNotice />
+      <WrongDateNotice />
 
       <Button
         icon="play"

@@ -85,8 +85,7 @@ test('a token that the server finds stale is renewed, whatever the clock says', 
   await a.syncNow();
   expect(getToken).toHaveBeenCalledWith(true);
   expect(a.records.snapshot.get()).toMatchObject({
-    waitingCount: 0,
-    failedCount: 0,
+    unsentCount: 0,
   });
   requests.mockRestore();
 });
@@ -145,7 +144,13 @@ test('Delete account removes everything of hers alone, and her other phone canno
     a.reminders,
   ]).toEqual([0, 0, null]);
 
-  await httpsCallable(b.backend.functions, 'deleteAccount')({ uid: other.uid });
+  await httpsCallable(
+    b.backend.functions,
+    'deleteAccount',
+  )({ uid: other.uid, expectedUid: uid });
+  await expect(
+    httpsCallable(other.a.backend.functions, 'deleteAccount')({}),
+  ).rejects.toMatchObject({ code: 'functions/permission-denied' });
   await expect(
     httpsCallable(a.backend.functions, 'deleteAccount')({ uid: other.uid }),
   ).rejects.toMatchObject({ code: 'functions/unauthenticated' });

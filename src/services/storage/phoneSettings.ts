@@ -1,6 +1,6 @@
 import * as v from 'valibot';
-import type { RecordTable } from './recordTable';
 import { openStoredValue, type StoredValue } from './storedValue';
+import type { UserDatabase } from './userDatabase';
 
 const settingsSchema = v.object({
   spokenCues: v.optional(v.boolean(), false),
@@ -17,10 +17,10 @@ export const DEFAULT_PHONE_SETTINGS: PhoneSettings =
   v.getDefaults(settingsSchema);
 
 export function openPhoneSettings(
-  table: RecordTable,
+  database: UserDatabase,
 ): Promise<StoredValue<PhoneSettings>> {
   return openStoredValue(
-    table,
+    database,
     'phone',
     settingsSchema,
     DEFAULT_PHONE_SETTINGS,

@@ -1,17 +1,21 @@
-import { pairedByPriority } from '../../domain/records/conflict';
-import { PROFILE_PATH } from '../../domain/records/readRecord';
 import {
-  isDevice,
-  isRecording,
-  isSession,
-} from '../../domain/records/recordKinds';
+  collectionOf,
+  isIn,
+  isTombstone,
+  PASS_ORDER,
+  PROFILE_PATH,
+} from '../../domain/records/collections';
+import { pairedByPriority } from '../../domain/records/merge';
 import type {
+  Collection,
   Device,
+  ListedEntry,
+  Overviews,
   Profile,
   RecordPath,
   SessionOverview,
 } from '../../types/records';
-import type { Entry } from './storedEntry';
+import type { PageEntry } from './overviewPages';
 
 /** Immutable. A part that has not changed keeps its identity. */
 export interface RecordSnapshot {
@@ -20,112 +24,134 @@ export interface RecordSnapshot {
   device: Device | null;
   /** Latest `startedAt` first, without recordings and deleted sessions. */
   sessions: readonly SessionOverview[];
-  /** Records of any kind, deletes included, by their `syncState`. */
-  waitingCount: number;
-  failedCount: number;
-  /** Sessions that exist on this phone alone. */
-  phoneOnlyCount: number;
-  /** The date of the oldest of them. */
-  phoneOnlySince: string | null;
+  /** Records of any kind that wait to be sent, deletes included. */
+  unsentCount: number;
+  /** The date of each session that exists on this phone alone, oldest first. */
+  phoneOnlyDays: readonly string[];
   /** Her profile is on this phone, but damaged. */
   profileDamaged: boolean;
   /** Damaged records. They are kept until the server's copies replace them. */
   unreadableCount: number;
 }
 
-const listed = (entry: Entry | null | undefined): SessionOverview | null =>
-  entry && isSession(entry.record) && !isRecording(entry.record)
-    ? entry.record
-    : null;
+/** The entry, if it is a session that has ended and has not been deleted. */
+export function finishedSession(
+  path: RecordPath,
+  entry: ListedEntry | null | undefined,
+): PageEntry | null {
+  if (!entry || !isIn('sessions', path) || isTombstone(entry.record)) {
+    return null;
+  }
+  const session = entry as PageEntry;
+  return session.record.status === 'recording' ? null : session;
+}
+
+const latestFirst = (a: SessionOverview, b: SessionOverview): number =>
+  b.startedAt - a.startedAt || Number(a.id < b.id) - Number(a.id > b.id);
 
 /** The records in memory, arranged so that a change never sorts the history again. */
 export class RecordIndex {
-  readonly entries = new Map<RecordPath, Entry>();
-  /** The sync queue. */
-  readonly unsent = new Map<RecordPath, Entry>();
-  readonly recordings = new Map<RecordPath, SessionOverview>();
-  readonly unreadable = new Set<RecordPath>();
-  private readonly devices = new Map<RecordPath, Device>();
-  private readonly sessions: SessionOverview[] = [];
+  /** Finished records that wait to be sent. */
+  readonly unsent = new Map<RecordPath, ListedEntry>();
+  /** Records whose text or samples could not be read. */
+  readonly damaged = new Set<RecordPath>();
+  latestOrder = 0;
+  latestSyncedAt = 0;
+  private readonly entries = Object.fromEntries(
+    PASS_ORDER.map(name => [name, new Map()]),
+  ) as {
+    [C in Collection]: Map<RecordPath<C>, ListedEntry<C>>;
+  };
+  /** Null until the first snapshot sorts them. */
+  private sessions: SessionOverview[] | null = null;
   /** The copy that snapshots share, until a session changes. */
   private published: readonly SessionOverview[] | null = null;
 
-  constructor(stored: [RecordPath, Entry | null][]) {
-    for (const [path, entry] of stored) {
-      if (entry) this.file(path, entry);
-      else this.unreadable.add(path);
-      const session = listed(entry);
-      if (session) this.sessions.push(session);
+  get<C extends Collection>(path: RecordPath<C>): ListedEntry<C> | undefined {
+    return this.entries[collectionOf(path)].get(path);
+  }
+
+  /** Without those that she has deleted. */
+  all<C extends Collection>(collection: C): Overviews[C][] {
+    return Array.from(
+      this.entries[collection].values(),
+      entry => entry.record,
+    ).filter((record): record is Overviews[C] => !isTombstone(record));
+  }
+
+  finishedSessions(): PageEntry[] {
+    return [...this.entries.sessions].flatMap(
+      ([path, entry]) => finishedSession(path, entry) ?? [],
+    );
+  }
+
+  /** The first is her trainer; any others are to be forgotten. */
+  pairedDevices(): Device[] {
+    return pairedByPriority(this.all('devices'));
+  }
+
+  set<C extends Collection>(
+    path: RecordPath<C>,
+    entry: ListedEntry<C> | null,
+  ): void {
+    const [before, after] = [this.get(path), entry].map(version =>
+      finishedSession(path, version),
+    );
+    const { sessions } = this;
+    if (before) sessions?.splice(placeFor(before.record, sessions), 1);
+    if (after) {
+      sessions?.splice(placeFor(after.record, sessions), 0, after.record);
     }
-    this.sessions.sort((a, b) => b.startedAt - a.startedAt);
-  }
-
-  get pairedDevices(): Device[] {
-    return pairedByPriority(this.devices.values());
-  }
-
-  set(path: RecordPath, entry: Entry | null): void {
-    this.relist(listed(this.entries.get(path)), listed(entry));
+    if (before || after) this.published = null;
     this.unsent.delete(path);
-    this.recordings.delete(path);
-    this.unreadable.delete(path);
-    if (entry) this.file(path, entry);
-    else this.entries.delete(path);
+    if (!entry) {
+      this.entries[collectionOf(path)].delete(path);
+      return;
+    }
+    this.entries[collectionOf(path)].set(path, entry);
+    this.latestOrder = Math.max(this.latestOrder, entry.origin?.order ?? 0);
+    const isRecording =
+      isIn('sessions', path) && !after && !isTombstone(entry.record);
+    if (entry.record.syncState === 'synced') {
+      this.latestSyncedAt = Math.max(
+        this.latestSyncedAt,
+        entry.record.updatedAt,
+      );
+    } else if (!isRecording) this.unsent.set(path, entry);
   }
 
   snapshot(): RecordSnapshot {
-    const unsent = [...this.unsent.values()];
-    const phoneOnlyDays = unsent.flatMap(entry =>
-      entry.onServer ? [] : (listed(entry)?.localDate ?? []),
-    );
-    const failedCount = unsent.filter(
-      entry => entry.record.syncState === 'failed',
-    ).length;
+    this.sessions ??= this.finishedSessions()
+      .map(entry => entry.record)
+      .sort(latestFirst);
     return {
-      profile:
-        (this.entries.get(PROFILE_PATH)?.record as Profile | undefined) ?? null,
-      device: this.pairedDevices[0] ?? null,
+      profile: this.all('profile')[0] ?? null,
+      device: this.pairedDevices()[0] ?? null,
       sessions: (this.published ??= this.sessions.slice()),
-      waitingCount: unsent.length - failedCount,
-      failedCount,
-      phoneOnlyCount: phoneOnlyDays.length,
-      phoneOnlySince: phoneOnlyDays.sort()[0] ?? null,
-      profileDamaged: this.unreadable.has(PROFILE_PATH),
-      unreadableCount: this.unreadable.size,
+      unsentCount: this.unsent.size,
+      phoneOnlyDays: [...this.unsent]
+        .filter(([, entry]) => !entry.onServer)
+        .flatMap(
+          ([path, entry]) =>
+            finishedSession(path, entry)?.record.localDate ?? [],
+        )
+        .sort(),
+      profileDamaged: this.damaged.has(PROFILE_PATH),
+      unreadableCount: this.damaged.size,
     };
   }
+}
 
-  private file(path: RecordPath, entry: Entry): void {
-    this.entries.set(path, entry);
-    if (isDevice(entry.record)) this.devices.set(path, entry.record);
-    if (isSession(entry.record) && isRecording(entry.record)) {
-      this.recordings.set(path, entry.record);
-    } else if (entry.record.syncState !== 'synced') {
-      this.unsent.set(path, entry);
-    }
+/** Where a session is, or belongs, by binary search. */
+function placeFor(
+  session: SessionOverview,
+  sessions: SessionOverview[],
+): number {
+  let [low, high] = [0, sessions.length];
+  while (low < high) {
+    const middle = Math.floor((low + high) / 2);
+    if (latestFirst(sessions[middle], session) < 0) low = middle + 1;
+    else high = middle;
   }
-
-  private relist(
-    before: SessionOverview | null,
-    after: SessionOverview | null,
-  ): void {
-    if (!before && !after) return;
-    const { sessions } = this;
-    if (before) {
-      sessions.splice(sessions.indexOf(before, this.placeFor(before)), 1);
-    }
-    if (after) sessions.splice(this.placeFor(after), 0, after);
-    this.published = null;
-  }
-
-  /** The index of the first session that started no later, by binary search. */
-  private placeFor({ startedAt }: SessionOverview): number {
-    let [low, high] = [0, this.sessions.length];
-    while (low < high) {
-      const middle = Math.floor((low + high) / 2);
-      if (this.sessions[middle].startedAt > startedAt) low = middle + 1;
-      else high = middle;
-    }
-    return low;
-  }
+  return low;
 }

@@ -2,28 +2,28 @@ import uuid from 'react-native-uuid';
 import * as v from 'valibot';
 import { DEFAULT_PREFERENCES } from '../../constants/preferences';
 import { finalStatus } from '../../domain/engine/sessionDraft';
-import { repStats } from '../../domain/progress/repStats';
-import { editTime } from '../../domain/records/conflict';
-import { PROFILE_PATH } from '../../domain/records/readRecord';
-import { isSession } from '../../domain/records/recordKinds';
+import { isTombstone, PROFILE_PATH } from '../../domain/records/collections';
+import { editTime } from '../../domain/records/merge';
 import { changeSettings } from '../../domain/records/settingStamps';
 import { decodeSamples } from '../../domain/sampleBlob';
 import {
-  type AnyRecord,
   noteSchema,
   type Preferences,
   preferencesSchema,
   type Profile,
   type RecordPath,
   type Rep,
+  type Session,
   type SessionDraft,
   type SessionOverview,
+  type StoredRecord,
   type TrainerDetails,
   type Unstamped,
 } from '../../types/records';
-import type { FailureReporter } from '../../types/system';
 import type { Sample } from '../../types/training';
+import { CodedError } from '../../utils/errors';
 import type { Observable } from '../../utils/observable';
+import type { Host } from '../host';
 import type { RecordSnapshot } from './recordIndex';
 import type { Change, RecordTable } from './recordTable';
 
@@ -45,6 +45,7 @@ export interface RecordService {
   recordings: () => SessionOverview[];
   closeRecording: (id: string) => Promise<void>;
   editNote: (id: string, notes: string) => Promise<void>;
+  dismissReplacedNote: (id: string) => Promise<void>;
   deleteSession: (id: string) => Promise<void>;
   /** Each is null if it cannot be read. Sync then fetches the server's copy. */
   loadReps: (id: string) => Promise<Rep[] | null>;
@@ -52,89 +53,115 @@ export interface RecordService {
 }
 
 export function createRecordService(
+  { clock, reporter }: Pick<Host, 'clock' | 'reporter'>,
   table: RecordTable,
   userId: string,
-  /** The time to stamp an edit with. */
-  stampNow: () => number,
-  reporter: FailureReporter,
 ): RecordService {
-  const { snapshot } = table;
+  const { index, snapshot } = table;
 
-  function edit(
+  async function edit(
     path: RecordPath,
-    fields: Unstamped<AnyRecord>,
-    now = stampNow(),
-  ): Change {
-    const previous = table.get(path);
+    fields: Unstamped<StoredRecord>,
+    now = clock.now(),
+  ): Promise<Change> {
+    const previous = await table.read(path);
     const updatedAt = editTime(now, previous?.record);
-    return {
-      path,
-      entry: {
-        record: { ...fields, userId, updatedAt, syncState: 'local' },
-        onServer: previous?.onServer ?? false,
-        baseUpdatedAt:
-          previous?.record.syncState === 'synced'
-            ? previous.record.updatedAt
-            : previous?.baseUpdatedAt,
-      },
+    const record = {
+      ...fields,
+      userId,
+      updatedAt,
+      syncState: 'local',
+    } as const;
+    if (previous) {
+      const seenVersions = [
+        ...(previous.seenVersions ?? []),
+        previous.record.updatedAt,
+      ];
+      return { path, entry: { ...previous, record, seenVersions } };
+    }
+    const origin = {
+      order: index.latestOrder + 1,
+      madeAt: now,
+      notBeforeAt: index.latestSyncedAt,
     };
+    return { path, entry: { record, onServer: false, origin } };
   }
 
   /** Does nothing if the session has gone, as when her other phone deleted it. */
   function changeSession(
     id: string,
-    plan: (session: SessionOverview, path: RecordPath) => Change[],
+    plan: (
+      session: Session,
+      path: RecordPath,
+    ) => Promise<Change> | Change | false,
   ): Promise<void> {
-    return table.change(() => {
-      const record = table.get(`sessions/${id}`)?.record;
-      return isSession(record) ? plan(record, `sessions/${id}`) : [];
+    const path: RecordPath<'sessions'> = `sessions/${id}`;
+    return table.change(async () => {
+      const session = await readSession(id);
+      if (!session && index.damaged.has(path)) {
+        throw new CodedError(
+          'damaged',
+          'This phone’s copy of the session is damaged. Sync, then try again.',
+        );
+      }
+      const change = session && (await plan(session, path));
+      return change ? [change] : [];
     });
   }
 
-  const forgetPaired = (keep = 0): Change[] =>
-    table
-      .pairedDevices()
-      .slice(keep)
-      .map(device =>
-        edit(`devices/${device.id}`, { ...device, state: 'forgotten' }),
-      );
+  async function readSession(id: string): Promise<Session | null> {
+    const entry = await table.read<'sessions'>(`sessions/${id}`);
+    return !entry || isTombstone(entry.record) ? null : entry.record;
+  }
+
+  const forgetPaired = (keep = 0): Promise<Change[]> =>
+    Promise.all(
+      index
+        .pairedDevices()
+        .slice(keep)
+        .map(device =>
+          edit(`devices/${device.id}`, { ...device, state: 'forgotten' }),
+        ),
+    );
 
   return {
     snapshot,
 
     saveProfile: changes =>
-      table.change(() => {
+      table.change(async () => {
         const profile: Profile = snapshot.get().profile ?? {
           ...DEFAULT_PREFERENCES,
           id: uuid.v4(),
           userId,
-          createdAt: stampNow(),
+          createdAt: clock.now(),
           // A default is older than any choice of hers.
           updatedAt: 0,
           syncState: 'local',
         };
         const next = v.parse(preferencesSchema, { ...profile, ...changes });
-        const now = editTime(stampNow(), profile);
-        return [edit(PROFILE_PATH, changeSettings(profile, next, now), now)];
+        const now = editTime(clock.now(), profile);
+        return [
+          await edit(PROFILE_PATH, changeSettings(profile, next, now), now),
+        ];
       }),
 
     pairDevice: details =>
-      table.change(() => {
+      table.change(async () => {
         const id = uuid.v4();
         return [
-          ...forgetPaired(),
-          edit(`devices/${id}`, {
+          ...(await forgetPaired()),
+          await edit(`devices/${id}`, {
             ...details,
             id,
-            pairedAt: stampNow(),
+            pairedAt: clock.now(),
             state: 'paired',
           }),
         ];
       }),
 
     updateDevice: (id, changes) =>
-      table.change(() => {
-        const device = table.pairedDevices().find(paired => paired.id === id);
+      table.change(async () => {
+        const device = index.pairedDevices().find(paired => paired.id === id);
         const fields = Object.keys(changes) as (keyof TrainerDetails)[];
         if (
           !device ||
@@ -144,7 +171,7 @@ export function createRecordService(
         }
         // A reading is not her edit: 1 ms later cannot undo a Forget on another phone.
         return [
-          edit(
+          await edit(
             `devices/${device.id}`,
             { ...device, ...changes },
             device.updatedAt,
@@ -156,49 +183,57 @@ export function createRecordService(
 
     forgetRivalDevices: () => table.change(() => forgetPaired(1)),
 
-    saveSession: ({ reps, ...draft }, samples) =>
-      table.change(() => [
-        {
-          ...edit(`sessions/${draft.id}`, {
-            ...draft,
-            stats: repStats(reps),
-            notes: '',
-            deleted: false,
-          }),
-          reps,
-          samples,
-        },
-      ]),
+    saveSession: (draft, samples) =>
+      table.change(async () => {
+        const session = { ...draft, notes: '', deleted: false } as const;
+        return [{ ...(await edit(`sessions/${draft.id}`, session)), samples }];
+      }),
 
     discardRecording: id =>
-      changeSession(id, (session, path) =>
-        session.status === 'recording' ? [{ path, entry: null }] : [],
+      changeSession(
+        id,
+        (session, path) =>
+          session.status === 'recording' && { path, entry: null },
       ),
 
-    recordings: () => table.recordings(),
+    recordings: () =>
+      index.all('sessions').filter(({ status }) => status === 'recording'),
 
     closeRecording: id =>
-      changeSession(id, (session, path) => [
+      changeSession(id, (session, path) =>
         edit(path, { ...session, status: finalStatus(session) }),
-      ]),
+      ),
 
     editNote: (id, notes) =>
+      changeSession(
+        id,
+        (session, path) =>
+          notes !== session.notes &&
+          edit(path, { ...session, notes: v.parse(noteSchema, notes) }),
+      ),
+
+    // Stamped 1 ms later, so that it cannot undo a note from her other phone.
+    dismissReplacedNote: id =>
       changeSession(id, (session, path) =>
-        notes === session.notes
-          ? []
-          : [edit(path, { ...session, notes: v.parse(noteSchema, notes) })],
+        edit(path, { ...session, replacedNote: '' }, session.updatedAt),
       ),
 
     deleteSession: id =>
-      changeSession(id, (_, path) => [
-        { ...edit(path, { id, deleted: true }), samples: new Uint8Array() },
+      table.change(async () => [
+        {
+          ...(await edit(`sessions/${id}`, { id, deleted: true })),
+          samples: new Uint8Array(),
+        },
       ]),
 
-    loadReps: id =>
-      table.readReps(`sessions/${id}`).catch(error => {
+    async loadReps(id) {
+      try {
+        return (await readSession(id))?.reps ?? null;
+      } catch (error) {
         reporter.report('storage.reps', error);
         return null;
-      }),
+      }
+    },
 
     async loadSamples(id) {
       try {

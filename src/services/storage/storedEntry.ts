@@ -1,36 +1,38 @@
-import * as v from 'valibot';
-import { readRecord } from '../../domain/records/readRecord';
-import type { AnyRecord, RecordPath, WholeRecord } from '../../types/records';
+import {
+  isIn,
+  isTombstone,
+  readRecord,
+  rulesFor,
+} from '../../domain/records/collections';
+import {
+  type Collection,
+  type Entry,
+  entrySchema,
+  type ListedEntry,
+  type RecordPath,
+  type StoredRecord,
+} from '../../types/records';
 import { parseStored } from './keyValue';
 
-export interface Entry<Held = AnyRecord> {
-  record: Held;
-  /** Some version of it is known to have reached the server. */
-  onServer: boolean;
-  /** `updatedAt` of the server's copy that her unsent edits were made on. */
-  baseUpdatedAt?: number;
-}
-
-export const envelopeSchema = v.object({
-  onServer: v.boolean(),
-  baseUpdatedAt: v.optional(v.number()),
-  record: v.unknown(),
-});
-
-export function samplesKey(sessionPath: RecordPath): string {
-  return sessionPath.replace('sessions/', 'samples/');
-}
-
-export function entryToText(entry: Entry<WholeRecord>): string {
-  return JSON.stringify({ schema: 1, ...entry });
+/** Null for a record that has no samples. */
+export function samplesKey(path: RecordPath): string | null {
+  return isIn('sessions', path) ? path.replace('sessions/', 'samples/') : null;
 }
 
 /** Null for text that this release cannot read. */
-export function entryFromText(
-  path: RecordPath,
+export function entryFromText<C extends Collection>(
+  path: RecordPath<C>,
   text: string | null,
-): Entry<WholeRecord> | null {
-  const stored = parseStored(envelopeSchema, text);
+): Entry<StoredRecord<C>> | null {
+  const stored = parseStored(entrySchema, text);
   const record = readRecord(path, stored?.record);
   return stored && record && { ...stored, record };
+}
+
+export function toListed(path: RecordPath, entry: Entry): ListedEntry {
+  const { record } = entry;
+  return {
+    ...entry,
+    record: isTombstone(record) ? record : rulesFor(path).overview(record),
+  };
 }

@@ -1,9 +1,8 @@
 import { dequal } from 'dequal/lite';
 import * as v from 'valibot';
 import { type Observable, observable } from '../../utils/observable';
-import { serialQueue } from '../../utils/serialQueue';
-import { parseStored } from './keyValue';
-import type { RecordTable } from './recordTable';
+import { parseStored, readText } from './keyValue';
+import type { UserDatabase } from './userDatabase';
 
 /** A small object that one user keeps on this phone alone. */
 export interface StoredValue<T> extends Observable<T> {
@@ -12,23 +11,22 @@ export interface StoredValue<T> extends Observable<T> {
 
 /** A value that is missing or damaged starts again as `initial`. */
 export async function openStoredValue<T>(
-  table: RecordTable,
+  { storage, write }: UserDatabase,
   key: string,
   schema: v.GenericSchema<unknown, T>,
   initial: T,
 ): Promise<StoredValue<T>> {
   const value = observable(
-    parseStored(schema, await table.readText(key)) ?? initial,
+    parseStored(schema, await readText(storage, key)) ?? initial,
   );
-  const inTurn = serialQueue();
   return {
     get: value.get,
     subscribe: value.subscribe,
     update: changes =>
-      inTurn(async () => {
+      write(async () => {
         const next = { ...value.get(), ...changes };
         if (dequal(next, value.get())) return;
-        await table.writeText(key, JSON.stringify(next));
+        await storage.setMany({ [key]: JSON.stringify(next) });
         value.set(next);
       }),
   };

@@ -1,8 +1,7 @@
 import storedByVersion1 from '../../../testing/storedByVersion1.json';
 import storedByVersion2 from '../../../testing/storedByVersion2.json';
 import { someCurve, testPhone } from '../../../testing/testPhone';
-import { withReps } from '../../domain/records/overview';
-import { isRecordPath } from '../../domain/records/readRecord';
+import { isRecordPath } from '../../domain/records/collections';
 
 const FORMAT_1_JOURNAL =
   '{"cursors":{"sessions":{"micros":1799053200000000,"movedAt":1799053200000,"settled":false}},"lastSyncedAt":1799053200000,"skipped":[]}';
@@ -18,9 +17,11 @@ function phoneWith(sample) {
 async function expectWhole({ records }, sample) {
   const { profile, device, sessions } = records.snapshot.get();
   const whole = await Promise.all(
-    sessions.map(async session =>
-      withReps(session, await records.loadReps(session.id)),
-    ),
+    sessions.map(async session => ({
+      ...session,
+      stats: undefined,
+      reps: await records.loadReps(session.id),
+    })),
   );
   const written = Object.keys(sample)
     .filter(isRecordPath)
@@ -63,10 +64,28 @@ test.each(['kill', 'full disk'])(
         sessions: 1799052900000000,
       });
       expect([phone.stored.get('format'), phone.stored.has('sync/1')]).toEqual([
-        '2',
+        '3',
         false,
       ]);
     }
     expect(write).toBeGreaterThan(3);
   },
 );
+
+test("a note that only format 2's page held is kept", async () => {
+  const phone = phoneWith({ ...storedByVersion2, 'sessions/s': '{"cut' });
+  const { records } = await phone.open();
+  expect(records.snapshot.get()).toMatchObject({
+    unsentCount: 1,
+    sessions: [{ notes: 'Easier\ntoday', maxPeakDeg: 3 }],
+  });
+  expect(phone.stored.has('overviews/0')).toBe(false);
+});
+
+test('an unsent note of format 2 still knows the copy that it was made on', async () => {
+  const phone = phoneWith(storedByVersion2);
+  await phone.open();
+  expect(JSON.parse(phone.stored.get('sessions/s')).seenVersions).toEqual([
+    1799053200000,
+  ]);
+});

@@ -1,19 +1,24 @@
+// A step describes the formats of its day in full. It calls none of the app's code, which moves on.
 import * as v from 'valibot';
 import type { KeyValueStorage } from '../../types/system';
-import { parseStored, readText } from './keyValue';
-import { loadRecords } from './loadRecords';
 import type { UpgradeStep } from './upgrade';
 
-const format1Journal = v.object({
-  cursors: v.record(v.string(), v.object({ micros: v.number() })),
-  lastSyncedAt: v.nullable(v.number()),
-  skipped: v.array(v.string()),
-});
+const json = v.pipe(v.string(), v.parseJson());
+
+const format1Journal = v.pipe(
+  json,
+  v.object({
+    cursors: v.record(v.string(), v.object({ micros: v.number() })),
+    lastSyncedAt: v.nullable(v.number()),
+    skipped: v.array(v.string()),
+  }),
+);
 
 /** A cursor was the latest write seen. It becomes the point from which to pull. */
-async function convertJournal(storage: KeyValueStorage): Promise<void> {
-  const old = parseStored(format1Journal, await readText(storage, 'sync/1'));
-  if (!old) return;
+async function toFormat2(storage: KeyValueStorage): Promise<void> {
+  const texts = await storage.getMany(['sync/1']);
+  const { success, output: old } = v.safeParse(format1Journal, texts['sync/1']);
+  if (!success) return;
   const fiveMinutesMicros = 300e6;
   const cursors = Object.fromEntries(
     Object.entries(old.cursors).map(([name, { micros }]) => [
@@ -21,24 +26,58 @@ async function convertJournal(storage: KeyValueStorage): Promise<void> {
       Math.max(0, micros - fiveMinutesMicros),
     ]),
   );
+  const restored = old.lastSyncedAt !== null;
   await storage.setMany({
-    sync: JSON.stringify({
-      ...old,
-      cursors,
-      restored: old.lastSyncedAt !== null,
-      clock: null,
-    }),
+    sync: JSON.stringify({ ...old, cursors, restored }),
   });
   await storage.removeMany(['sync/1']);
 }
 
-async function toFormat2(storage: KeyValueStorage): Promise<void> {
-  await convertJournal(storage);
-  const { pages } = await loadRecords(storage);
-  await pages.save(storage);
+const format2Entry = v.looseObject({
+  baseUpdatedAt: v.optional(v.number()),
+  record: v.looseObject({
+    id: v.string(),
+    syncState: v.string(),
+    updatedAt: v.number(),
+    startedAt: v.optional(v.number(), 0),
+  }),
+});
+
+/** Format 2's pages go. Where a record was damaged, its page alone held what she had not sent. */
+async function toFormat3(storage: KeyValueStorage): Promise<void> {
+  const keys = await storage.getAllKeys();
+  for (const key of keys.filter(name => name.startsWith('overviews/'))) {
+    const page = v.safeParse(
+      v.pipe(json, v.array(format2Entry)),
+      (await storage.getMany([key]))[key],
+    );
+    for (const paged of page.success ? page.output : []) {
+      if (paged.record.syncState === 'synced') continue;
+      const path = `sessions/${paged.record.id}`;
+      const text = (await storage.getMany([path]))[path];
+      if (text === null) continue;
+      const stored = v.safeParse(v.pipe(json, format2Entry), text);
+      const { baseUpdatedAt, ...entry } =
+        stored.success &&
+        stored.output.record.updatedAt >= paged.record.updatedAt
+          ? stored.output
+          : { ...paged, record: { ...paged.record, reps: [] } };
+      const seenVersions = baseUpdatedAt === undefined ? [] : [baseUpdatedAt];
+      const origin = {
+        order: 0,
+        madeAt: paged.record.startedAt,
+        notBeforeAt: 0,
+      };
+      await storage.setMany({
+        [path]: JSON.stringify({ seenVersions, origin, ...entry }),
+      });
+    }
+    await storage.removeMany([key]);
+  }
 }
 
-/** In order. A step that has been released never changes. */
+/** In order. What a released step does to her data never changes. */
 export const UPGRADE_STEPS: readonly UpgradeStep[] = [
   { toFormat: 2, run: toFormat2, canWait: true },
+  { toFormat: 3, run: toFormat3, canWait: true },
 ];

@@ -28,9 +28,23 @@ test.each(Object.entries(fullRecords))(
     await phone.enter('signUp', newEmail());
     const userId = phone.app.account.state.get().uid;
     const remote = firestoreRemote(phone.backend, userId);
-    for (const updatedAt of [fields.updatedAt, fields.updatedAt + 1]) {
-      const record = { ...fields, userId, updatedAt };
-      expect(await remote.put(path, record, someSamples)).toBe(true);
+    const { replacedNote, ...created } = { ...fields, userId };
+    const edited = {
+      ...created,
+      ...(replacedNote && { replacedNote }),
+      updatedAt: fields.updatedAt + 1,
+    };
+    if ('nickname' in edited) edited.nicknameEditedAt++;
+    for (const record of [created, edited]) {
+      const entry = {
+        record: { ...record, syncState: 'local' },
+        seenVersions: [created.updatedAt],
+      };
+      await remote.send(
+        path,
+        entry,
+        'reps' in record ? someSamples : undefined,
+      );
       expect((await remote.get(path)).record).toEqual(record);
     }
     const [stored] = await serverDocuments(userId, path.split('/')[0]);

@@ -1,107 +1,84 @@
 import {
   Bytes,
-  deleteField,
   type DocumentData,
   type QueryDocumentSnapshot,
   serverTimestamp,
   Timestamp,
 } from 'firebase/firestore/lite';
 import {
-  SESSION_CONTENT_FIELDS,
-  TIME_FIELDS,
-} from '../../domain/records/fields';
-import { readRecord } from '../../domain/records/readRecord';
-import { isDeleted, isSession } from '../../domain/records/recordKinds';
-import type {
-  WholeRecord,
-  DeletedSession,
-  RecordPath,
-  SessionOverview,
-} from '../../types/records';
+  mapTimes,
+  readRecord,
+  rulesFor,
+} from '../../domain/records/collections';
+import { redate } from '../../domain/records/wrongClock';
+import type { RecordPath, StoredRecord } from '../../types/records';
 
-/** The companion website and older phones read this, so documents gain only optional fields. */
+/** The companion website reads this, so documents gain only optional fields. */
 export const SERVER_SCHEMA = 1;
 
 export interface ServerCopy {
   path: RecordPath;
   /** Null if this release cannot read the document. */
-  record: WholeRecord | null;
+  record: StoredRecord | null;
   samples?: Uint8Array;
-  /** `syncedAt` at the server's full precision, which a cursor needs. */
-  syncedMicros: number;
-}
-
-function convertTimes(
-  fields: DocumentData,
-  convert: (time: never) => unknown,
-): DocumentData {
-  const converted = { ...fields };
-  for (const field of TIME_FIELDS) {
-    if (field in fields) converted[field] = convert(fields[field] as never);
-  }
-  return converted;
 }
 
 export function wholeDocument(
-  record: WholeRecord,
-  samples: Uint8Array | null,
+  record: StoredRecord,
+  samples?: Uint8Array,
 ): DocumentData {
-  const fields = convertTimes(record, Timestamp.fromMillis);
+  const fields: DocumentData = mapTimes(record, Timestamp.fromMillis);
   delete fields.syncState;
   return {
     ...fields,
-    ...(isSession(record) && {
+    ...(samples && {
       syncState: 'synced',
-      samples: Bytes.fromUint8Array(samples ?? new Uint8Array()),
+      samples: Bytes.fromUint8Array(samples),
     }),
     schema: SERVER_SCHEMA,
     syncedAt: serverTimestamp(),
   };
 }
 
-/** All that can change in a session. A delete takes the health data with it. */
-export function sessionUpdate(
-  record: SessionOverview | DeletedSession,
+export function documentUpdate(
+  path: RecordPath,
+  record: StoredRecord,
 ): DocumentData {
-  return {
-    ...(isDeleted(record)
-      ? Object.fromEntries(
-          [...SESSION_CONTENT_FIELDS, 'syncState', 'samples'].map(field => [
-            field,
-            deleteField(),
-          ]),
-        )
-      : {
-          notes: record.notes,
-          startedAt: Timestamp.fromMillis(record.startedAt),
-          localDate: record.localDate,
-        }),
-    deleted: record.deleted,
-    updatedAt: Timestamp.fromMillis(record.updatedAt),
-    syncedAt: serverTimestamp(),
-  };
+  const { editableFields } = rulesFor(path);
+  const whole = wholeDocument(record);
+  if (editableFields === 'all') return whole;
+  return Object.fromEntries(
+    [...editableFields, 'syncedAt'].map(field => [field, whole[field]]),
+  );
 }
 
 export function timestampFromMicros(micros: number): Timestamp {
   return new Timestamp(Math.floor(micros / 1e6), (micros % 1e6) * 1000);
 }
 
+/** `syncedAt` at the server's full precision, which a cursor needs. */
+export function syncedMicros(snapshot: QueryDocumentSnapshot): number {
+  const { seconds = Infinity, nanoseconds = 0 } =
+    snapshot.get('syncedAt') ?? {};
+  return seconds * 1e6 + Math.floor(nanoseconds / 1000);
+}
+
 export function serverCopy(snapshot: QueryDocumentSnapshot): ServerCopy {
   const path = `${snapshot.ref.parent.id}/${snapshot.id}` as RecordPath;
-  const { schema, samples, syncedAt, ...data } = snapshot.data();
-  const fields = convertTimes(data, (time: unknown) =>
+  const { schema, samples, ...data } = snapshot.data();
+  const fields = mapTimes(data, (time: unknown) =>
     time instanceof Timestamp ? Math.round(time.toMillis()) : null,
   );
+  const record =
+    schema === SERVER_SCHEMA
+      ? readRecord(path, { ...fields, syncState: 'synced' })
+      : null;
   return {
     path,
+    // Format 1's rules let in dates long after the document's arrival.
     record:
-      schema === SERVER_SCHEMA
-        ? readRecord(path, { ...fields, syncState: 'synced' })
-        : null,
+      record &&
+      redate(path, record, 0, Math.ceil(syncedMicros(snapshot) / 1000)),
     samples: samples instanceof Bytes ? samples.toUint8Array() : undefined,
-    syncedMicros:
-      syncedAt instanceof Timestamp
-        ? syncedAt.seconds * 1e6 + Math.floor(syncedAt.nanoseconds / 1000)
-        : 0,
   };
 }

@@ -1,28 +1,53 @@
-import { refresh } from './adopt';
-import { correctClock } from './correctClock';
-import { pullChanges } from './pull';
-import { pushUnsent } from './push';
+import {
+  isIn,
+  isRecordPath,
+  PASS_ORDER,
+} from '../../domain/records/collections';
+import { isInFuture } from '../../domain/records/wrongClock';
+import type { RecordPath } from '../../types/records';
+import { correctDates, readClockError } from './checkClock';
+import { pullAgain, pullChanges } from './pull';
+import { pushRecords } from './push';
 import type { SyncContext } from './syncContext';
 
-export async function runPass(
-  pass: SyncContext,
-): Promise<'synced' | 'refused' | 'accountDeleted'> {
-  const { clock, table, records, journal, callServer } = pass;
-  // First, because the rules answer a deleted account with refusals and empty lists.
-  if (await callServer(remote => remote.isAccountDeleted()))
-    return 'accountDeleted';
-  const serverAt = await correctClock(pass);
+/** Records that the phone lacks, or holds in a state that cannot be right. */
+function doubtfulPaths(
+  { table, journal }: SyncContext,
+  serverAt: number,
+): RecordPath[] {
+  const misdated = table.snapshot
+    .get()
+    .sessions.filter(session => isInFuture(session.startedAt, serverAt));
+  return [
+    ...table.index.damaged,
+    ...journal.get().skipped,
+    ...misdated.map(session => `sessions/${session.id}`),
+  ].filter(isRecordPath);
+}
 
-  for (const path of table.damagedPaths()) {
-    await refresh(pass, path);
-    table.markRepairTried(path);
+export async function runPass(
+  context: SyncContext,
+  onClockRead: (errorMs: number) => void,
+): Promise<'synced' | 'refused' | 'accountDeleted'> {
+  const { clock, table, records, journal, callServer } = context;
+  // First, because the rules answer a deleted account with refusals and empty lists.
+  if (await callServer(remote => remote.isAccountDeleted())) {
+    return 'accountDeleted';
   }
-  // These two are small and are sent whole, so they are read first.
-  await pullChanges(pass, 'profile', serverAt);
-  await pullChanges(pass, 'devices', serverAt);
+  const errorMs = await readClockError(context);
+  const serverAt = clock.now() - errorMs;
+  onClockRead(errorMs);
+
+  // Sending comes before anything that needs room on the phone.
+  const unsent = PASS_ORDER.flatMap(name =>
+    [...table.index.unsent.keys()].filter(path => isIn(name, path)),
+  );
+  await correctDates(context, unsent, errorMs);
+  const allAccepted = await pushRecords(context, unsent);
+
+  await pullAgain(context, doubtfulPaths(context, serverAt));
+  for (const name of PASS_ORDER) await pullChanges(context, name, serverAt);
   await records.forgetRivalDevices();
-  const allAccepted = await pushUnsent(pass);
-  await pullChanges(pass, 'sessions', serverAt);
 
   await journal.update({
     restored: true,

@@ -1,8 +1,9 @@
-import type { Collection } from '../../types/records';
+import type { Collection, RecordPath } from '../../types/records';
 import { codeOf } from '../../utils/errors';
 import { adoptCopies } from './adopt';
-import type { SyncContext } from './syncContext';
+import type { ServerCopy } from './documents';
 import type { Page } from './remote';
+import type { SyncContext } from './syncContext';
 
 /** A write can become visible after one with a later `syncedAt`, but not this long after. */
 const OVERLAP_MS = 5 * 60_000;
@@ -13,11 +14,40 @@ const MAX_PAGE_GROWTH = 8;
 /** Pages are sized to take a third of a request's deadline. */
 const PAGE_MS = 5000;
 
+/** Stores the copies, and remembers those that this release cannot read. */
+async function receive(
+  { table, journal }: SyncContext,
+  copies: ServerCopy[],
+): Promise<void> {
+  await adoptCopies(table, copies);
+  const skipped = new Set(journal.get().skipped);
+  for (const { path, record } of copies) {
+    if (record) skipped.delete(path);
+    else skipped.add(path);
+  }
+  await journal.update({ skipped: [...skipped] });
+}
+
+/** The server's copy may be no better, so each is asked for once in a launch. */
+export async function pullAgain(
+  context: SyncContext,
+  paths: RecordPath[],
+): Promise<void> {
+  const { callServer, pulledAgain } = context;
+  for (const path of paths) {
+    if (pulledAgain.has(path)) continue;
+    const copy = await callServer(remote => remote.get(path));
+    if (copy) await receive(context, [copy]);
+    pulledAgain.add(path);
+  }
+}
+
 export async function pullChanges(
-  { clock, table, journal, callServer }: SyncContext,
+  context: SyncContext,
   name: Collection,
   serverAt: number,
 ): Promise<void> {
+  const { clock, journal, callServer } = context;
   const fromMicros = journal.get().cursors[name] ?? 0;
   const settledMicros = (serverAt - OVERLAP_MS) * 1000;
   let seenMicros = 0;
@@ -44,23 +74,17 @@ export async function pullChanges(
   }
 
   do {
-    const { copies, next } = await nextPage();
-    await adoptCopies(table, copies);
+    const { copies, lastMicros, next } = await nextPage();
+    await receive(context, copies);
 
-    seenMicros = copies[copies.length - 1]?.syncedMicros ?? seenMicros;
+    seenMicros = lastMicros ?? seenMicros;
     // Until the last page, more documents may share that time.
     const cursor = Math.max(
       fromMicros,
       Math.min(settledMicros, next ? seenMicros : seenMicros + 1),
     );
-    const skipped = new Set(journal.get().skipped);
-    for (const { path, record } of copies) {
-      if (record) skipped.delete(path);
-      else skipped.add(path);
-    }
     await journal.update({
       cursors: { ...journal.get().cursors, [name]: cursor },
-      skipped: [...skipped],
     });
     after = next;
   } while (after);

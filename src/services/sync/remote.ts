@@ -2,31 +2,28 @@ import type { User } from 'firebase/auth';
 import {
   collection,
   doc,
+  type DocumentReference,
   getDoc,
   getDocs,
   limit,
   orderBy,
   query,
   type QueryDocumentSnapshot,
-  setDoc,
+  runTransaction,
   startAfter,
-  updateDoc,
+  type Transaction,
   where,
 } from 'firebase/firestore/lite';
-import { isDeleted } from '../../domain/records/recordKinds';
-import type {
-  WholeRecord,
-  Collection,
-  DeletedSession,
-  RecordPath,
-  SessionOverview,
-} from '../../types/records';
+import { isTombstone } from '../../domain/records/collections';
+import { reconcile } from '../../domain/records/reconcile';
+import type { Collection, Entry, RecordPath } from '../../types/records';
 import { CodedError, codeOf } from '../../utils/errors';
 import type { Backend } from '../backend/backend';
 import {
+  documentUpdate,
   type ServerCopy,
   serverCopy,
-  sessionUpdate,
+  syncedMicros,
   timestampFromMicros,
   wholeDocument,
 } from './documents';
@@ -35,7 +32,10 @@ const REFUSALS = [
   'permission-denied',
   'not-found',
   'invalid-argument',
+  // With these, her other phone wrote between this one's read and its write.
   'failed-precondition',
+  'already-exists',
+  'aborted',
 ];
 
 export function isRefusal(error: unknown): boolean {
@@ -44,21 +44,20 @@ export function isRefusal(error: unknown): boolean {
 
 export interface Page {
   copies: ServerCopy[];
+  /** `syncedAt` of the last of them. */
+  lastMicros?: number;
   /** Where the next page starts, or null after the last. */
   next: QueryDocumentSnapshot | null;
 }
 
-/** Her documents. A write resolves false if refused; any call rejects if unanswered. */
+/** Her documents. A call rejects if it is refused or unanswered. */
 export interface Remote {
-  put: (
+  /** Joins the entry with the server's copy, in a transaction, and returns what the server then holds. */
+  send: (
     path: RecordPath,
-    record: WholeRecord,
-    samples: Uint8Array | null,
-  ) => Promise<boolean>;
-  update: (
-    path: RecordPath,
-    record: SessionOverview | DeletedSession,
-  ) => Promise<boolean>;
+    entry: Entry,
+    samples?: Uint8Array,
+  ) => Promise<ServerCopy>;
   get: (path: RecordPath) => Promise<ServerCopy | null>;
   page: (
     name: Collection,
@@ -68,6 +67,30 @@ export interface Remote {
   ) => Promise<Page>;
   isAccountDeleted: () => Promise<boolean>;
   serverTime: () => Promise<number>;
+}
+
+async function writeJoined(
+  transaction: Transaction,
+  reference: DocumentReference,
+  path: RecordPath,
+  entry: Entry,
+  samples?: Uint8Array,
+): Promise<ServerCopy> {
+  const snapshot = await transaction.get(reference);
+  const theirs = snapshot.exists() ? serverCopy(snapshot) : null;
+  const record = theirs?.record
+    ? reconcile(path, entry, theirs.record)
+    : entry.record;
+  if (theirs && record.syncState === 'synced') return theirs;
+  // A delete takes every field with it. An update keeps any that the server has added.
+  if (isTombstone(record)) transaction.set(reference, wholeDocument(record));
+  else if (!theirs) transaction.set(reference, wholeDocument(record, samples));
+  else if (theirs.record) {
+    transaction.update(reference, documentUpdate(path, record));
+  }
+  // What this release cannot read, she may delete but not overwrite.
+  else return theirs;
+  return { ...theirs, path, record: { ...record, syncState: 'synced' } };
 }
 
 export function firestoreRemote(
@@ -89,12 +112,6 @@ export function firestoreRemote(
     });
   }
 
-  const write = (request: () => Promise<void>): Promise<boolean> =>
-    asOwner(request).then(
-      () => true,
-      error => (isRefusal(error) ? false : Promise.reject(error)),
-    );
-
   return {
     isAccountDeleted: async () =>
       (
@@ -107,16 +124,15 @@ export function firestoreRemote(
       return Number(token.claims.iat) * 1000;
     },
 
-    // Merging keeps any field that the server has added. A delete takes those too.
-    put: (path, record, samples) =>
-      write(() =>
-        setDoc(doc(owner, path), wholeDocument(record, samples), {
-          merge: !isDeleted(record),
-        }),
+    send: (path, entry, samples) =>
+      asOwner(() =>
+        runTransaction(
+          firestore,
+          transaction =>
+            writeJoined(transaction, doc(owner, path), path, entry, samples),
+          { maxAttempts: 1 },
+        ),
       ),
-
-    update: (path, record) =>
-      write(() => updateDoc(doc(owner, path), sessionUpdate(record))),
 
     async get(path) {
       const snapshot = await asOwner(() => getDoc(doc(owner, path)));
@@ -135,6 +151,7 @@ export function firestoreRemote(
       );
       return {
         copies: docs.map(serverCopy),
+        lastMicros: docs.slice(-1).map(syncedMicros)[0],
         next: docs[size - 1] ?? null,
       };
     },

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { timeSchema } from '../../types/records';
-import type { RecordTable } from '../storage/recordTable';
 import { openStoredValue, type StoredValue } from '../storage/storedValue';
+import type { UserDatabase } from '../storage/userDatabase';
 
 const journalSchema = v.object({
   /** For each collection, the `syncedAt` in microseconds before which every write has been pulled. */
@@ -11,18 +11,16 @@ const journalSchema = v.object({
   lastSyncedAt: v.nullable(timeSchema),
   /** Documents that this release cannot read. */
   skipped: v.array(v.string()),
-  clock: v.nullable(v.object({ serverAt: timeSchema, offsetMs: v.number() })),
 });
 
 /** How far this phone has got. Losing it costs one whole pull, and nothing else. */
 export type SyncJournal = StoredValue<v.InferOutput<typeof journalSchema>>;
 
-export function openJournal(table: RecordTable): Promise<SyncJournal> {
-  return openStoredValue(table, 'sync', journalSchema, {
+export function openJournal(database: UserDatabase): Promise<SyncJournal> {
+  return openStoredValue(database, 'sync', journalSchema, {
     cursors: {},
     restored: false,
     lastSyncedAt: null,
     skipped: [],
-    clock: null,
   });
 }

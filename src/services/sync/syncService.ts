@@ -1,6 +1,7 @@
-import { PROFILE_PATH } from '../../domain/records/readRecord';
+import { PROFILE_PATH } from '../../domain/records/collections';
+import { isClockWrong } from '../../domain/records/wrongClock';
 import type { SyncProblem, SyncStatus } from '../../types/sync';
-import type { Stoppable } from '../../types/system';
+import type { Cancel, Stoppable } from '../../types/system';
 import { cancelSlot } from '../../utils/cancelSlot';
 import { withDeadline } from '../../utils/deadline';
 import { CodedError, codeOf } from '../../utils/errors';
@@ -16,6 +17,8 @@ const BACKOFF_MS = [30_000, 120_000, 600_000];
 const POLL_MS = 5 * 60_000;
 /** A note is stored at each keystroke, and sent when she stops typing. */
 const EDIT_SETTLE_MS = 800;
+/** What Firestore and Auth say when a request gets no answer at all. */
+const OFFLINE_CODES = ['unknown', 'auth/network-request-failed'];
 
 export interface SyncService extends Stoppable {
   status: Observable<SyncStatus>;
@@ -24,8 +27,8 @@ export interface SyncService extends Stoppable {
 
 interface Parts
   extends
-    Pick<Host, 'appState' | 'online' | 'reporter'>,
-    Omit<SyncContext, 'callServer'> {
+    Pick<Host, 'appState' | 'online'>,
+    Omit<SyncContext, 'callServer' | 'pulledAgain'> {
   remote: Remote;
   /** No pass runs meanwhile. */
   isTraining: Observable<boolean>;
@@ -50,6 +53,8 @@ export function createSyncService(parts: Parts): SyncService {
     isTraining,
   } = parts;
 
+  let clockIsWrong = false;
+
   function describe(
     activity: SyncStatus['activity'],
     problem: SyncProblem | null = null,
@@ -66,6 +71,7 @@ export function createSyncService(parts: Parts): SyncService {
       restored,
       serverProfile,
       skippedCount: skipped.length,
+      clockIsWrong,
     };
   }
 
@@ -74,25 +80,27 @@ export function createSyncService(parts: Parts): SyncService {
   let failures = 0;
   let askedDuringPass = false;
   let stopped = false;
+  /** Ends the pass at the request that it is waiting for. */
+  let stopWaiting: Cancel | undefined;
   const mustWait = (): boolean => stopped || isTraining.get();
 
-  function checkMayGoOn(): void {
-    if (mustWait()) {
-      throw new CodedError('interrupted', 'The pass had to stop.');
-    }
-  }
+  const describeAgain = (): void =>
+    status.set(describe(status.get().activity, status.get().problem));
 
-  const pass: SyncContext = {
+  const context: SyncContext = {
     ...parts,
-    async callServer(request) {
-      checkMayGoOn();
-      // Each retry is more patient, in case the link is only slow.
-      const deadlineMs =
-        REQUEST_MS * 2 ** Math.min(failures, BACKOFF_MS.length);
-      return withDeadline(clock, deadlineMs, request(remote)).finally(
-        checkMayGoOn,
-      );
-    },
+    pulledAgain: new Set(),
+    callServer: request =>
+      new Promise((resolve, reject) => {
+        const interrupt = (): void =>
+          reject(new CodedError('interrupted', 'The pass had to stop.'));
+        if (mustWait()) return interrupt();
+        stopWaiting = interrupt;
+        // Each retry is more patient, in case the link is only slow.
+        const deadlineMs =
+          REQUEST_MS * 2 ** Math.min(failures, BACKOFF_MS.length);
+        withDeadline(clock, deadlineMs, request(remote)).then(resolve, reject);
+      }),
   };
 
   async function sync(): Promise<void> {
@@ -105,14 +113,20 @@ export function createSyncService(parts: Parts): SyncService {
     }
     askedDuringPass = false;
     status.set(describe('syncing'));
+    let hasReadClock = false;
     try {
-      const outcome = await runPass(pass);
+      const outcome = await runPass(context, errorMs => {
+        [hasReadClock, clockIsWrong] = [true, isClockWrong(errorMs)];
+        describeAgain();
+      });
       failures = 0;
       rest(
         outcome === 'synced' ? describe('idle') : describe('failed', 'refused'),
       );
       if (outcome === 'accountDeleted') parts.onAccountDeleted();
     } catch (error) {
+      // She may have put it right since the last reading.
+      clockIsWrong &&= hasReadClock;
       if (codeOf(error) === 'interrupted') status.set(describe('idle'));
       else backOff(error);
     }
@@ -121,14 +135,16 @@ export function createSyncService(parts: Parts): SyncService {
   }
 
   function backOff(error: unknown): void {
-    reporter.report('sync.pass', error);
+    if (online.get() && !OFFLINE_CODES.includes(codeOf(error))) {
+      reporter.report('sync.pass', error);
+    }
     const waitMs = BACKOFF_MS[failures++];
     if (waitMs) {
       nextPass.replace(clock.after(waitMs, sync));
       status.set(describe('retrying', problemOf(error)));
     } else {
       rest(describe('failed', problemOf(error)));
-      markFailed(table, table.unsentPaths()).catch(cause =>
+      markFailed(table, [...table.index.unsent.keys()]).catch(cause =>
         reporter.report('sync.markFailed', cause),
       );
     }
@@ -156,16 +172,19 @@ export function createSyncService(parts: Parts): SyncService {
   }
 
   const subscriptions = [
-    journal.subscribe(() =>
-      status.set(describe(status.get().activity, status.get().problem)),
-    ),
+    journal.subscribe(describeAgain),
     // On leaving too, because Android stops the timer that would send her last edit.
     appState.subscribe(
-      now => (now === 'active' || table.unsentPaths().length > 0) && syncNow(),
+      now => (now === 'active' || table.index.unsent.size > 0) && syncNow(),
     ),
-    online.subscribe(isOnline => isOnline && syncNow()),
+    online.subscribe(isOnline => {
+      if (!isOnline) return;
+      // A request that went out on the old network may never be answered.
+      stopWaiting?.();
+      syncNow();
+    }),
     table.edits.subscribe(syncSoon),
-    isTraining.subscribe(syncSoon),
+    isTraining.subscribe(training => (training ? stopWaiting?.() : syncSoon())),
   ];
   syncNow();
 
@@ -174,6 +193,7 @@ export function createSyncService(parts: Parts): SyncService {
     syncNow,
     stop() {
       stopped = true;
+      stopWaiting?.();
       afterEdit.cancel();
       nextPass.cancel();
       subscriptions.forEach(unsubscribe => unsubscribe());

@@ -1,0 +1,12 @@
+import storedByVersion2 from '../../../testing/storedByVersion2.json';
+import { OVERVIEW_VERSION, repStats } from './repStats';
+
+// If these figures have to change, raise the version with them: phones hold the old ones.
+test('the version names the formula that the cached overviews were made by', () => {
+  const { reps } = JSON.parse(storedByVersion2['sessions/s']).record;
+  const pushed = { ...reps[0], fault: 'bearingDown', peakDeg: 0, lowDeg: -4 };
+  expect([OVERVIEW_VERSION, repStats([...reps, pushed])]).toEqual([
+    1,
+    { liftCount: 2, boreDownCount: 1, typicalLiftDeg: 3, typicalHoldSec: 3.5 },
+  ]);
+});

@@ -1,0 +1,134 @@
+import * as v from 'valibot';
+import {
+  type Collection,
+  deviceSchema,
+  type Overviews,
+  profileSchema,
+  type RecordPath,
+  type Records,
+  sessionSchema,
+  type StoredRecord,
+  timeSchema,
+  type Tombstone,
+  tombstoneSchema,
+} from '../../types/records';
+import { wallClock } from '../../utils/timeZone';
+import { repStats } from '../progress/repStats';
+import { mergeDevices, mergeProfiles, mergeSessions } from './merge';
+
+interface CollectionRules<Whole, Overview> {
+  schema: v.GenericSchema<unknown, Whole> & { entries: v.ObjectEntries };
+  canBeDeleted: boolean;
+  /** Joins her unsent copy with the server's. It returns `theirs` if nothing is left to send. */
+  merge: (ours: Whole, theirs: Whole, hasSeenTheirs: boolean) => Whole;
+  /** What is sent of a record that the server already has. */
+  editableFields: readonly (keyof Whole)[] | 'all';
+  /** A pass sends, and then fetches, the lowest first. */
+  passOrder: number;
+  overview: (record: Whole) => Overview;
+  /** What each phone keeps for itself, whatever the server's copy says. */
+  ownFields?: (record: Whole) => Partial<Whole>;
+  /** What has to follow when the record's times are corrected. */
+  dateFields?: (record: Whole) => Partial<Whole>;
+}
+
+type RulesFor<C extends Collection> = CollectionRules<Records[C], Overviews[C]>;
+
+export const COLLECTIONS: { [C in Collection]: RulesFor<C> } = {
+  profile: {
+    schema: profileSchema,
+    canBeDeleted: false,
+    merge: mergeProfiles,
+    editableFields: 'all',
+    passOrder: 1,
+    overview: profile => profile,
+  },
+  devices: {
+    schema: deviceSchema,
+    canBeDeleted: false,
+    merge: mergeDevices,
+    editableFields: 'all',
+    passOrder: 2,
+    overview: device => device,
+    // iOS gives each phone its own id for the same trainer.
+    ownFields: ({ bleId }) => ({ bleId }),
+  },
+  sessions: {
+    schema: sessionSchema,
+    canBeDeleted: true,
+    merge: mergeSessions,
+    editableFields: ['notes', 'replacedNote', 'updatedAt'],
+    passOrder: 3,
+    overview: ({ reps, ...session }) => ({ ...session, stats: repStats(reps) }),
+    dateFields: ({ startedAt, utcOffsetMin }) => ({
+      localDate: wallClock(startedAt, utcOffsetMin).day,
+    }),
+  },
+};
+
+export const PROFILE_PATH: RecordPath<'profile'> = 'profile/main';
+
+export const PASS_ORDER = (Object.keys(COLLECTIONS) as Collection[]).sort(
+  (a, b) => COLLECTIONS[a].passOrder - COLLECTIONS[b].passOrder,
+);
+
+const TIME_FIELDS = new Set(
+  Object.values(COLLECTIONS)
+    .flatMap(({ schema }) => Object.entries(schema.entries))
+    .filter(
+      ([, field]) =>
+        ('wrapped' in field ? field.wrapped : field) === timeSchema,
+    )
+    .map(([name]) => name),
+);
+
+export function isIn<C extends Collection>(
+  collection: C,
+  key: string,
+): key is RecordPath<C> {
+  return key.startsWith(`${collection}/`);
+}
+
+export function isRecordPath(key: string): key is RecordPath {
+  return PASS_ORDER.some(collection => isIn(collection, key));
+}
+
+export function collectionOf<C extends Collection>(path: RecordPath<C>): C {
+  return path.slice(0, path.indexOf('/')) as C;
+}
+
+export function rulesFor<C extends Collection>(
+  path: RecordPath<C>,
+): RulesFor<C> {
+  return COLLECTIONS[collectionOf(path)];
+}
+
+export function isTombstone(record: object): record is Tombstone {
+  return 'deleted' in record && record.deleted === true;
+}
+
+/** Null if the fields are damaged. Fields that the schema lacks are left out. */
+export function readRecord<C extends Collection>(
+  path: RecordPath<C>,
+  fields: unknown,
+): StoredRecord<C> | null {
+  const { schema, canBeDeleted } = rulesFor(path);
+  const isDeleted = canBeDeleted && isTombstone(Object(fields));
+  const result = v.safeParse<v.GenericSchema<unknown, StoredRecord<C>>>(
+    isDeleted ? tombstoneSchema : schema,
+    fields,
+  );
+  return result.success ? result.output : null;
+}
+
+/** A copy of a record's fields, with each of its times converted. */
+export function mapTimes<Fields extends object, Time = number>(
+  fields: Fields,
+  convert: (time: Time) => unknown,
+): Fields {
+  const converted = { ...fields } as Record<string, unknown>;
+  for (const name of TIME_FIELDS) {
+    if (name in converted) converted[name] = convert(converted[name] as Time);
+  }
+  return converted as Fields;
+}

@@ -1,0 +1,73 @@
+// How each kind of record is joined with the server's copy. firestore.rules keeps the same order.
+import { REPLACED_NOTE_MAX_LENGTH } from '../../constants/limits';
+import type { Device, Profile, Session } from '../../types/records';
+import { laterSettings, withSettingStamps } from './settingStamps';
+
+/** Later than the copy that she edited, however slow this phone's clock is. */
+export function editTime(
+  now: number,
+  previous?: { updatedAt: number },
+): number {
+  return Math.max(now, (previous?.updatedAt ?? 0) + 1);
+}
+
+export function mergeProfiles(ours: Profile, theirs: Profile): Profile {
+  const later = laterSettings(ours, theirs);
+  if (Object.keys(later).length === 0) return theirs;
+  return {
+    ...withSettingStamps(theirs),
+    ...later,
+    updatedAt: editTime(ours.updatedAt, theirs),
+  };
+}
+
+/** A Forget stands, whatever the times say. */
+export function mergeDevices(ours: Device, theirs: Device): Device {
+  const isLater =
+    ours.state === 'forgotten' || ours.updatedAt > theirs.updatedAt;
+  return isLater && theirs.state === 'paired'
+    ? { ...ours, updatedAt: editTime(ours.updatedAt, theirs) }
+    : theirs;
+}
+
+/** The later note stays. If it was written without sight of the other, that text is kept beside it. */
+export function mergeSessions(
+  ours: Session,
+  theirs: Session,
+  hasSeenTheirs: boolean,
+): Session {
+  if (hasSeenTheirs) {
+    const { notes, replacedNote = '' } = ours;
+    return {
+      ...theirs,
+      notes,
+      replacedNote,
+      updatedAt: editTime(ours.updatedAt, theirs),
+    };
+  }
+  const [earlier, later] =
+    ours.updatedAt > theirs.updatedAt ? [theirs, ours] : [ours, theirs];
+  const { replacedNote = '' } = theirs;
+  const replaced = earlier.notes.trim();
+  const isKept = [later.notes, replacedNote].some(text =>
+    text.includes(replaced),
+  );
+  if (isKept && later === theirs) return theirs;
+  return {
+    ...theirs,
+    notes: later.notes,
+    replacedNote: isKept
+      ? replacedNote
+      : `${replaced}\n\n${replacedNote}`
+          .trim()
+          .slice(0, REPLACED_NOTE_MAX_LENGTH),
+    updatedAt: later.updatedAt + 1,
+  };
+}
+
+/** The first is her trainer; any others are to be forgotten. */
+export function pairedByPriority(devices: Device[]): Device[] {
+  return devices
+    .filter(device => device.state === 'paired')
+    .sort((a, b) => b.pairedAt - a.pairedAt || (a.id < b.id ? 1 : -1));
+}

@@ -1,0 +1,45 @@
+import { fullRecords } from '../../../testing/fullRecords';
+import { readRecord } from './collections';
+import { reconcile } from './reconcile';
+import { changeSettings } from './settingStamps';
+
+test('a Forget stands against a later reading, from either side', () => {
+  const device = (state, updatedAt, syncState) => ({
+    ...fullRecords['devices/x'],
+    state,
+    updatedAt,
+    syncState,
+  });
+  const join = (record, theirs) => reconcile('devices/x', { record }, theirs);
+  expect(
+    join(device('paired', 9, 'local'), device('forgotten', 1, 'synced')),
+  ).toMatchObject({ state: 'forgotten', syncState: 'synced' });
+  expect(
+    join(device('forgotten', 1, 'local'), device('paired', 9, 'synced')),
+  ).toMatchObject({ state: 'forgotten', updatedAt: 10 });
+});
+
+test('only a collection whose records can be deleted has tombstones', () => {
+  const tombstone = {
+    id: 'x',
+    userId: 'her',
+    updatedAt: 1,
+    syncState: 'synced',
+    deleted: true,
+  };
+  expect(
+    ['sessions/x', 'devices/x', 'profile/main'].map(path =>
+      readRecord(path, tombstone),
+    ),
+  ).toEqual([tombstone, null, null]);
+});
+
+test('a setting that is a list is stamped only when its content changes', () => {
+  const profile = { ...fullRecords['profile/main'], nickname: ['a'] };
+  const stampAfter = nickname =>
+    changeSettings(profile, { ...profile, nickname }, 9e12).nicknameEditedAt;
+  expect([stampAfter(['a']), stampAfter(['b'])]).toEqual([
+    profile.nicknameEditedAt,
+    9e12,
+  ]);
+});
