@@ -49,7 +49,7 @@ test('from signing up to deleting the account', async ({ she, browser }) => {
   await elsewhere.sees('Create account', 'have been deleted');
   await she.opens('Settings');
   await she.taps('Sync now');
-  await she.sees('removed from this phone too');
+  await she.sees('on the server and on this phone');
   for (const collection of ['profile', 'devices', 'sessions']) {
     expect(await serverDocuments(uid, collection)).toEqual([]);
   }

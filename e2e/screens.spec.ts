@@ -21,6 +21,7 @@ test('signing in and onboarding are accessible on a small phone', async ({
     'sign-up-errors',
     'Enter an email address',
     'at least 8 characters',
+    'is stored in your account',
   );
   await she.taps('Back');
   await she.signsUp();
@@ -129,7 +130,7 @@ test('the tabs are accessible on a small phone', async ({ she, page }) => {
     'The server could not be reached',
   );
   await she.taps('Delete account', 'Delete everything');
-  await inspect(she, 'delete-account', 'nothing was removed');
+  await inspect(she, 'delete-account', 'may still exist');
   await she.taps('Cancel', 'Sign out');
   await inspect(
     she,

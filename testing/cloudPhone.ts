@@ -4,6 +4,7 @@ import { deletionServer } from '../src/services/account/deletionServer';
 import { createAppServices } from '../src/services/appServices';
 import { connectBackend } from '../src/services/backend/backend';
 import { firestoreRemote } from '../src/services/sync/remote';
+import { createFailureReporter } from '../src/services/system/failureReporter';
 import { newEmail, PASSWORD, settings } from './emulatorAdmin';
 import { testPhone } from './testPhone';
 
@@ -99,6 +100,7 @@ export function cloudPhone() {
     async relaunch() {
       phone.disk.cutOff();
       phone.app.stop();
+      phone.host.reporter = createFailureReporter(clock, phone.disk.open);
       const { kind } = await until(
         launch().account.state,
         state => state.kind !== 'starting',

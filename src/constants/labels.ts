@@ -44,3 +44,6 @@ export const SYNC_PROBLEM_MESSAGES: Record<SyncProblem, string> = {
 export function phoneOnlyLabel(count: number): string {
   return `${pluralize(count, 'session')} ${count === 1 ? 'is' : 'are'} only on this phone`;
 }
+
+export const UNCONFIRMED_DELETION_MESSAGE =
+  'Not confirmed: the server could not be reached, so your account may still exist. Nothing has been removed from this phone. Check your connection, then try Delete account again.';

@@ -11,6 +11,9 @@ export interface Credentials {
 
 const emailSchema = v.pipe(v.string(), v.rfcEmail());
 
+/** No reset link could reach `pat@examplecom`. An account that has such an address can still sign in. */
+const newEmailSchema = v.pipe(emailSchema, v.regex(/\.[a-z][^.@]+$/));
+
 /** Keyboards add a space and a capital that she did not mean. */
 export function tidyEmail(typed: string): string {
   return typed.trim().toLowerCase();
@@ -22,7 +25,9 @@ export function credentialErrors(
   { email, emailAgain, password }: Credentials,
 ): Partial<Credentials> {
   const errors: Partial<Credentials> = {};
-  if (!v.is(emailSchema, tidyEmail(email))) {
+  if (
+    !v.is(task === 'signIn' ? emailSchema : newEmailSchema, tidyEmail(email))
+  ) {
     errors.email = 'Enter an email address, such as name@example.com.';
   }
   if (task === 'signIn' && !password) errors.password = 'Enter your password.';

@@ -1,5 +1,6 @@
 import { activeUid } from '../domain/activeUser';
 import { NO_SIGNAL } from '../domain/engine/liveWindow';
+import type { SignedOutAccount } from '../types/account';
 import type { FailureReporter, Stoppable } from '../types/system';
 import type { LiveSignal } from '../types/training';
 import { errorMessage } from '../utils/errors';
@@ -14,6 +15,11 @@ import {
   createDeletionService,
   type DeletionService,
 } from './account/deletionService';
+import {
+  forgetAccount,
+  listStoredAccounts,
+  noteAccountInUse,
+} from './account/storedAccounts';
 import type { Backend } from './backend/backend';
 import type { Host } from './host';
 import { firestoreRemote } from './sync/remote';
@@ -35,6 +41,10 @@ export interface AppServices extends Stoppable {
   /** Why her storage would not open. */
   openError: Observable<string | null>;
   retryOpen: () => Promise<void>;
+  /** Empty while anyone is signed in. */
+  signedOutAccounts: Observable<readonly SignedOutAccount[]>;
+  /** Takes an account's data off this phone, and signs it out. */
+  removeData: (uid: string) => Promise<void>;
   signOut: (options?: { removeData: boolean }) => Promise<void>;
 }
 
@@ -45,10 +55,12 @@ export function createAppServices(
   remoteFor = firestoreRemote,
   server = deletionServer(backend),
 ): AppServices {
+  // First, because it can throw, and a second try must find nothing left running.
+  const today = watchToday(host.clock, host.appState);
   const account = createAccountService(backend, host);
   const user = observable<UserServices | null>(null);
   const openError = observable<string | null>(null);
-  const today = watchToday(host.clock, host.appState);
+  const signedOutAccounts = observable<readonly SignedOutAccount[]>([]);
   const liveSignal = observable(NO_SIGNAL);
   const inTurn = serialQueue();
   let openUid: string | null = null;
@@ -73,9 +85,9 @@ export function createAppServices(
 
   function eraseLocal(uid: string): Promise<void> {
     return inTurn(async () => {
-      if (uid !== openUid) return openUserStorage(host, uid).clear();
-      await user.get()?.erase();
-      await closeUser();
+      if (uid === openUid) await user.get()?.erase().then(closeUser);
+      else await openUserStorage(host, uid).clear();
+      await forgetAccount(host, uid);
     });
   }
 
@@ -85,8 +97,11 @@ export function createAppServices(
     if (uid !== null && uid === openUid) return;
     await closeUser();
     openError.set(null);
-    // Reminders may be left from a launch that was killed, or whose storage would not open.
-    if (!uid) return host.notifier.cancelAll();
+    if (!uid) {
+      // Reminders may be left from a launch that was killed, or whose storage would not open.
+      await host.notifier.cancelAll();
+      return signedOutAccounts.set(await listStoredAccounts(host));
+    }
     const opened = await openUserServices(
       host,
       uid,
@@ -99,6 +114,8 @@ export function createAppServices(
     });
     openUid = uid;
     user.set(opened);
+    signedOutAccounts.set([]);
+    await noteAccountInUse(host, uid);
   }
 
   const followAccount = (): Promise<void> =>
@@ -108,6 +125,15 @@ export function createAppServices(
     });
   const unsubscribe = account.state.subscribe(followAccount);
 
+  async function removeData(uid: string): Promise<void> {
+    await eraseLocal(uid);
+    const current = account.state.get();
+    if (current.kind === 'signedIn' && current.uid === uid) {
+      await account.signOut();
+    }
+    await followAccount();
+  }
+
   return {
     today,
     liveSignal,
@@ -116,13 +142,14 @@ export function createAppServices(
     user,
     openError,
     deletion,
+    signedOutAccounts,
+    removeData,
     retryOpen: () => account.retry().then(followAccount),
     async signOut(options) {
       const current = account.state.get();
       if (options?.removeData && current.kind === 'signedIn') {
-        await eraseLocal(current.uid);
-      }
-      await account.signOut().finally(followAccount);
+        await removeData(current.uid);
+      } else await account.signOut().finally(followAccount);
     },
     stop() {
       unsubscribe();

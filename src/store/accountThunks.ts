@@ -14,6 +14,11 @@ export const signOut =
   (_dispatch, _getState, services) =>
     services.signOut(options);
 
+export const removeData =
+  (uid: string): Pending =>
+  (_dispatch, _getState, services) =>
+    services.removeData(uid);
+
 export const deleteAccount = (): Pending => (_dispatch, _getState, services) =>
   services.deletion.request();
 

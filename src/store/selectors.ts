@@ -87,9 +87,7 @@ export function selectFlow({
   if (account.kind === 'starting') return 'loading';
   if (account.kind === 'unreadable') return 'opening';
   if (activeUid(account, training !== null) === null) return 'signIn';
-  if (deletion === 'begun' || (deletion === 'sending' && !records)) {
-    return 'deleting';
-  }
+  if (deletion === 'begun') return 'deleting';
   if (!records) return openError === null ? 'loading' : 'opening';
   if (records.profile) return firstPairing ? 'firstPairing' : 'main';
   // A profile that cannot be read is no reason to set up again, nor to keep her from training.

@@ -8,7 +8,11 @@ import {
 import { DEFAULT_PHONE_SETTINGS } from '../services/storage/phoneSettings';
 import type { RecordSnapshot } from '../services/storage/recordIndex';
 import { NOTHING_RECOVERED } from '../services/storage/recovery';
-import type { AccountState, Deletion } from '../types/account';
+import type {
+  AccountState,
+  Deletion,
+  SignedOutAccount,
+} from '../types/account';
 import type { ReminderStatus } from '../types/reminders';
 import type { SyncStatus } from '../types/sync';
 import type { Failure } from '../types/system';
@@ -44,6 +48,11 @@ export const mirrors = {
   today: mirror('today', '', 'app'),
   account: mirror<AccountState>('account', { kind: 'starting' }, 'app'),
   deletion: mirror<Deletion>('deletion', 'none', 'app'),
+  signedOutAccounts: mirror<readonly SignedOutAccount[]>(
+    'signedOutAccounts',
+    [],
+    'app',
+  ),
   openError: mirror<string | null>('openError', null, 'app'),
   failures: mirror<readonly Failure[]>('failures', [], 'app'),
   /** Null until her storage is open. */
@@ -73,6 +82,14 @@ export const firstPairing = createSlice({
   extraReducers: builder => builder.addCase(userClosed, () => false),
 });
 
+/** From Share View on, the phone may be in another's hands. */
+export const notesHidden = createSlice({
+  name: 'notesHidden',
+  initialState: false,
+  reducers: { hide: () => true, show: () => false },
+  extraReducers: builder => builder.addCase(userClosed, () => false),
+});
+
 type MirrorReducers = {
   [Name in keyof typeof mirrors]: (typeof mirrors)[Name]['reducer'];
 };
@@ -82,6 +99,7 @@ export const rootReducer = combineReducers({
     Object.entries(mirrors).map(([name, { reducer }]) => [name, reducer]),
   ) as MirrorReducers),
   firstPairing: firstPairing.reducer,
+  notesHidden: notesHidden.reducer,
 });
 
 export type RootState = ReturnType<typeof rootReducer>;

@@ -17,16 +17,20 @@ export type AccountState =
 
 export type AccountTask = 'signIn' | 'signUp' | 'resetPassword';
 
-/** What is known of her request to delete her account. */
+/** What is known of the deletion of her account. */
 export type Deletion =
   | 'none'
-  | 'sending'
-  /** The server has not said whether it began. Nothing is removed from the phone yet. */
+  /** The server has not been heard from. Nothing is removed from the phone. */
   | 'unconfirmed'
-  | 'notBegun'
-  /** The phone's copy is erased, and the server is being asked to finish. */
+  /** It has no record of the request, which is too old to run now. */
+  | 'notReceived'
   | 'begun'
-  /** It began, but this phone has lost the token that could finish it. */
-  | 'unfinished'
-  | 'deleted'
-  | 'deletedElsewhere';
+  | 'deleted';
+
+/** An account that has data on this phone, and is not in use. */
+export interface SignedOutAccount {
+  uid: string;
+  lastUsedAt: number;
+  /** Sessions that exist on this phone alone. */
+  phoneOnlyCount: number;
+}

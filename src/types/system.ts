@@ -39,4 +39,6 @@ export interface FailureReporter {
   /** Latest first. */
   failures: Observable<readonly Failure[]>;
   report: (place: FailurePlace, error: unknown) => void;
+  /** They show when she used the app, so they go when her account does. */
+  clear: () => Promise<void>;
 }

@@ -5,23 +5,23 @@ import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { acknowledgeDeletion } from '../../store/accountThunks';
 import type { Deletion } from '../../types/account';
 
-const MESSAGES: Partial<Record<Deletion, string>> = {
+const MESSAGES: Record<Deletion, string | null> = {
+  none: null,
   unconfirmed:
-    'Still working. The server has not said yet whether it is deleting your account. Nothing has been removed from this phone, and Steady will keep checking.',
-  notBegun:
-    'The server has no record of your request to delete your account, so nothing was removed from this phone.',
-  unfinished:
-    'The server began deleting your account, and your data is gone from this phone. Steady could not confirm the rest. If you can still sign in, that will finish it.',
-  deleted: 'Your account and all of its data have been deleted.',
-  deletedElsewhere:
-    'This account was deleted, so its data has been removed from this phone too.',
+    'The server has not confirmed that your account is deleted, so nothing has been removed from this phone. Steady keeps checking, and you can try again in Settings.',
+  notReceived:
+    'Your request to delete your account never reached the server. Nothing was removed, there or on this phone.',
+  begun:
+    'The server has begun deleting your account, and has not confirmed the end. If you can still sign in, that will finish it.',
+  deleted:
+    'Your account and its data have been deleted, on the server and on this phone.',
 };
 
 export function DeletionNotice(): ReactNode {
   const dispatch = useAppDispatch();
   const deletion = useAppSelector(state => state.deletion);
   return (
-    <Notice tone="info" message={MESSAGES[deletion] ?? null}>
+    <Notice tone="info" message={MESSAGES[deletion]}>
       {deletion !== 'unconfirmed' && (
         <Button
           variant="link"

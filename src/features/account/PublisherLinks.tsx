@@ -9,8 +9,10 @@ import { spacing } from '../../theme/spacing';
 
 export const LinksContext = createContext<readonly Link[]>([]);
 
-export function PublisherLinks(): ReactNode {
-  const links = useContext(LinksContext);
+export function PublisherLinks({ only }: { only?: string }): ReactNode {
+  const links = useContext(LinksContext).filter(
+    ({ label }) => !only || label === only,
+  );
   const { error, run } = useAsyncAction();
   if (links.length === 0) return null;
   return (

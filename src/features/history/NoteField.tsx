@@ -2,9 +2,11 @@ import type { ReactNode } from 'react';
 import { AppText } from '../../components/AppText';
 import { AsyncButton } from '../../components/AsyncButton';
 import { AutosaveField } from '../../components/AutosaveField';
+import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { NOTE_MAX_LENGTH } from '../../constants/limits';
-import { useAppDispatch } from '../../hooks/useStore';
+import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import { notesHidden } from '../../store/slices';
 import { dismissReplacedNote, editNote } from '../../store/userThunks';
 import type { SessionOverview } from '../../types/records';
 
@@ -14,6 +16,17 @@ export function NoteField({
   session: SessionOverview;
 }): ReactNode {
   const dispatch = useAppDispatch();
+  const hidden = useAppSelector(state => state.notesHidden);
+  if (hidden) {
+    return (
+      <Button
+        variant="secondary"
+        icon="lock"
+        label="Show my notes"
+        onPress={() => dispatch(notesHidden.actions.show())}
+      />
+    );
+  }
   return (
     <>
       <AutosaveField

@@ -11,8 +11,8 @@ export function DeletingScreen(): ReactNode {
     <Screen>
       <StatusMessage
         icon="spinner"
-        title="Still deleting your account"
-        message="The server has begun, and your data is gone from this phone. Steady keeps asking it to finish while you are online."
+        title="Deleting your account"
+        message="The server has begun, and this cannot be undone. Steady keeps asking it to finish while you are online."
       >
         <AsyncButton
           variant="secondary"

@@ -7,6 +7,7 @@ import { AppText } from '../../components/AppText';
 import { DeletionNotice } from '../../features/account/DeletionNotice';
 import { ExpiredNotice } from '../../features/account/ExpiredNotice';
 import { PublisherLinks } from '../../features/account/PublisherLinks';
+import { SignedOutData } from '../../features/account/SignedOutData';
 import { spacing } from '../../theme/spacing';
 import type { AppScreenProps } from '../../types/routes';
 
@@ -41,6 +42,7 @@ export function LandingScreen({
           A few quiet minutes, every day.
         </AppText>
       </View>
+      <SignedOutData />
     </Screen>
   );
 }

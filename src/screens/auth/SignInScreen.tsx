@@ -1,9 +1,9 @@
 import { type ReactNode, useState } from 'react';
+import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
 import { CredentialsForm } from '../../features/account/CredentialsForm';
-import { useAppSelector } from '../../hooks/useStore';
-import { selectEmail } from '../../store/selectors';
+import { PublisherLinks } from '../../features/account/PublisherLinks';
 import type { AccountTask } from '../../types/account';
 import type { AppScreenProps } from '../../types/routes';
 
@@ -18,14 +18,22 @@ export function SignInScreen({
   route,
 }: AppScreenProps<'SignIn'>): ReactNode {
   const { task } = route.params;
-  const lastEmail = useAppSelector(selectEmail);
   const [typed, setTyped] = useState({
-    email: task === 'signUp' ? '' : lastEmail,
+    email: '',
     emailAgain: '',
     password: '',
   });
   return (
     <Screen title={TITLES[task]} onBack={navigation.goBack}>
+      {task === 'signUp' && (
+        <>
+          <AppText color="softText">
+            Your training data, such as sessions and notes, is stored in your
+            account.
+          </AppText>
+          <PublisherLinks only="Privacy policy" />
+        </>
+      )}
       <CredentialsForm key={task} task={task} typed={typed} onType={setTyped} />
       {task === 'signIn' ? (
         <Button

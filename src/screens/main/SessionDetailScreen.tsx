@@ -38,14 +38,6 @@ export function SessionDetailScreen({
   const content = useSessionContent(session);
   const [deleting, setDeleting] = useState(false);
 
-  // Share View's Done comes back here, while a clinician may hold the phone.
-  const [noteHidden, setNoteHidden] = useState(false);
-
-  function share(): void {
-    setNoteHidden(true);
-    navigation.navigate('Share');
-  }
-
   if (!session) {
     return (
       <Screen title="Session" onBack={navigation.goBack}>
@@ -105,16 +97,7 @@ export function SessionDetailScreen({
       )}
       {reps && <RepTable reps={reps} routine={session.routine} />}
       <BelowTheFold>
-        {noteHidden ? (
-          <Button
-            variant="secondary"
-            icon="lock"
-            label="Show my notes"
-            onPress={() => setNoteHidden(false)}
-          />
-        ) : (
-          <NoteField session={session} />
-        )}
+        <NoteField session={session} />
         <HStack>
           <Button
             fill
@@ -123,7 +106,12 @@ export function SessionDetailScreen({
             label="Delete"
             onPress={() => setDeleting(true)}
           />
-          <Button fill icon="eye" label="Share" onPress={share} />
+          <Button
+            fill
+            icon="eye"
+            label="Share"
+            onPress={() => navigation.navigate('Share')}
+          />
         </HStack>
       </BelowTheFold>
       {deleting && (

@@ -1,9 +1,11 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { Button } from '../../components/Button';
 import { Chips } from '../../components/Chips';
 import { Screen } from '../../components/Screen';
 import { RestoreNotice } from '../../features/history/RestoreNotice';
 import { ClinicianReport } from '../../features/share/ClinicianReport';
+import { useAppDispatch } from '../../hooks/useStore';
+import { notesHidden } from '../../store/slices';
 import type { AppScreenProps } from '../../types/routes';
 
 const RANGES = [4, 12, 26].map(weeks => [weeks, `${weeks} weeks`] as const);
@@ -12,6 +14,10 @@ export function ShareScreen({
   navigation,
 }: AppScreenProps<'Share'>): ReactNode {
   const [weeks, setWeeks] = useState(12);
+  const dispatch = useAppDispatch();
+  useEffect(() => {
+    dispatch(notesHidden.actions.hide());
+  }, [dispatch]);
   return (
     <Screen
       kicker="Read only"

@@ -97,14 +97,21 @@ export function createAccountService(
     await started;
     const { user } = await authenticate().catch(explainAuthError);
     const remembered = { uid: user.uid, email: user.email ?? '', isNew };
-    await storage.setMany({ [REMEMBERED_KEY]: JSON.stringify(remembered) });
+    const previous = state.get();
+    if (previous.kind !== 'signedIn' || previous.uid !== user.uid) {
+      await host.reporter.clear();
+    }
+    // The account exists by now. On a full phone she only has to sign in again next time.
+    await storage
+      .setMany({ [REMEMBERED_KEY]: JSON.stringify(remembered) })
+      .catch(error => host.reporter.report('account.remember', error));
     state.set({ kind: 'signedIn', ...remembered, expired: false });
   }
 
   async function leave(): Promise<void> {
     await storage.removeMany([REMEMBERED_KEY]);
     state.set({ kind: 'signedOut' });
-    await signOut(auth);
+    await Promise.all([signOut(auth), host.reporter.clear()]);
   }
 
   return {

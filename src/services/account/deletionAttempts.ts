@@ -3,31 +3,29 @@ import type { KeyValueStorage } from '../../types/system';
 import { parseStored, readText } from '../storage/keyValue';
 
 const KEY = 'deletions';
-const attemptsSchema = v.record(
-  v.string(),
-  v.object({ receiptId: v.string(), begun: v.boolean() }),
-);
+const attemptSchema = v.object({
+  receiptId: v.string(),
+  begun: v.boolean(),
+  askedAt: v.optional(v.number(), 0),
+});
 
-/** Each request to delete an account whose outcome is not settled, by uid. */
-type Attempts = v.InferOutput<typeof attemptsSchema>;
-
-export type DeletionAttempt = Attempts[string];
+/** A request to delete an account, whose outcome is not settled. */
+export type DeletionAttempt = v.InferOutput<typeof attemptSchema>;
 
 export async function readAttempts(
   storage: KeyValueStorage,
-): Promise<Attempts> {
-  return parseStored(attemptsSchema, await readText(storage, KEY)) ?? {};
+): Promise<[uid: string, DeletionAttempt][]> {
+  const text = await readText(storage, KEY);
+  return Object.entries(
+    parseStored(v.record(v.string(), attemptSchema), text) ?? {},
+  );
 }
 
-/** Null forgets it. */
-export async function storeAttempt(
+export function storeAttempts(
   storage: KeyValueStorage,
-  uid: string,
-  attempt: DeletionAttempt | null,
+  attempts: Map<string, DeletionAttempt>,
 ): Promise<void> {
-  const attempts = await readAttempts(storage);
-  if (attempt) attempts[uid] = attempt;
-  else delete attempts[uid];
-  if (Object.keys(attempts).length === 0) await storage.removeMany([KEY]);
-  else await storage.setMany({ [KEY]: JSON.stringify(attempts) });
+  return attempts.size === 0
+    ? storage.removeMany([KEY])
+    : storage.setMany({ [KEY]: JSON.stringify(Object.fromEntries(attempts)) });
 }

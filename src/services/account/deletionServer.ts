@@ -1,16 +1,15 @@
 import { doc, getDoc } from 'firebase/firestore/lite';
 import { httpsCallable } from 'firebase/functions';
+import type { Receipt } from '../../domain/deletion';
 import type { Backend } from '../backend/backend';
 
 const DELETE_TIMEOUT_MS = 300_000;
 
-export type DeletionProgress = 'notBegun' | 'begun' | 'finished';
-
 export interface DeletionServer {
   /** Deletes the account that is signed in, if it is still this one. */
-  deleteAccount: (uid: string, receiptId: string | null) => Promise<void>;
+  deleteAccount: (uid: string, receiptId: string) => Promise<void>;
   /** Needs no token, because a deleted account has none. */
-  progress: (receiptId: string) => Promise<DeletionProgress>;
+  progress: (receiptId: string) => Promise<Receipt>;
 }
 
 export function deletionServer({
@@ -30,7 +29,7 @@ export function deletionServer({
       const receipt = await getDoc(
         doc(firestore, 'deletionReceipts', receiptId),
       );
-      if (!receipt.exists()) return 'notBegun';
+      if (!receipt.exists()) return 'absent';
       return receipt.get('finished') ? 'finished' : 'begun';
     },
   };

@@ -1,4 +1,10 @@
 import uuid from 'react-native-uuid';
+import { UNCONFIRMED_DELETION_MESSAGE } from '../../constants/labels';
+import {
+  type DeletionEvent,
+  nextDeletion,
+  type Receipt,
+} from '../../domain/deletion';
 import type { Deletion, SignedIn } from '../../types/account';
 import type { Stoppable } from '../../types/system';
 import { cancelSlot } from '../../utils/cancelSlot';
@@ -11,18 +17,18 @@ import type { AccountService } from './accountService';
 import {
   type DeletionAttempt,
   readAttempts,
-  storeAttempt,
+  storeAttempts,
 } from './deletionAttempts';
-import type { DeletionProgress, DeletionServer } from './deletionServer';
+import type { DeletionServer } from './deletionServer';
 
 // Together these give her an answer within 30 s.
 const REPLY_MS = 18_000;
 const RECEIPT_MS = 10_000;
-const RECHECK_MS = 30_000;
+const RECHECK_MS = 10_000;
 
 export interface DeletionService extends Stoppable {
   state: Observable<Deletion>;
-  /** Resolves once `state` says what is known. Rejects if the server never began. */
+  /** Rejects unless the server is known to have begun. */
   request: () => Promise<void>;
   recheck: () => Promise<void>;
   /** Sync has found the account's deletion marker. */
@@ -45,7 +51,8 @@ export function createDeletionService(
   const { clock, online, appState } = host;
   const storage = openDatabase(host, 'steady');
   const state = observable<Deletion>('none');
-  const calls = new Map<string, 'sent' | 'succeeded' | 'failed'>();
+  // Memory decides, and storage only follows, so that a full phone can still delete.
+  const attempts = new Map<string, DeletionAttempt>();
   const inTurn = serialQueue();
   const nextCheck = cancelSlot();
   let stopped = false;
@@ -57,98 +64,91 @@ export function createDeletionService(
     return current.kind === 'signedIn' ? current : null;
   };
 
+  const hasToken = (uid: string): boolean =>
+    signedIn()?.uid === uid && !signedIn()?.expired;
+
   /** The next account on this phone is told nothing. */
   function tell(uid: string, news: Deletion): void {
     if ((signedIn()?.uid ?? uid) === uid) state.set(news);
   }
 
-  /** Waits a while for the reply. One that comes later is acted on then. */
-  async function call(uid: string, receiptId: string | null): Promise<void> {
-    if (calls.get(uid) === 'sent') return;
-    calls.set(uid, 'sent');
-    const reply = server.deleteAccount(uid, receiptId).then(
-      () => {
-        calls.set(uid, 'succeeded');
-        recheck();
-      },
-      error => {
-        calls.set(uid, 'failed');
-        report(error);
-      },
-    );
-    await withDeadline(clock, REPLY_MS, reply).catch(report);
-  }
-
-  async function progressOf(
-    uid: string,
-    { receiptId, begun }: DeletionAttempt,
-  ): Promise<DeletionProgress | 'unknown'> {
-    if (calls.get(uid) === 'succeeded') return 'finished';
-    const mayStillArrive = calls.get(uid) === 'sent';
-    const progress =
-      (await withDeadline(clock, RECEIPT_MS, server.progress(receiptId)).catch(
-        report,
-      )) ?? 'unknown';
-    if (begun && progress !== 'finished') return 'begun';
-    return progress === 'notBegun' && mayStillArrive ? 'unknown' : progress;
-  }
-
-  async function conclude(uid: string, news: Deletion): Promise<void> {
-    await eraseLocal(uid);
-    if (signedIn()?.uid === uid) await account.signOut();
-    await storeAttempt(storage, uid, null);
-    tell(uid, news);
-  }
-
-  async function settle(uid: string, attempt: DeletionAttempt): Promise<void> {
-    if (attempt.begun) tell(uid, 'begun');
-    const progress = await progressOf(uid, attempt);
+  async function apply(uid: string, event: DeletionEvent): Promise<void> {
+    const attempt = attempts.get(uid);
     const isHers = signedIn()?.uid === uid;
-    if (stopped || (isHers && isInSession())) return;
-
-    if (progress === 'unknown') tell(uid, 'unconfirmed');
-    else if (progress === 'finished') await conclude(uid, 'deleted');
-    else if (progress === 'notBegun') {
-      await storeAttempt(storage, uid, null);
-      tell(uid, 'notBegun');
-    } else if (!isHers || signedIn()?.expired) {
-      await conclude(uid, 'unfinished');
-    } else {
-      await eraseLocal(uid);
-      await storeAttempt(storage, uid, { ...attempt, begun: true });
+    if (!attempt || stopped || (isHers && isInSession())) return;
+    const next = nextDeletion(attempt.begun ? 'begun' : 'unconfirmed', event);
+    attempt.begun = next === 'begun' || next === 'deleted';
+    if (attempt.begun) {
       tell(uid, 'begun');
-      call(uid, attempt.receiptId);
+      await eraseLocal(uid);
+    }
+    // Without her token this phone cannot finish it. Her next sign-in will.
+    const isOver = next === 'deleted' || (next === 'begun' && !hasToken(uid));
+    if (isOver && isHers) await account.signOut();
+    if (isOver || next === 'notReceived') attempts.delete(uid);
+    await storeAttempts(storage, attempts).catch(report);
+    tell(uid, next);
+  }
+
+  const hear = (
+    uid: string,
+    { askedAt }: DeletionAttempt,
+    receipt: Receipt,
+  ): Promise<void> =>
+    inTurn(() =>
+      apply(uid, {
+        kind: 'receipt',
+        receipt,
+        sinceAskedMs: clock.now() - askedAt,
+      }),
+    );
+
+  /** Waits a while for the reply. One that comes later is acted on then. */
+  function call(uid: string, attempt: DeletionAttempt): Promise<void> {
+    const reply = server
+      .deleteAccount(uid, attempt.receiptId)
+      .then(() => hear(uid, attempt, 'finished'));
+    return withDeadline(clock, REPLY_MS, reply).catch(report);
+  }
+
+  function readReceipt(uid: string, attempt: DeletionAttempt): Promise<void> {
+    return withDeadline(clock, RECEIPT_MS, server.progress(attempt.receiptId))
+      .then(receipt => hear(uid, attempt, receipt))
+      .catch(report);
+  }
+
+  function checkAgainLater(): void {
+    if (!stopped && attempts.size > 0) {
+      nextCheck.replace(clock.after(RECHECK_MS, recheck));
     }
   }
 
-  async function settleAll(): Promise<void> {
-    const attempts = Object.entries(await readAttempts(storage));
-    if (stopped || attempts.length === 0) return nextCheck.cancel();
-    nextCheck.replace(clock.after(RECHECK_MS, recheck));
-    for (const [uid, attempt] of attempts) await settle(uid, attempt);
+  async function recheck(): Promise<void> {
+    await loaded;
+    for (const [uid, attempt] of attempts) {
+      if (attempt.begun && hasToken(uid)) {
+        await hear(uid, attempt, 'begun').catch(report);
+        await call(uid, attempt);
+      }
+      if (attempts.has(uid) && online.get()) await readReceipt(uid, attempt);
+    }
+    checkAgainLater();
   }
 
-  const recheck = (): Promise<void> => inTurn(settleAll).catch(report);
-
-  async function request(uid: string): Promise<void> {
-    const attempt = (await readAttempts(storage))[uid] ?? {
+  function attemptFor(uid: string): DeletionAttempt {
+    const attempt = attempts.get(uid) ?? {
       receiptId: uuid.v4(),
       begun: false,
+      askedAt: 0,
     };
-    await storeAttempt(storage, uid, attempt);
-    state.set('sending');
-    await call(uid, attempt.receiptId);
-    await settleAll();
+    attempts.set(uid, attempt);
+    return attempt;
   }
 
-  async function followMarker(uid: string): Promise<void> {
-    if (uid in (await readAttempts(storage))) return settleAll();
-    await eraseLocal(uid);
-    // In case the phone that asked for it could not see it through.
-    await call(uid, null);
-    await conclude(uid, 'deletedElsewhere');
-  }
-
+  const loaded = readAttempts(storage).then(
+    stored => stored.forEach(entry => attempts.set(...entry)),
+    report,
+  );
   const subscriptions = [
     account.state.subscribe(current => {
       if (current.kind !== 'signedIn' || !current.expired) state.set('none');
@@ -162,17 +162,21 @@ export function createDeletionService(
     state,
     recheck,
     async request() {
+      await loaded;
       const uid = signedIn()?.uid;
-      if (uid !== undefined && online.get()) {
-        await inTurn(() => request(uid));
-        if (state.get() !== 'notBegun') return;
-        state.set('none');
-      }
-      throw new Error(
-        'The request did not reach the server, so nothing was removed. Check your connection and try again.',
-      );
+      if (!uid) throw new Error('Sign in first.');
+      const attempt = Object.assign(attemptFor(uid), { askedAt: clock.now() });
+      await inTurn(() => apply(uid, { kind: 'asked' }));
+      await call(uid, attempt);
+      if (attempts.has(uid)) await readReceipt(uid, attempt);
+      checkAgainLater();
+      if (!attempt.begun) throw new Error(UNCONFIRMED_DELETION_MESSAGE);
     },
-    noticeMarker: uid => inTurn(() => followMarker(uid)).catch(report),
+    // The phone that asked may not have seen it through, so this one asks too.
+    noticeMarker(uid) {
+      attemptFor(uid).begun = true;
+      recheck();
+    },
     acknowledge: () => state.set('none'),
     stop() {
       stopped = true;

@@ -1,4 +1,4 @@
-import type { User } from 'firebase/auth';
+import { signOut, type User } from 'firebase/auth';
 import {
   collection,
   doc,
@@ -105,6 +105,8 @@ export function firestoreRemote(
     // Sent without her token, good records would be refused and marked as failed.
     if (user?.uid !== uid) throw new CodedError('signed-out', 'Not signed in.');
     return request(user).catch(async error => {
+      // Auth signs her out by itself for every lost token but this one.
+      if (codeOf(error) === 'auth/invalid-refresh-token') await signOut(auth);
       if (codeOf(error) !== 'unauthenticated') throw error;
       // The lite client renews a token only when this phone's clock says to.
       await user.getIdToken(true);

@@ -7,7 +7,7 @@ import type {
   FailureReporter,
   KeyValueStorage,
 } from '../../types/system';
-import { type Observable, observable } from '../../utils/observable';
+import { observable } from '../../utils/observable';
 import { serialQueue } from '../../utils/serialQueue';
 import { parseStored, readText } from '../storage/keyValue';
 
@@ -66,5 +66,10 @@ export function createFailureReporter(
       add(place, error);
       inTurn(save).catch(saveError => add('storage.failures', saveError));
     },
+    clear: () =>
+      inTurn(() => {
+        failures.set([]);
+        return storage.clear();
+      }).catch(error => add('storage.failures', error)),
   };
 }
