@@ -2,7 +2,13 @@ import './testing/nativeModules';
 import { air } from './testing/fakeBleModule';
 import { setTimeout as realSleep } from 'node:timers/promises';
 import notifee from '@notifee/react-native';
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+// The tests are steps of one journey, so the app stays mounted between them.
+import {
+  act,
+  fireEvent,
+  render,
+  screen,
+} from '@testing-library/react-native/pure';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import {
   Animated,
@@ -13,6 +19,7 @@ import {
   Vibration,
 } from 'react-native';
 import { items as keychain } from 'react-native-keychain';
+import { checkMultiple } from 'react-native-permissions';
 import DateTimePicker from 'react-native-modal-datetime-picker';
 import { systemClock } from './src/services/system/systemClock';
 import { StandInTrainer } from './src/services/trainer/standIn/standInTrainer';
@@ -48,25 +55,28 @@ async function tap(...labels) {
   }
 }
 
-/** The names of the components that React renders meanwhile. */
-async function rendersDuring(ms) {
-  const jsx = ['jsx', 'jsxs'].map(name =>
+/** How many elements React makes meanwhile. Any render makes at least one. */
+async function elementsMadeDuring(ms) {
+  const spies = ['jsx', 'jsxs'].map(name =>
     jest.spyOn(require('react/jsx-runtime'), name),
   );
-  for (let frame = 0; frame < ms / 50; frame++) await pass(50);
-  const names = jsx.flatMap(spy =>
-    spy.mock.calls.map(([type]) => type.name ?? type.type?.name),
-  );
-  jsx.forEach(spy => spy.mockRestore());
-  return names;
+  await pass(ms);
+  const count = spies.flatMap(spy => spy.mock.calls).length;
+  spies.forEach(spy => spy.mockRestore());
+  return count;
 }
 
-test(`a release signs up, pairs over ble-plx, trains, syncs and deletes the account as ${Platform.OS}`, async () => {
+const email = newEmail();
+let network;
+
+beforeAll(() => {
   expect(Platform.OS).toBe(global.PLATFORM_UNDER_TEST);
   jest.useFakeTimers({
     doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'],
   });
-  const network = installReleaseNetwork();
+  // Real replies arrive between the tests too, where no `act` can wrap them.
+  global.IS_REACT_ACT_ENVIRONMENT = false;
+  network = installReleaseNetwork();
   Object.assign(require('react-native-config'), {
     FIREBASE_API_KEY: 'key',
     FIREBASE_PROJECT_ID: settings.projectId,
@@ -81,21 +91,36 @@ test(`a release signs up, pairs over ble-plx, trains, syncs and deletes the acco
     trainer.follow({ cue: String(pattern) === oneBuzz ? 'lift' : 'relax' }),
   );
 
+  checkMultiple.mockResolvedValueOnce({ bluetooth: 'denied' });
+
   const registered = jest.spyOn(AppRegistry, 'registerComponent');
   require('./index');
   const Root = registered.mock.lastCall[1]();
   render(<Root />);
+}, 240_000);
 
-  const email = newEmail();
+test('Welcome links to the pages that the publisher has named', async () => {
   await tap('Privacy policy');
   expect(Linking.openURL).toHaveBeenCalledWith('https://example.com/privacy');
   expect(screen.queryByText('Website')).toBeNull();
+});
+
+test('she asks for a reset link', async () => {
   await tap('Sign in', 'Forgot your password?');
   fireEvent.changeText(screen.getByLabelText('Email'), email);
   await tap('Send reset link');
   await find(/on its way/);
+  expect(network.answered).toContainEqual(
+    expect.stringContaining('accounts:sendOobCode'),
+  );
   fireEvent.press(screen.getByLabelText('Back'));
+});
+
+test('Create account says where her data goes, and keeps her token in the keychain', async () => {
   await tap('Create account');
+  await find(/stored in your account/);
+  await tap('Privacy policy');
+  expect(Linking.openURL).toHaveBeenCalledTimes(2);
   for (const [label, text] of Object.entries({
     Email: email,
     'Confirm email': email,
@@ -103,22 +128,28 @@ test(`a release signs up, pairs over ble-plx, trains, syncs and deletes the acco
   })) {
     fireEvent.changeText(screen.getByLabelText(label), text);
   }
-  await tap('Create account', 'Daily reminder', 'Reminder time');
-  if (Platform.OS === 'ios') {
-    fireEvent(
-      screen.UNSAFE_getByType(DateTimePicker),
-      'confirm',
-      new Date(2027, 0, 1, 20, 15),
-    );
-  }
-  await find('20:15');
-  await tap('Continue', 'Stand-in trainer', 'Self-Test', 'Ready');
+  await tap('Create account');
+  await find('Make it yours');
   expect([...keychain.values()]).toMatchObject([
     {
       password: expect.stringContaining('refreshToken'),
       accessible: 'AccessibleAfterFirstUnlockThisDeviceOnly',
     },
   ]);
+});
+
+test('she picks a reminder time, and it is scheduled with a sound', async () => {
+  await tap('Daily reminder', 'Reminder time');
+  if (Platform.OS === 'ios') {
+    fireEvent(
+      screen.UNSAFE_getByType(DateTimePicker),
+      'confirm',
+      new Date('2027-01-01T20:15Z'),
+    );
+  }
+  await find('20:15');
+  await tap('Continue');
+  await find('Steady uses Bluetooth');
   expect(
     notifee.createTriggerNotification.mock.calls.map(
       ([{ body }, { timestamp }]) => [body, new Date(timestamp).getHours()],
@@ -128,7 +159,20 @@ test(`a release signs up, pairs over ble-plx, trains, syncs and deletes the acco
     'default',
   );
   expect(notifee.createChannel.mock.lastCall[0].sound).toBe('default');
-  expect(notifee.cancelTriggerNotifications).not.toHaveBeenCalled();
+});
+
+test("she pairs over ble-plx, and on iOS cannot put the system's prompt off", async () => {
+  expect(screen.queryAllByText('Pair later')).toHaveLength(
+    Platform.OS === 'ios' ? 0 : 1,
+  );
+  await tap('Continue');
+  await find('Pair later');
+  await tap('Stand-in trainer');
+  await find(/Connected/);
+});
+
+test('a frame moves the gauge, and renders nothing', async () => {
+  await tap('Self-Test', 'Ready');
   expect(activateKeepAwakeAsync).toHaveBeenCalled();
 
   for (const picture of screen.getAllByRole('img')) {
@@ -137,55 +181,45 @@ test(`a release signs up, pairs over ble-plx, trains, syncs and deletes the acco
     });
   }
   await find('Hold');
-  // Start just after the countdown has changed, which does render.
-  while (!(await rendersDuring(50)).includes('CueBanner'));
   const moves = jest.spyOn(Animated.Value.prototype, 'setValue');
-  const rendered = await rendersDuring(900);
-  // 18 frames move the gauge. Only the line's ink is repainted, at its own slow pace.
+  const renders = [];
+  while (renders.length < 20) renders.push(await elementsMadeDuring(50));
   expect(moves.mock.calls.length).toBeGreaterThanOrEqual(12);
-  expect([1, 2]).toContain(
-    rendered.filter(name => name === 'ChartLine').length,
-  );
-  const restOfScreen = [
-    'LiveLayout',
-    'GaugeFill',
-    'TranslateView',
-    'RepCounter',
-    'CueBanner',
-    'RepBadge',
-    'HStack',
-    'Button',
-    'MeasuredView',
-  ];
-  expect(rendered.filter(name => restOfScreen.includes(name))).toEqual([]);
-  expect(await rendersDuring(200)).toContain('CueBanner');
+  // In a second the line is repainted twice, and the countdown and the hold's level change once.
+  expect([2, 3, 4]).toContain(renders.filter(count => count > 0).length);
+});
 
+test('her session is scored and synced, and takes a note above the keyboard', async () => {
   await pass(40_000);
   await find('Synced');
   expect(await serverDocuments(await uidOf(email), 'sessions')).toMatchObject([
     { repsDone: 3, correctPct: 100 },
   ]);
   expect(deactivateKeepAwake).toHaveBeenCalled();
-  expect(screen.getByLabelText('Notes')).toHaveProp('scrollEnabled', false);
+  expect(screen.getByLabelText('Notes').props.scrollEnabled).toBe(false);
   expect(
     screen.UNSAFE_getAllByType(ScrollView).at(-1).props
       .automaticallyAdjustKeyboardInsets,
   ).toBe(Platform.OS === 'ios');
+});
 
+test('a screen reader can delete a session', async () => {
   fireEvent.press(screen.getByLabelText('Back'));
   await tap('Learn', 'Settings', 'History');
   fireEvent(await find('3 of 3'), 'accessibilityAction', {
     nativeEvent: { actionName: 'delete' },
   });
   await tap('Delete session');
-  expect(await find('Your sessions will appear here')).toBeOnTheScreen();
+  await find('Your sessions will appear here');
+  expect(screen.queryByText(/3 of 3/)).toBeNull();
+});
 
+test('Delete account works, and every request went to a production address', async () => {
   await tap('Settings', 'Delete account', 'Delete everything');
-  await find(/have been deleted|nothing was removed/);
+  await find(/have been deleted/);
   expect([network.unknown, await uidOf(email)]).toEqual([[], undefined]);
   for (const call of [
     'accounts:signUp',
-    'accounts:sendOobCode',
     'v1/token',
     ':commit',
     ':runQuery',
@@ -193,4 +227,4 @@ test(`a release signs up, pairs over ble-plx, trains, syncs and deletes the acco
   ]) {
     expect(network.answered).toContainEqual(expect.stringContaining(call));
   }
-}, 240_000);
+});

@@ -13,7 +13,7 @@ import { createPhoneHost } from './src/services/system/phoneHost';
 function startServices() {
   const settings = backendSettings(Config, __DEV__);
   if (!settings) return null;
-  const host = createPhoneHost(Config.TRAINER === 'stand-in');
+  const host = createPhoneHost();
   return startApp(
     createAppServices(host, connectBackend(settings, keychainPersistence)),
     linksFrom(Config),
@@ -21,13 +21,11 @@ function startServices() {
 }
 
 let runtime;
+const start = () => (runtime ??= startServices());
 
 // Android also runs this file, with no screen, to deliver a reminder. Bluetooth
 // and sync must stay off then, so they start with the first screen.
-AppRegistry.registerComponent(name, () => {
-  runtime ??= startServices();
-  return () => <App runtime={runtime} />;
-});
+AppRegistry.registerComponent(name, () => () => <App start={start} />);
 
 // Notifee requires a handler. A reminder only opens the app.
 notifee.onBackgroundEvent(async () => {});

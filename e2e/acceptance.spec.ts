@@ -23,12 +23,7 @@ test('acceptance 2: Bluetooth denied shows the settings card and starts no scan'
   await expect(she.panel).toContainText('Scans started: 0');
 
   await she.sets('Deny Bluetooth', false);
-  await she.taps(
-    'Allow Bluetooth',
-    'Pair trainer',
-    /Stand-in trainer/,
-    'Ready',
-  );
+  await she.taps('Continue', 'Pair trainer', /Stand-in trainer/, 'Ready');
   await expect(she.panel).toContainText('Scans started: 1');
 });
 

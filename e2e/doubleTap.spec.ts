@@ -55,7 +55,7 @@ for (const viewport of [
     await doubleTaps(/Reminder time/, 'Confirm');
     await doubleTaps('Confirm', 'Make it yours');
     await doubleTaps('Continue', 'Steady uses Bluetooth');
-    await doubleTaps('Allow Bluetooth', 'Tap your trainer');
+    await doubleTaps('Continue', 'Tap your trainer');
     await doubleTaps('Pair later', 'No trainer paired');
     await doubleTaps('Self-Test', 'Pair your trainer first');
     await she.taps('Back');

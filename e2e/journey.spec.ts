@@ -11,7 +11,9 @@ test('from signing up to deleting the account', async ({ she, browser }) => {
   await she.app.getByRole('switch', { name: 'Daily reminder' }).click();
   await she.taps(/Reminder time/);
   await she.field('Time of day').fill('20:15');
-  await she.taps('Confirm', 'Continue', 'Allow Bluetooth', /Stand-in trainer/);
+  await she.taps('Confirm', 'Continue');
+  await she.allowsBluetooth();
+  await she.taps(/Stand-in trainer/);
   await she.completes('Self-Test');
   await she.taps('Back');
   await she.completes();

@@ -72,12 +72,15 @@ export function patientAt(page, email = newEmail()) {
       await she.field('Password').fill(password);
       await she.taps('Sign in');
     },
+    async allowsBluetooth() {
+      await she.sees('Steady uses Bluetooth');
+      await she.taps('Continue');
+    },
     async joins({ pairs = true } = {}) {
       await she.signsUp();
-      await she.taps(
-        'Continue',
-        ...(pairs ? ['Allow Bluetooth', /Stand-in trainer/] : ['Pair later']),
-      );
+      await she.taps('Continue');
+      if (pairs) await she.allowsBluetooth();
+      await she.taps(pairs ? /Stand-in trainer/ : 'Pair later');
       await she.sees(pairs ? 'Connected' : 'No trainer paired');
     },
     async starts(kind = 'Start Training') {

@@ -30,7 +30,7 @@ test('signing in and onboarding are accessible on a small phone', async ({
   await she.taps('Continue');
   await inspect(she, 'explanation', 'Steady uses Bluetooth');
   await she.sets('Advertising', false);
-  await she.taps('Allow Bluetooth');
+  await she.taps('Continue');
   await she.sees('Looking for trainers');
   await she.waits(20);
   await inspect(

@@ -42,3 +42,17 @@ test('a session that does not fit waits behind "Not saved yet" until Retry store
   await page.reload();
   await she.reads('Reps', '3 of 3');
 });
+
+test('a phone that gives no time zone shows the crash screen', async ({
+  she,
+  page,
+}) => {
+  await page.addInitScript(() => {
+    Intl.DateTimeFormat.prototype.resolvedOptions = () => ({
+      locale: 'en-GB',
+      timeZone: 'Nowhere',
+    });
+  });
+  await page.reload();
+  await inspect(she, 'crash', 'Something went wrong', 'time zone');
+});

@@ -1,4 +1,4 @@
-import { DeviceEventEmitter, NativeModules } from 'react-native';
+import { DeviceEventEmitter, NativeModules, Platform } from 'react-native';
 
 // Written apart from the app's own constants, so that a slip in those shows.
 const SERVICE = '0b2c0001-93b9-4db0-a422-524178f17052';
@@ -100,6 +100,7 @@ NativeModules.BlePlx = {
     return { id };
   },
   async cancelDeviceConnection(id) {
+    if (Platform.OS === 'ios' && !air.connections.has(id)) throw failure(2);
     await connection(id, 'cancel');
     air.disconnect(id);
     await new Promise(resolve => air.clock.after(10, resolve));

@@ -1,6 +1,7 @@
 // The native halves that Jest lacks. None of the app's own modules is replaced.
 import { NativeModules, View } from 'react-native';
 import 'react-native-gesture-handler/jestSetup';
+import { momentOf } from '../src/utils/timeZone';
 
 // A phone's views can measure themselves, and those of Jest's preset cannot.
 View.prototype.getBoundingClientRect = () => ({ width: 350, height: 150 });
@@ -13,9 +14,9 @@ for (const name of [
   'RNCMaterialTimePicker',
 ]) {
   NativeModules[name] = {
-    open: async () => ({
+    open: async ({ timeZoneName }) => ({
       action: 'timeSetAction',
-      timestamp: new Date(2027, 0, 1, 20, 15).getTime(),
+      timestamp: momentOf('2027-01-01', '20:15', timeZoneName),
     }),
     dismiss: async () => true,
   };

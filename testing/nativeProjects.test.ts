@@ -125,3 +125,20 @@ test('both projects bundle every font of the theme', () => {
   expect(plist).toContain('<string>Feather.ttf</string>');
   expect(gradle).toContain('assets.srcDirs += "../../src/assets"');
 });
+
+test('iOS caches no reply, and targets the iPhone alone', () => {
+  expect(appDelegate).toMatch(
+    /^ +URLCache\.shared = URLCache\(memoryCapacity: 0, diskCapacity: 0/m,
+  );
+  expect(
+    read('ios/Steady.xcodeproj/project.pbxproj').match(
+      /(?<=TARGETED_DEVICE_FAMILY = ).*;/g,
+    ),
+  ).toEqual(['1;', '1;']);
+});
+
+test('Back on Home keeps the Android activity, and with it the speech engine', () => {
+  expect(read('android/app/src/main/java/com/steady/MainActivity.kt')).toMatch(
+    /invokeDefaultOnBackPressed\(\) {\s+moveTaskToBack\(true\)\s+}/,
+  );
+});

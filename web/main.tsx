@@ -1,7 +1,7 @@
 import { browserLocalPersistence } from 'firebase/auth';
 import { createRoot } from 'react-dom/client';
 import { enableScreens } from 'react-native-screens';
-import { App, startApp } from '../App';
+import { App, type AppRuntime, startApp } from '../App';
 import type { Link } from '../src/domain/links';
 import { createAppServices } from '../src/services/appServices';
 import { connectBackend } from '../src/services/backend/backend';
@@ -20,14 +20,6 @@ const PANEL_DELAY_MS = 600;
 // As on a phone, a screen that is covered is taken out of the page.
 enableScreens();
 
-const services = createAppServices(
-  previewHost,
-  connectBackend(PREVIEW.backend, browserLocalPersistence),
-);
-
-createRoot(document.getElementById('phone')!).render(
-  <App runtime={startApp(services, PREVIEW.links)} />,
-);
 const panel = document.getElementById('panel')!;
 // An open sheet traps the focus, but the panel is outside the phone.
 window.addEventListener(
@@ -35,10 +27,23 @@ window.addEventListener(
   event => event.composedPath().includes(panel) && event.stopPropagation(),
   true,
 );
-// A phone has no panel, so the app's launch does not wait for it.
-setTimeout(async () => {
-  const { Panel } = await import('./Panel');
-  createRoot(panel).render(
-    <Panel user={services.user} warning={PREVIEW.warning} />,
+
+function startPreview(): AppRuntime {
+  const services = createAppServices(
+    previewHost,
+    connectBackend(PREVIEW.backend, browserLocalPersistence),
   );
-}, PANEL_DELAY_MS);
+  // A phone has no panel, so the app's launch does not wait for it.
+  setTimeout(async () => {
+    const { Panel } = await import('./Panel');
+    createRoot(panel).render(
+      <Panel user={services.user} warning={PREVIEW.warning} />,
+    );
+  }, PANEL_DELAY_MS);
+  return startApp(services, PREVIEW.links);
+}
+
+let runtime: AppRuntime | undefined;
+createRoot(document.getElementById('phone')!).render(
+  <App start={() => (runtime ??= startPreview())} />,
+);

@@ -1,7 +1,6 @@
-import { lightFormat } from 'date-fns/lightFormat';
-import { parseISO } from 'date-fns/parseISO';
 import { type ReactNode, useState } from 'react';
 import DateTimePicker from 'react-native-modal-datetime-picker';
+import { wallClock } from '../utils/timeZone';
 
 export interface TimePickerProps {
   /** HH:mm, as is the time picked. */
@@ -15,15 +14,16 @@ export function TimePicker({
   onPick,
   onCancel,
 }: TimePickerProps): ReactNode {
-  // A day with no clock change, so that every time of day can be picked.
-  const [date] = useState(() => parseISO(`2025-01-15T${time}`));
+  // In UTC on both sides: after a flight, Hermes and the system disagree about her zone.
+  const [date] = useState(() => new Date(`2025-01-15T${time}:00Z`));
   return (
     <DateTimePicker
       isVisible
       isDarkModeEnabled
       mode="time"
+      timeZoneName="UTC"
       date={date}
-      onConfirm={picked => onPick(lightFormat(picked, 'HH:mm'))}
+      onConfirm={picked => onPick(wallClock(picked.getTime(), 0).time)}
       onCancel={onCancel}
     />
   );

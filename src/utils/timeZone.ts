@@ -1,5 +1,6 @@
 // Hermes's Date keeps the zone that it started in, even after a flight. Intl asks the system each time.
 import { TZDateMini, tzOffset } from '@date-fns/tz';
+import { CodedError } from './errors';
 
 export function systemTimeZone(): string {
   return new Intl.DateTimeFormat().resolvedOptions().timeZone;
@@ -7,7 +8,14 @@ export function systemTimeZone(): string {
 
 /** Minutes ahead of UTC, where she is now. */
 export function utcOffsetMin(moment: number): number {
-  return Math.round(tzOffset(systemTimeZone(), new Date(moment)));
+  const offsetMin = tzOffset(systemTimeZone(), new Date(moment));
+  if (Number.isNaN(offsetMin)) {
+    throw new CodedError(
+      'no-utc-offset',
+      'The phone did not give its time zone.',
+    );
+  }
+  return Math.round(offsetMin);
 }
 
 /** What a calendar and a clock read at that moment: YYYY-MM-DD, and HH:mm. */

@@ -48,7 +48,7 @@ export function AccessHelp({
         message="It is how your trainer shows each lift on this screen. Your phone will ask you next, and may call it Nearby devices or Location."
       >
         <AsyncButton
-          label="Allow Bluetooth"
+          label="Continue"
           onPress={() => dispatch(requestAccess())}
         />
       </StatusMessage>

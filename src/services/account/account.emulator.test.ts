@@ -179,7 +179,7 @@ test('a new account that restarts before its first sync has nothing to restore',
 
 test('the next account sees none of her Technical details', async () => {
   a.host.reporter.report('bluetooth.scan', null);
-  await a.relaunch();
+  await a.clock.advance(0).then(a.relaunch);
   expect(a.failures()).toEqual(['bluetooth.scan unknown']);
   await expireToken(a);
   await closed(a);

@@ -4,10 +4,8 @@ import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { type Observable, observable } from '../../utils/observable';
 import type { Host } from '../host';
 import { phoneNotifier } from '../reminders/phoneNotifier';
-import { createBleLink } from '../trainer/bleLink';
 import { phonePermissions } from '../trainer/phonePermissions';
-import { createStandInLink } from '../trainer/standIn/standInLink';
-import { StandInTrainer } from '../trainer/standIn/standInTrainer';
+import { phoneTrainer } from '../trainer/phoneTrainer';
 import { createPhoneAlerts } from '../training/phoneAlerts';
 import { watchAppState } from './appState';
 import { createFailureReporter } from './failureReporter';
@@ -23,15 +21,7 @@ function watchNetwork(): Observable<boolean> {
   return online;
 }
 
-function standInTrainer(): Pick<Host, 'link' | 'onPrompt'> {
-  const trainer = new StandInTrainer(systemClock);
-  return {
-    link: createStandInLink(systemClock, [trainer]),
-    onPrompt: prompt => trainer.follow(prompt),
-  };
-}
-
-export function createPhoneHost(withStandIn: boolean): Host {
+export function createPhoneHost(): Host {
   const reporter = createFailureReporter(systemClock, createAsyncStorage);
   return {
     reporter,
@@ -39,9 +29,7 @@ export function createPhoneHost(withStandIn: boolean): Host {
     appState: watchAppState(),
     online: watchNetwork(),
     openStorage: createAsyncStorage,
-    ...(withStandIn
-      ? standInTrainer()
-      : { link: createBleLink(systemClock, reporter) }),
+    ...phoneTrainer(systemClock, reporter),
     permissions: phonePermissions,
     notifier: phoneNotifier,
     alerts: createPhoneAlerts(systemClock, reporter),

@@ -23,6 +23,8 @@ const MAC_ADDRESS = /^([0-9A-F]{2}:){5}[0-9A-F]{2}$/;
 const ALREADY_RELEASED = [
   BleErrorCode.DeviceNotConnected,
   BleErrorCode.DeviceNotFound,
+  // iOS's answer for a device that is not connected.
+  BleErrorCode.OperationCancelled,
 ];
 
 const ACCESS_BY_STATE: Record<State, BluetoothAccess> = {

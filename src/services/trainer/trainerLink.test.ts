@@ -131,3 +131,23 @@ describe.each([
     );
   });
 });
+
+test.each(['ios', 'android'])(
+  'on %s, releasing a trainer that never connected is no failure',
+  async os => {
+    Platform.OS = os;
+    const clock = simulatedClock();
+    const reporter = createFailureReporter(clock, memoryDisk().open);
+    air.reset(clock, []);
+    const onLost = jest.fn();
+    const cancel = createBleLink(clock, reporter).connect('C0:FF:EE:00:00:00', {
+      onLost,
+    });
+    await clock.advance(100).then(cancel);
+    await clock.advance(2000);
+    expect([onLost.mock.calls.length, reporter.failures.get()]).toEqual([
+      1,
+      [],
+    ]);
+  },
+);
