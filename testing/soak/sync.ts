@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { DEFAULT_PREFERENCES } from '../../src/constants/preferences';
 import { isPageKey } from '../../src/services/storage/overviewPages';
+import { isRefusal } from '../../src/services/sync/remote';
 import { cloudPhone, isWrite, networks } from '../cloudPhone';
 import { dice } from '../dice';
 import { newEmail, serverDocuments } from '../emulatorAdmin';
@@ -52,7 +53,13 @@ async function soakAccount(seed) {
       );
   }
   const landingLate = (send, verb) =>
-    isWrite(verb) ? networks.down(heldBack.push(send)) : send();
+    isWrite(verb)
+      ? networks.down(
+          heldBack.push(() =>
+            send().catch(error => assert.ok(isRefusal(error), error)),
+          ),
+        )
+      : send();
   const slow = async (send, _, phone) => {
     const answer = await send();
     await new Promise(resolve =>

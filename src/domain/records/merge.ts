@@ -45,8 +45,11 @@ export function mergeSessions(
       updatedAt: editTime(ours.updatedAt, theirs),
     };
   }
+  // A note that she never wrote must not win because its session's date was corrected.
+  const writtenAt = ({ notes, updatedAt }: Session): number =>
+    notes ? updatedAt : 0;
   const [earlier, later] =
-    ours.updatedAt > theirs.updatedAt ? [theirs, ours] : [ours, theirs];
+    writtenAt(ours) > writtenAt(theirs) ? [theirs, ours] : [ours, theirs];
   const { replacedNote = '' } = theirs;
   const replaced = earlier.notes.trim();
   const isKept = [later.notes, replacedNote].some(text =>
@@ -61,7 +64,7 @@ export function mergeSessions(
       : `${replaced}\n\n${replacedNote}`
           .trim()
           .slice(0, REPLACED_NOTE_MAX_LENGTH),
-    updatedAt: later.updatedAt + 1,
+    updatedAt: editTime(ours.updatedAt + 1, theirs),
   };
 }
 

@@ -43,3 +43,14 @@ test('a setting that is a list is stamped only when its content changes', () => 
     9e12,
   ]);
 });
+
+test('a note that she never wrote does not replace one from her other phone', () => {
+  const theirs = fullRecords['sessions/x'];
+  const record = {
+    ...theirs,
+    notes: '',
+    updatedAt: theirs.updatedAt + 9,
+    syncState: 'local',
+  };
+  expect(reconcile('sessions/x', { record }, theirs)).toEqual(theirs);
+});
