@@ -116,7 +116,7 @@ service cloud.firestore {
     function isRep(r) {
       return r.keys().hasOnly([
           'sessionId', 'index', 'peakDeg', 'holdSec', 'correct', 'fault', 'cueMs', 'baselineDeg',
-          'onsetSec', 'lowDeg', 'releaseDeg', 'lapse'
+          'onsetSec', 'lowDeg', 'releaseDeg', 'lapse', 'outcome'
         ])
         && r.sessionId is string
         && isCount(r.index, 19)
@@ -129,7 +129,10 @@ service cloud.firestore {
         && isAmount(r.get('onsetSec', 0), 2)
         && isAmount(-r.get('lowDeg', 0), 360)
         && isAmount(r.get('releaseDeg', 0), 360)
-        && r.get('lapse', 'late') in ['late', 'faded', 'dropped', 'uneven', 'dipped'];
+        && r.get('lapse', 'late') in ['late', 'faded', 'dropped', 'uneven', 'dipped']
+        && r.get('outcome', 'late').matches(
+          'correct|small|late|faded|dropped|uneven|dipped|slightPush|bearingDown|noLift|stillTense'
+        );
     }
 
     // A request may evaluate 1,000 expressions, too few for twenty reps.

@@ -216,9 +216,9 @@ test('acceptance 10: Share View counts 5 sessions and adherence, and edits nothi
   await she.reads('Sessions completed', '5');
   await she.reads('Ended early', '0');
   await she.sees('4 of 84 days, 5%');
-  await expect(
-    she.text('3 of 3 reps · 100% correct · 0 bore down'),
-  ).toHaveCount(5);
+  await expect(she.text('3 of 3 reps · 100% correct · 0 pushed')).toHaveCount(
+    5,
+  );
   await expect(she.app.getByRole('button')).toHaveText(['Done']);
   await expect(
     she.app

@@ -86,11 +86,12 @@ test('a 3° lift finishes with what went right, and is marked on her next gauge'
   await she.joins();
   await she.completes();
   await she.sees(
-    '10 of 10 lifts went the right way.',
-    'Typical lift 3°.',
-    'Correct means 5° or more, held for 4 s',
+    '10 of 10 lifts went up',
+    'Typically 3°.',
+    'kept at 70% of its peak or above for 4 s',
   );
   await she.taps('Done');
+  await she.sees('10 of 10 lifts went up · typically 3°');
   await she.starts();
   await she.waits(4.5);
   await she.sees('Usual 3°', 'Stay above');

@@ -16,9 +16,11 @@ test('Share View opens with her first test and her latest, even if the first is 
     await she.completes('Self-Test');
   }
   await she.taps('Share');
-  await she.sees('+4°', 'held for 4 s (2.4 s in a test). Angles are');
-  await she.reads('First, Wed 8 Jan', '3°');
-  await she.reads('Latest, Tue 8 Apr', '7°');
+  await she.sees(
+    '3° to 7°',
+    '+4°, higher',
+    'for 4 s (2.4 s in a test). Angles are',
+  );
   await expect(she.text('A second test')).toHaveCount(0);
   await expect(she.app.getByRole('row', { name: /Days 0\/7/ })).toHaveCount(11);
 });
@@ -98,4 +100,20 @@ test('she changes and clears her nickname, and the reminder keeps its time while
   await expect
     .poll(() => she.onServer('profile'))
     .toMatchObject([{ nickname: null }]);
+});
+
+test('Share View says beside adherence that nothing was measured, and gives a hold out of its length', async ({
+  she,
+}) => {
+  await she.joins();
+  await she.completes();
+  await she.comesBackAfter(1);
+  await she.sets('Still', true);
+  await she.completes();
+  await she.taps('Share');
+  await she.sees(
+    '2 of 2 days, 100%',
+    'No lift was measured in 1 of the 2 completed sessions',
+    '5 of 5 s',
+  );
 });

@@ -99,7 +99,7 @@ test('the tabs are accessible on a small phone', async ({ she, page }) => {
   await inspect(she, 'history-empty', 'Your sessions will appear here');
   await she.sets('Airplane mode', true);
   await she.loadsSampleHistory();
-  await inspect(she, 'history', 'since the previous test');
+  await inspect(she, 'history', 'the latest three');
   await she.taps(/^Quick training/);
   await inspect(she, 'detail', 'Each rep');
   await she.taps('Delete');
@@ -108,7 +108,7 @@ test('the tabs are accessible on a small phone', async ({ she, page }) => {
   await inspect(
     she,
     'share',
-    'since the first test',
+    'the latest three',
     'Week by week',
     'probe’s tilt',
   );

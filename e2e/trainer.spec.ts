@@ -38,8 +38,10 @@ test('a replaced trainer is paired from the reconnect sheet, and Home shows a lo
   await she.sets('Switched on', false);
   await she.sets('A stranger’s trainer nearby', true);
   await she.waits(10);
+  await she.sees('at 2% when last heard. It may need charging');
+  await she.taps('Start Training');
+  await inspect(she, 'silent', 'may need charging');
   await she.taps(
-    'Start Training',
     'Pair another trainer',
     /Another trainer/,
     'Ready',

@@ -37,6 +37,7 @@ export const fullRecords = {
       onsetSec: 1.2,
       lowDeg: -0.4,
       releaseDeg: 0.3,
+      outcome: 'faded',
       lapse: 'faded',
     }),
   },

@@ -227,6 +227,7 @@ test.each([
     ['lowDeg', 0.1, -4],
     ['releaseDeg', -0.1, 4],
     ['lapse', 'other', 'dipped'],
+    ['outcome', 'smaller', 'small'],
   ].map(([field, wrong, right]) => [
     SESSION,
     'reps',

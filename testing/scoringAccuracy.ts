@@ -1,7 +1,8 @@
-import { feedbackFor } from '../src/domain/repFeedback';
+import { isPush } from '../src/domain/repOutcome';
 import { EFFORTS } from '../src/services/trainer/standIn/efforts';
 import { WEARER_SCRIPTS } from '../src/services/trainer/standIn/wearerScripts';
 import { dice } from './dice';
+import { coughing, laughing, poorLink, swaying, talking } from './disturbances';
 import { perform } from './perform';
 
 /** What sets each kind of wearer apart from an ordinary one. */
@@ -31,7 +32,21 @@ export const WEARER_KINDS = {
     tensionDeg: rolls.between(0, 1.9),
     driftDegPerMin: rolls.between(-1.5, 1.5),
   }),
-  'on a poor link': () => ({}),
+  'on a poor link': rolls => ({ carry: poorLink(rolls) }),
+};
+
+/** Their bodies move the trainer as much as a lift does, so only what they are told of pushes has a goal. */
+export const HARD_KINDS = {
+  'breathing very deeply': ({ between }) => ({
+    breathingDeg: between(0.5, 2),
+    breathMs: between(3000, 7000),
+  }),
+  'swaying as she stands': rolls => ({ carry: swaying(rolls) }),
+  talking: rolls => ({ carry: talking(rolls) }),
+  laughing: rolls => ({ carry: laughing(rolls) }),
+  coughing: rolls => ({ carry: coughing(rolls) }),
+  'very slow to let go': ({ between }) => ({ releaseMs: between(3000, 8000) }),
+  'tense and shifting': () => ({ tensionDeg: 3, shiftDeg: 5 }),
 };
 
 const OUTCOMES = {
@@ -45,32 +60,33 @@ const OUTCOMES = {
 };
 
 /** The label comes from what she set out to do, and from none of the engine's code. */
-function isRight({ effort, strengthDeg }, { outcome }, { peakDeg }) {
-  const liftedDeg = ['slightPush', 'bearDown', 'none'].includes(effort)
-    ? 0
-    : strengthDeg;
+function isRight({ effort, strengthDeg, fromDeg, toDeg }, rep) {
+  if (['slightPush', 'bearDown', 'none'].includes(effort)) {
+    return fits(effort, 0, rep);
+  }
+  // If she began tense and then let that go, her lift is as true from where she truly rests.
+  return (
+    fits(effort, strengthDeg, rep) ||
+    (toDeg < fromDeg && fits(effort, strengthDeg + fromDeg - toDeg, rep))
+  );
+}
+
+function fits(effort, liftedDeg, { outcome, peakDeg }) {
   if (Math.abs(peakDeg - liftedDeg) > 1) return false;
-  if (effort === 'none') return ['noLift', 'stillTense'].includes(outcome);
+  if (['noLift', 'stillTense'].includes(outcome)) {
+    // Under 2°, a lift that is not held is no lift by definition.
+    return (
+      effort === 'none' ||
+      (liftedDeg > 0 && liftedDeg < 2 && effort in OUTCOMES)
+    );
+  }
+  if (effort === 'none') return false;
   if (effort in OUTCOMES) return outcome === OUTCOMES[effort];
   // Within half a degree of the target, breathing alone decides.
   return (
     (outcome === 'correct' && liftedDeg > 4.5) ||
     (outcome === 'small' && liftedDeg < 5.5)
   );
-}
-
-/** Loses up to a fifth of the frames, and adds a jolt of up to 0.25 s every 11 s. */
-function poorLink({ between, chance }) {
-  const [lossRate, joltMs, joltTenths] = [
-    between(0, 0.2),
-    between(50, 250),
-    Math.round(between(-250, 250)),
-  ];
-  return frame => {
-    if (frame.tMs > 0 && chance(lossRate)) return null;
-    const jolt = (frame.tMs + 6000) % 11_000 < joltMs ? joltTenths : 0;
-    return { ...frame, angleTenths: frame.angleTenths + jolt };
-  };
 }
 
 /** Every rep that this kind of wearer is cued for, and whether it was told rightly. */
@@ -84,7 +100,7 @@ export function scoreWearers(kind, firstSeed, count) {
         reactionMs: between(200, 800),
         riseMs: between(150, 500),
         noiseDeg: between(0.05, 0.3),
-        ...WEARER_KINDS[kind](rolls),
+        ...{ ...WEARER_KINDS, ...HARD_KINDS }[kind](rolls),
       };
       // A late effort on top of a slow reaction would start after Relax, and after an early one is in time.
       const canBeLate =
@@ -99,20 +115,16 @@ export function scoreWearers(kind, firstSeed, count) {
         seed,
         settings,
         routine: oneOf(['quick', 'standard', 'test']),
-        carry: kind === 'on a poor link' ? poorLink(rolls) : undefined,
+        carry: settings.carry,
       });
       return [
-        ...engine.reps.map((rep, index) => {
-          const feedback = feedbackFor(engine, index);
-          return {
-            seed,
-            rep,
-            attempt: attempts[index],
-            outcome: feedback.outcome,
-            right: isRight(attempts[index], feedback, rep),
-          };
-        }),
-        ...Array(engine.scoreboard.unmeasuredCount).fill({
+        ...engine.reps.map((rep, index) => ({
+          seed,
+          rep,
+          attempt: attempts[index],
+          right: isRight(attempts[index], rep),
+        })),
+        ...Array(engine.scoreboard.fullHolds.length - engine.reps.length).fill({
           seed,
           right: false,
         }),
@@ -123,3 +135,17 @@ export function scoreWearers(kind, firstSeed, count) {
 
 export const percentRight = reps =>
   (100 * reps.filter(rep => rep.right).length) / reps.length;
+
+/** The share of reps told of a push that she did not make, and the share of her 4° pushes that were told. */
+export function pushPercents(results) {
+  const scored = results.filter(({ rep }) => rep);
+  const invented = scored.filter(
+    ({ rep, attempt }) =>
+      isPush(rep) && !['slightPush', 'bearDown'].includes(attempt.effort),
+  );
+  const made = scored.filter(({ attempt }) => attempt.effort === 'bearDown');
+  return {
+    invented: (100 * invented.length) / scored.length,
+    told: (100 * made.filter(({ rep }) => isPush(rep)).length) / made.length,
+  };
+}

@@ -51,5 +51,5 @@ export const sessionOf = trace =>
 /** With the figures that storage adds. */
 export const withStats = session => ({
   ...session,
-  stats: repStats(session.reps),
+  stats: repStats(session),
 });

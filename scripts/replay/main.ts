@@ -1,5 +1,6 @@
 import { resolve } from 'node:path';
 import { draftSession } from '../../src/domain/engine/sessionDraft';
+import { feedbackFor } from '../../src/domain/repFeedback';
 import { encodeSamples } from '../../src/domain/sampleBlob';
 import type { Session } from '../../src/types/records';
 import { errorMessage } from '../../src/utils/errors';
@@ -8,6 +9,7 @@ import { readTrace } from './traceFile';
 
 interface Replayed extends Session {
   cues: [liftMs: number, relaxMs: number][];
+  told: string[];
   sampleCount: number;
   sampleBytes: number;
 }
@@ -29,6 +31,7 @@ function replay(path: string): Replayed | null {
       updatedAt: 0,
       deleted: false,
       cues: engine.scoreboard.fullHolds.map(hold => [hold.fromMs, hold.toMs]),
+      told: engine.reps.map(rep => feedbackFor(rep).headline),
       sampleCount: engine.samples.length,
       sampleBytes: encodeSamples(engine.samples).length,
     }

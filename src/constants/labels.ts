@@ -2,7 +2,12 @@ import type { Routine } from '../types/records';
 import type { SyncProblem } from '../types/sync';
 import type { Cue } from '../types/training';
 import { formatDegrees, formatSeconds, pluralize } from '../utils/format';
-import { CORRECT_HOLD_PCT, MAX_PAUSE_MS, TARGET_DEG } from './limits';
+import {
+  CORRECT_HOLD_PCT,
+  HOLD_LEVEL_PCT,
+  MAX_PAUSE_MS,
+  TARGET_DEG,
+} from './limits';
 import { ROUTINES } from './routines';
 
 export const CUE_LABELS: Record<Cue, string> = {
@@ -25,7 +30,7 @@ function correctHoldLabel(routine: Routine): string {
 }
 
 export function correctMeaning(routine: Routine): string {
-  return `Correct means ${formatDegrees(TARGET_DEG)} or more, held for ${correctHoldLabel(routine)}`;
+  return `Correct means a lift of ${formatDegrees(TARGET_DEG)} or more, kept at ${HOLD_LEVEL_PCT}% of its peak or above for ${correctHoldLabel(routine)}`;
 }
 
 export const CORRECT_DEFINITION = `${correctMeaning('quick')} (${correctHoldLabel('test')} in a test).`;

@@ -2,6 +2,8 @@ export const TARGET_DEG = 5;
 export const BEARING_DOWN_DEG = -3;
 /** A peak under this is no lift at all. */
 export const MIN_LIFT_DEG = 1;
+/** Breathing can reach this, so a smaller lift counts only if it is held. */
+export const CLEAR_LIFT_DEG = 2;
 /** A lift counts as held at this share of its peak. */
 export const HOLD_LEVEL_PCT = 70;
 /** A correct rep is held for this share of the planned time. */

@@ -3,7 +3,7 @@ import { ROUTINES } from '../constants/routines';
 import type { ScoredRep } from '../types/records';
 import type { TrainingState } from '../types/training';
 import { median } from './engine/statistics';
-import { isLift, latestFeedback } from './repFeedback';
+import { isLift, isPush } from './repOutcome';
 
 const REPS_IN_A_ROW = 3;
 const TIRED_SHARE = 0.7;
@@ -31,7 +31,7 @@ export function coachingFor(training: TrainingState): string | null {
 
   const missed = repsWithoutLift(reps);
   // A push keeps its own tip, but for every third: the trainer may be in the wrong way up.
-  const pushed = latestFeedback(training)?.tone === 'down';
+  const pushed = isPush(reps[reps.length - 1]);
   if (missed >= REPS_IN_A_ROW && (!pushed || missed % REPS_IN_A_ROW === 0)) {
     return 'Check the trainer’s position. If this goes on, tell your prescriber.';
   }

@@ -6,9 +6,10 @@ import {
   traceOf,
 } from '../../testing/traces';
 import { feedbackDetail, feedbackFor } from './repFeedback';
+import { scoredReps } from './repOutcome';
 
 const lastFeedback = (movements, options) =>
-  feedbackFor(sessionOf(traceOf(movements, options)), movements.length - 1);
+  feedbackFor(sessionOf(traceOf(movements, options)).reps.at(-1));
 const fading = deg => ms => (ms < 5000 ? deg * (1 - ms / 8000) : 0);
 
 test.each([
@@ -30,7 +31,27 @@ test.each([
     together(level(8, 0, 1400), level(8, 2200, 3600), level(8, 4500, 6000)),
     'Uneven hold',
   ],
-  ['a push of 1°', level(-1), 'Slight push'],
+  ['a sag of 1.5°', level(-1.5), 'No lift'],
+  ['a push of 1.6° for 40% of the hold', level(-1.6, 0, 2000), 'Slight push'],
+  ['a breath of 2° for less', level(-2, 0, 1950), 'No lift'],
+  [
+    'a short lift, then a long push',
+    together(level(3, 0, 900), level(-2.5, 900)),
+    'Slight push',
+  ],
+  ['a twitch of 1.9°', level(1.9, 0, 700), 'No lift'],
+  ['a twitch of 2°', level(2, 0, 700), 'Stopped early'],
+  ['1°, held', level(1), 'Right way'],
+  [
+    'a cough before the lift',
+    together(level(-4, 0, 750), level(8, 750)),
+    'Brief dip',
+  ],
+  [
+    'a push that begins just before Relax',
+    together(level(8, 0, 4500), level(-4, 4500, 7000)),
+    'Bearing down',
+  ],
   [
     'a push of 2.5° that rebounds',
     together(level(-2.5, 0, 4000), level(1.2, 4000, 4700)),
@@ -39,7 +60,7 @@ test.each([
   ['a push of 4°', level(-4), 'Bearing down'],
   [
     'a push before the lift',
-    together(level(-4, 0, 600), level(8, 600)),
+    together(level(-4, 0, 800), level(8, 800)),
     'Bearing down',
   ],
   [
@@ -71,7 +92,7 @@ test('she is told to let go for as long as she stays tense, and no longer', () =
   const session = sessionOf(
     traceOf([tense, tense, level(2, 0, 9000), level(0)]),
   );
-  expect([1, 2, 3].map(index => feedbackFor(session, index).outcome)).toEqual([
+  expect([1, 2, 3].map(index => session.reps[index].outcome)).toEqual([
     'stillTense',
     'stillTense',
     'noLift',
@@ -85,14 +106,18 @@ test('a rep stored without the optional fields keeps its verdict, and is told no
     { fault: 'weakHold', peakDeg: 8, holdSec: 2 },
     { fault: 'tooShort', peakDeg: 0, holdSec: 0 },
     { fault: 'bearingDown', peakDeg: 8, holdSec: 3 },
+    { fault: 'tooShort', peakDeg: 0, holdSec: 0, lowDeg: -1 },
+    { fault: 'tooShort', peakDeg: 1.3, holdSec: 1, lapse: 'dropped' },
   ];
   expect(
-    reps.map((_, i) => feedbackFor({ reps, routine: 'test' }, i).headline),
+    scoredReps({ reps, routine: 'test' }).map(rep => feedbackFor(rep).headline),
   ).toEqual([
     'Correct lift',
     'Right way',
     'Short hold',
     'No lift',
     'Bearing down',
+    'Slight push',
+    'Stopped early',
   ]);
 });

@@ -29,6 +29,16 @@ export const selectEmail = ({ account }: RootState): string =>
 export const selectBattery = ({ connection }: RootState): number | null =>
   connection.kind === 'connected' ? connection.battery : null;
 
+/** The last reading of a trainer that has gone silent, if it was low. */
+export function selectLowLastBattery(state: RootState): number | null {
+  const last = selectDevice(state)?.lastBattery;
+  return last !== undefined &&
+    selectBattery(state) === null &&
+    batteryVerdict(last) !== 'fine'
+    ? last
+    : null;
+}
+
 export function selectCanStart(state: RootState): boolean {
   const battery = selectBattery(state);
   return battery !== null && batteryVerdict(battery) !== 'block';

@@ -1,6 +1,7 @@
+import { scoredReps } from '../domain/repOutcome';
 import { NOTHING_RECOVERED } from '../services/storage/recovery';
 import type { UserServices } from '../services/userServices';
-import type { Preferences } from '../types/records';
+import type { Preferences, SessionOverview } from '../types/records';
 import type { AppThunk } from './appStore';
 import { firstPairing, mirrors } from './slices';
 
@@ -33,12 +34,12 @@ export const deleteSession = command(user => user.records.deleteSession);
 export const forgetDevice = command(user => user.records.forgetDevice);
 export const loadSessionContent = command(
   ({ records }) =>
-    async (id: string) => {
+    async (session: SessionOverview) => {
       const [reps, samples] = await Promise.all([
-        records.loadReps(id),
-        records.loadSamples(id),
+        records.loadReps(session.id),
+        records.loadSamples(session.id),
       ]);
-      return { reps, samples };
+      return { reps: reps && scoredReps({ ...session, reps }), samples };
     },
 );
 export const syncNow = command(user => user.sync.syncNow);

@@ -81,7 +81,24 @@ export const repSchema = v.object({
   lowDeg: v.optional(v.number()),
   /** What she did not let go in the rest. Absent if the rest was cut short. */
   releaseDeg: v.optional(v.number()),
-  /** How a lift fell short. Absent if it was held, or was no lift. */
+  /** What she was told. */
+  outcome: v.optional(
+    v.picklist([
+      'correct',
+      'small',
+      'late',
+      'faded',
+      'dropped',
+      'uneven',
+      'short',
+      'dipped',
+      'slightPush',
+      'bearingDown',
+      'noLift',
+      'stillTense',
+    ]),
+  ),
+  /** Format 2 stored this part of the outcome alone. */
   lapse: v.optional(
     v.picklist(['late', 'faded', 'dropped', 'uneven', 'dipped']),
   ),
@@ -138,10 +155,9 @@ export type Tombstone = v.InferOutput<typeof tombstoneSchema>;
 
 /** What lists and charts need from a session's reps. It is worked out on the phone, and never sent. */
 export interface RepStats {
-  /** Reps that went the right way: up by 1° or more, with no push. */
   liftCount: number;
-  boreDownCount: number;
-  /** Of the reps that went the right way. Null if none did. */
+  pushCount: number;
+  /** Of the lifts. Null if there was none. */
   typicalLiftDeg: number | null;
   typicalHoldSec: number | null;
 }
@@ -153,8 +169,10 @@ export type SyncState = Session['syncState'];
 export type Routine = Session['routine'];
 export type SessionType = Session['type'];
 export type Fault = Rep['fault'];
-export type Lapse = NonNullable<Rep['lapse']>;
-export type ScoredRep = Omit<Rep, 'sessionId'>;
+export type RepOutcome = NonNullable<Rep['outcome']>;
+export type ScoredRep = Omit<Rep, 'sessionId' | 'lapse'> & {
+  outcome: RepOutcome;
+};
 
 /** A record without what storage adds to each one. */
 export type Unstamped<T> = T extends unknown

@@ -16,8 +16,12 @@ export function formatDuration(total: number): string {
 }
 
 /** Rounds down, so that 3.95 s, a weak hold, is never shown as 4 s. */
+export function floorToTenth(seconds: number): number {
+  return Math.floor(Math.round(seconds * 1000) / 100) / 10;
+}
+
 export function formatSeconds(value: number): string {
-  return `${Math.floor(Math.round(value * 1000) / 100) / 10} s`;
+  return `${floorToTenth(value)} s`;
 }
 
 export function pluralize(count: number, noun: string): string {

@@ -1,8 +1,8 @@
-import { MIN_LIFT_DEG } from '../../constants/limits';
 import type { Cue, Prompt, Sample, Span } from '../../types/training';
 import { CuedRep } from './cuedRep';
 import {
   BASELINE_MS,
+  isLevelWithBlockBefore,
   isSameRest,
   isSteady,
   levelSoFar,
@@ -12,9 +12,10 @@ import {
 
 const LIFT_CUE_MS = 1000;
 const COUNTDOWN_MS = 3000;
-const START_ANYWAY_MS = 15_000;
+const PATIENCE_MS = 15_000;
 /** She has this long after Relax to let go before she is reminded. */
 const LET_GO_MS = 4000;
+const STILL_LIFTED_TENTHS = 15;
 
 interface Settling {
   cue: Cue;
@@ -83,7 +84,7 @@ export class CueSchedule {
         cue: settling?.cue ?? 'keepStill',
         secondsLeft: null,
         canStartAnyway:
-          settling !== null && nowMs - settling.sinceMs >= START_ANYWAY_MS,
+          settling !== null && nowMs - settling.sinceMs >= PATIENCE_MS,
         stillLifted: false,
       };
     }
@@ -111,7 +112,7 @@ export class CueSchedule {
       this.liftCheckedMs = nowMs;
       this.stillLifted =
         levelSoFar(this.samples, secondBefore(nowMs)) - rep.baselineTenths >
-        MIN_LIFT_DEG * 10;
+        STILL_LIFTED_TENTHS;
     }
     if (!this.backAtRest) {
       const countdownMs = rep.nextCueMs - COUNTDOWN_MS;
@@ -137,7 +138,13 @@ export class CueSchedule {
         fromMs: settling.blockFromMs,
         toMs: settling.blockFromMs + BASELINE_MS,
       };
-      if (isSteady(this.samples, block)) return this.cueLift(nowMs, block);
+      // A deep breather never gets stiller.
+      const willDo =
+        block.toMs - settling.sinceMs >= PATIENCE_MS &&
+        isLevelWithBlockBefore(this.samples, block);
+      if (willDo || isSteady(this.samples, block)) {
+        return this.cueLift(nowMs, block);
+      }
       settling.blockFromMs = block.toMs;
     }
   }

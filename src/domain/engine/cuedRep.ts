@@ -2,12 +2,13 @@ import { GAP_MS, MIN_LIFT_DEG } from '../../constants/limits';
 import { MAX_ONSET_MS, REST_MS } from '../../constants/routines';
 import type { Fault, ScoredRep } from '../../types/records';
 import type { Sample, Span } from '../../types/training';
-import { lapseOf } from './lapse';
+import { outcomeOf } from './outcome';
 import {
-  isSameRest,
   levelSoFar,
+  rivalBaselines,
   secondBefore,
   settledLevel,
+  trueBaseline,
 } from './restingAngle';
 import {
   afterStrain,
@@ -30,6 +31,8 @@ const EARLY_START_MS = 500;
 const OWN_REST_MS = 2000;
 /** Even a slow woman has let go by the second that ends this long after Relax. */
 const RELEASED_MS = 4000;
+/** No pelvic floor moves so far. */
+const IMPOSSIBLE_TENTHS = 450;
 
 export type RepScore = Omit<ScoredRep, 'index'>;
 
@@ -45,6 +48,7 @@ export class CuedRep {
   private movedMs: number | null = null;
   private searchedMs = -Infinity;
   private settledRest: number | null = null;
+  private settledRivals: number[] | null = null;
   private settledBaseline: number | null = null;
 
   constructor(
@@ -72,17 +76,14 @@ export class CuedRep {
     return this.cueMs + this.plannedMs + REST_MS;
   }
 
-  /** Her own rest, until her release shows that the previous baseline is the true one. */
+  /** Her own rest, until her release shows that another level is the true one. */
   get baselineTenths(): number {
     return this.settledBaseline ?? this.restTenths;
   }
 
   /** Her rest may be a new posture, or a lift or a push that she has not let go. */
   get isInDoubt(): boolean {
-    return (
-      this.settledBaseline === null &&
-      !isSameRest(this.restTenths, this.previousTenths)
-    );
+    return this.settledBaseline === null && this.rivals.length > 0;
   }
 
   get canBeJudged(): boolean {
@@ -101,16 +102,20 @@ export class CuedRep {
         secondBefore(this.relaxMs + RELEASED_MS),
       );
       if (released !== null) {
-        this.settledBaseline = this.nearerBaseline(released);
+        this.settledBaseline = trueBaseline(
+          this.restTenths,
+          this.rivals,
+          released,
+        );
       }
     }
   }
 
-  /** In doubt, a return to the previous level shows as rest and not as a push. */
+  /** In doubt, a return to a lower level shows as rest and not as a push. */
   gaugeTenths(angleTenths: number): number {
     const lift = angleTenths - this.baselineTenths;
     if (!this.isInDoubt) return lift;
-    return Math.max(lift, Math.min(0, angleTenths - this.previousTenths));
+    return Math.max(lift, Math.min(0, angleTenths - Math.min(...this.rivals)));
   }
 
   /** The level that her peak so far obliges her to keep. */
@@ -131,20 +136,27 @@ export class CuedRep {
   score(nowMs: number, interrupted: boolean): RepScore | null {
     const { cueMs, relaxMs, plannedMs, samples } = this;
     const baseline = this.isInDoubt
-      ? this.nearerBaseline(
+      ? trueBaseline(
+          this.restTenths,
+          this.rivals,
           levelSoFar(samples, secondBefore(this.heardUntilMs + 1)),
         )
       : this.baselineTenths;
     const toMs = Math.min(nowMs, relaxMs + GRACE_MS);
     const steps = liftSteps(samples, { fromMs: cueMs, toMs }, baseline);
-    if (steps.some(step => step.toMs - step.fromMs > GAP_MS)) return null;
-
-    const hold = stepsWithin(steps, cueMs, relaxMs);
-    const peakTenths = peakOf(hold);
-    const lowTenths = Math.min(
-      0,
-      lowestTenths(afterStrain(hold, this.restTenths - baseline)),
+    const isUnsound = steps.some(
+      step =>
+        step.toMs - step.fromMs > GAP_MS ||
+        Math.abs(step.tenths) > IMPOSSIBLE_TENTHS,
     );
+    if (isUnsound) return null;
+
+    const hold = afterStrain(
+      stepsWithin(steps, cueMs, relaxMs),
+      this.restTenths - baseline,
+    );
+    const peakTenths = peakOf(hold);
+    const lowTenths = Math.min(0, lowestTenths(hold));
     const held = heldSteps(steps, peakTenths, plannedMs);
     const heldMs = totalMs(held);
     const faultWith = (extraMs: number): Fault =>
@@ -155,14 +167,6 @@ export class CuedRep {
       return null;
     }
 
-    const lapse = lapseOf({
-      steps,
-      held,
-      peakTenths,
-      fault,
-      relaxMs,
-      plannedMs,
-    });
     return {
       peakDeg: peakTenths / 10,
       holdSec: heldMs / 1000,
@@ -172,36 +176,52 @@ export class CuedRep {
       baselineDeg: baseline / 10,
       onsetSec: (this.onsetMs - cueMs) / 1000,
       lowDeg: lowTenths / 10,
-      ...(lapse && { lapse }),
+      outcome: outcomeOf({
+        steps,
+        hold,
+        held,
+        peakTenths,
+        fault,
+        relaxMs,
+        plannedMs,
+      }),
     };
   }
 
-  /** What she did not let go. Null until the whole rest has been heard. */
-  releaseDeg(hasStopped: boolean): number | null {
+  isRestHeard(hasStopped: boolean): boolean {
+    const knownMs = hasStopped
+      ? this.heardUntilMs
+      : smoothedUntilMs(this.samples);
+    return knownMs >= this.nextCueMs - EARLY_START_MS;
+  }
+
+  /** What she has not let go: the lowest lift heard in her rest. */
+  releaseDeg(baselineDeg: number): number {
     const rest = {
       fromMs: this.relaxMs,
       toMs: this.nextCueMs - EARLY_START_MS,
     };
-    const knownMs = hasStopped
-      ? this.heardUntilMs
-      : smoothedUntilMs(this.samples);
-    if (knownMs < rest.toMs) return null;
-    return (
-      Math.max(
-        0,
-        lowestTenths(liftSteps(this.samples, rest, this.baselineTenths)),
-      ) / 10
-    );
+    const steps = liftSteps(this.samples, rest, Math.round(baselineDeg * 10));
+    return Math.max(0, lowestTenths(steps)) / 10;
   }
 
   private get heardUntilMs(): number {
     return this.samples[this.samples.length - 1].tMs;
   }
 
-  private get previousTenths(): number {
-    return 'previousTenths' in this.start
-      ? this.start.previousTenths
-      : this.restTenths;
+  /** The previous rep's baseline, and where she was at the last moment, if they differ from her own rest. */
+  private get rivals(): number[] {
+    if (this.settledRivals) return this.settledRivals;
+    const lastMoment = {
+      fromMs: this.cueMs - EARLY_START_MS,
+      toMs: this.cueMs,
+    };
+    const rivals = rivalBaselines(this.restTenths, [
+      ...('previousTenths' in this.start ? [this.start.previousTenths] : []),
+      levelSoFar(this.samples, lastMoment),
+    ]);
+    if (this.heardUntilMs >= this.cueMs) this.settledRivals = rivals;
+    return rivals;
   }
 
   /** Where she lay before the cue. It counts frames that arrive after the cue. */
@@ -217,14 +237,6 @@ export class CuedRep {
     const level = levelSoFar(this.samples, span);
     if (this.heardUntilMs >= span.toMs) this.settledRest = level;
     return level;
-  }
-
-  private nearerBaseline(releasedTenths: number): number {
-    const { restTenths, previousTenths } = this;
-    return Math.abs(releasedTenths - previousTenths) <
-      Math.abs(releasedTenths - restTenths)
-      ? previousTenths
-      : restTenths;
   }
 
   private searchOnset(): void {

@@ -1,7 +1,7 @@
-import { REST_TOLERANCE_DEG } from '../../constants/limits';
 import { ROUTINES } from '../../constants/routines';
 import type { ScoredRep, SessionDraft } from '../../types/records';
 import { utcOffsetMin, wallClock } from '../../utils/timeZone';
+import { countedDeg, isLift } from '../repOutcome';
 import type { SessionEngine } from './sessionEngine';
 
 export type SessionOrigin = Pick<SessionDraft, 'id' | 'deviceId' | 'startedAt'>;
@@ -13,13 +13,25 @@ export function finalStatus({
   return repsDone === repsPlanned ? 'completed' : 'aborted';
 }
 
-/** The rebound from a push, or a hip movement that stayed, must not stand as her best lift. */
-function trustedLifts(reps: readonly ScoredRep[]): ScoredRep[] {
-  const upward = reps.filter(rep => rep.fault !== 'bearingDown');
-  const released = upward.filter(
-    ({ releaseDeg = 0 }) => releaseDeg <= REST_TOLERANCE_DEG,
+export function sessionFigures(
+  reps: readonly ScoredRep[],
+): Pick<
+  SessionDraft,
+  'avgPeakDeg' | 'maxPeakDeg' | 'bestHoldSec' | 'correctPct'
+> {
+  const peaks = reps.map(countedDeg);
+  const totalTenths = peaks.reduce(
+    (total, deg) => total + Math.round(deg * 10),
+    0,
   );
-  return released.length > 0 ? released : upward;
+  return {
+    avgPeakDeg: Math.round(totalTenths / reps.length) / 10,
+    maxPeakDeg: Math.max(...peaks),
+    bestHoldSec: Math.max(0, ...reps.filter(isLift).map(rep => rep.holdSec)),
+    correctPct: Math.round(
+      (reps.filter(rep => rep.correct).length * 100) / reps.length,
+    ),
+  };
 }
 
 /** The session as it stands, or null while it has no rep to save. */
@@ -31,11 +43,6 @@ export function draftSession(
   if (reps.length === 0) return null;
   const counts = { repsPlanned: ROUTINES[routine].reps, repsDone: reps.length };
   const offsetMin = utcOffsetMin(origin.startedAt);
-  const lifts = trustedLifts(reps);
-  const totalPeakTenths = reps.reduce(
-    (total, rep) => total + Math.round(rep.peakDeg * 10),
-    0,
-  );
   return {
     ...origin,
     ...counts,
@@ -45,12 +52,7 @@ export function draftSession(
     utcOffsetMin: offsetMin,
     status: status.kind === 'ended' ? finalStatus(counts) : 'recording',
     durationSec: Math.round(nowMs / 1000),
-    avgPeakDeg: Math.round(totalPeakTenths / reps.length) / 10,
-    maxPeakDeg: Math.max(0, ...lifts.map(rep => rep.peakDeg)),
-    bestHoldSec: Math.max(0, ...lifts.map(rep => rep.holdSec)),
-    correctPct: Math.round(
-      (reps.filter(rep => rep.correct).length * 100) / reps.length,
-    ),
+    ...sessionFigures(reps),
     reps: reps.map(rep => ({ sessionId: origin.id, ...rep })),
   };
 }

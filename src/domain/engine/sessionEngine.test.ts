@@ -112,9 +112,36 @@ test('the baseline waits for a steady block', () => {
   expect(until(6000).cue).toBe('lift');
 });
 
+test('a deep breather is cued after 15 s, with no tap', () => {
+  const { until } = begin(
+    traceOf([level(0)], { posture: ms => 30 + 2 * Math.sin(ms / 500) }),
+  );
+  expect([until(14_950).cue, until(15_000).cue]).toEqual(['keepStill', 'lift']);
+});
+
+test("Pause in a test's last rest pauses, and the rest then runs out", () => {
+  const { engine, until } = begin(goodLifts(4, { routine: 'test' }));
+  until(35_000);
+  engine.pause('asked', 35_000);
+  expect(until(36_000)).toEqual({ kind: 'paused', reason: 'asked' });
+  engine.resume(36_000);
+  expect([until(41_000).kind, until(43_000).kind, engine.reps.length]).toEqual([
+    'running',
+    'ended',
+    3,
+  ]);
+});
+
+test('unmeasured reps that are not in a row never pause', () => {
+  const { engine, until } = begin(
+    goodLifts(8, { missing: ms => ms % 30_000 > 4000 && ms % 30_000 < 6000 }),
+  );
+  expect([until(120_000).kind, engine.reps.length]).toEqual(['running', 4]);
+});
+
 test('she may start anyway after 15 s of fidgeting, and not before', () => {
   const { engine, until } = begin(
-    goodLifts(2, { posture: ms => 30 + 4 * Math.sin(ms / 200) }),
+    goodLifts(2, { posture: ms => 30 + ms / 1000 }),
   );
   until(14_950);
   engine.startAnyway(14_950);
@@ -138,7 +165,7 @@ test('silence greys the gauge at 0.5 s and pauses after 5 s', () => {
   expect(engine.reps).toHaveLength(1);
 });
 
-test('every third unmeasured rep pauses for a weak signal', () => {
+test('the third unmeasured rep in a row pauses for a weak signal', () => {
   const { engine, until } = begin(
     goodLifts(4, { missing: ms => ms % 15_000 > 4000 && ms % 15_000 < 6000 }),
   );

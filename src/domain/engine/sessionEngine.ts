@@ -16,7 +16,7 @@ import { FrameTimeline } from './frameTimeline';
 import { BASELINE_MS, levelSoFar } from './restingAngle';
 import { Scoreboard } from './scoreboard';
 
-const UNMEASURED_PER_PAUSE = 3;
+const MOST_UNMEASURED_IN_A_ROW = 3;
 
 export type EngineStatus =
   | ({ kind: 'running' } & Prompt)
@@ -108,7 +108,7 @@ export class SessionEngine {
     if (this.halted) return;
     this.nowMs = Math.max(this.nowMs, this.timeline.msFor(uptime));
 
-    this.scoreboard.noteRelease(false);
+    this.scoreboard.noteRelease(rep => rep.isRestHeard(false));
     if (this.openRep) this.follow(this.openRep, uptime);
     if (this.halted) return;
 
@@ -153,6 +153,7 @@ export class SessionEngine {
       this.nowMs,
       Math.max(0, Math.round(this.restEndUptime - uptime)),
     );
+    this.scoreboard.unmeasuredInARow = 0;
     this.halted = null;
   }
 
@@ -162,10 +163,7 @@ export class SessionEngine {
     if (rep.canBeJudged) {
       this.closedRep = rep;
       scoreboard.judge(rep, nowMs, false);
-      if (
-        scoreboard.lastHold === 'unmeasured' &&
-        scoreboard.unmeasuredCount % UNMEASURED_PER_PAUSE === 0
-      ) {
+      if (scoreboard.unmeasuredInARow >= MOST_UNMEASURED_IN_A_ROW) {
         this.halt('weakSignal', uptime);
       }
     } else if (rep.isInDoubt && nowMs >= rep.relaxMs) {
@@ -185,24 +183,30 @@ export class SessionEngine {
     this.halted = { kind: 'ended' };
   }
 
-  /** Pauses, or ends the session if nothing is left to resume. */
+  /** In the last rest, anything but her own Pause completes the session. */
   private halt(reason: PauseReason, uptime: number): void {
     // Time spent paused counts as rest, and a pause never shortens one.
     this.restEndUptime =
       uptime + Math.min(REST_MS, this.schedule.nextCueMs - this.nowMs);
     this.closeRep(!isHerOwnPause(reason));
-    this.halted = this.hasAllReps
-      ? { kind: 'ended' }
-      : { kind: 'paused', reason };
+    this.halted =
+      this.hasAllReps && reason !== 'asked'
+        ? { kind: 'ended' }
+        : { kind: 'paused', reason };
   }
 
   /** A rep that has reached Relax is judged now. One that has not is repeated. */
   private closeRep(interrupted: boolean): void {
     const { openRep, scoreboard, nowMs } = this;
-    scoreboard.noteRelease(true);
-    if (!openRep) return;
-    this.closedRep = openRep;
-    if (nowMs >= openRep.relaxMs) scoreboard.judge(openRep, nowMs, interrupted);
-    else scoreboard.lastHold = null;
+    if (openRep) {
+      this.closedRep = openRep;
+      if (nowMs >= openRep.relaxMs) {
+        scoreboard.judge(openRep, nowMs, interrupted);
+      } else scoreboard.lastHold = null;
+    }
+    // In a test, a hip movement must not stand as her peak because its rest was cut short.
+    scoreboard.noteRelease(
+      rep => this.routine === 'test' || rep.isRestHeard(true),
+    );
   }
 }

@@ -66,7 +66,13 @@ const EXAMPLES = [
   ['a shift of 6°, then bearing down', [goodLift, level(-4)], inRest(6), { fault: ['none', 'bearingDown'] }],
   ['a mild push', [level(-2.5)], {}, { fault: ['tooShort'], peakDeg: [0], lowDeg: [-2.5] }],
   ['hips that rise by 4° in a test lift', testLifts(3.5, 3.4, 3.2), { ...TEST, ...shiftAt(17_000, 4) }, { releaseDeg: [0, 4, 0], maxPeakDeg: 3.5 }],
-  ['one lift, never let go', [level(8, 0, 15_000)], {}, { releaseDeg: [8], maxPeakDeg: 8 }],
+  ['one lift, never let go', [level(8, 0, 15_000)], {}, { releaseDeg: [8], maxPeakDeg: 0 }],
+  ['a test of 3°, 3° and 8°, staying 2.2° tense', [...testLifts(3, 3), together(level(8, 0, 3000), level(2.2, 3000, 13_000))], TEST, { maxPeakDeg: 5.8 }],
+  ['a cough in three 6° holds', three(together(level(6), level(-11, 2000, 2500))), {}, { outcome: three('dipped'), avgPeakDeg: 6, maxPeakDeg: 6, bestHoldSec: 4.5 }],
+  ['settling by 2.5°, lifting 3° and staying tense', [level(3), together(level(3), level(1.3, 5000, 15_000))], inRest(-2.5), { peakDeg: [3, 3] }],
+  ['a shift down a second before the cue', [level(3), level(3, 400, 5400)], shiftAt(17_000, -4), { outcome: ['small', 'small'], peakDeg: [3, 3] }],
+  ['a reading of 46°', [together(goodLift, level(38, 1000, 2500)), level(45)], {}, { peakDeg: [45] }],
+  ["hips that move 10° in a test's last lift, and a pause", testLifts(4, 4, 4), { ...TEST, ...shiftAt(30_000, 10), missing: ms => ms > 34_000 }, { peakDeg: [4, 4, 14], maxPeakDeg: 4 }],
 ];
 
 test.each(EXAMPLES)('%s', (_, movements, options, expected) => {

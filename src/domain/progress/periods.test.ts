@@ -7,6 +7,7 @@ const on = (localDate, fields) => ({
   status: 'completed',
   type: 'test',
   maxPeakDeg: 3,
+  stats: { liftCount: 3 },
   ...fields,
 });
 

@@ -12,6 +12,8 @@ export interface PeriodReport {
   sessions: SessionOverview[];
   completedCount: number;
   endedEarlyCount: number;
+  /** Completed sessions in which no rep was a lift. Adherence counts them too. */
+  withoutLiftCount: number;
   adherence: Adherence;
   /** Null unless she began after the period did. */
   sinceFirstSession: Adherence | null;
@@ -82,6 +84,8 @@ export function reportOn(
     sessions,
     completedCount: completed.length,
     endedEarlyCount: sessions.length - completed.length,
+    withoutLiftCount: completed.filter(({ stats }) => stats.liftCount === 0)
+      .length,
     adherence: adherenceFrom(firstDay),
     activeFrom: beganInside ? beganOn : firstDay,
     sinceFirstSession: beganInside ? adherenceFrom(beganOn) : null,

@@ -5,8 +5,12 @@ import { OVERVIEW_VERSION, repStats } from './repStats';
 test('the version names the formula that the cached overviews were made by', () => {
   const { reps } = JSON.parse(storedByVersion2['sessions/s']).record;
   const pushed = { ...reps[0], fault: 'bearingDown', peakDeg: 0, lowDeg: -4 };
-  expect([OVERVIEW_VERSION, repStats([...reps, pushed])]).toEqual([
-    1,
-    { liftCount: 2, boreDownCount: 1, typicalLiftDeg: 3, typicalHoldSec: 3.5 },
+  const coughed = { ...pushed, outcome: 'dipped', peakDeg: 9, releaseDeg: 7 };
+  expect([
+    OVERVIEW_VERSION,
+    repStats({ routine: 'quick', reps: [...reps, pushed, coughed] }),
+  ]).toEqual([
+    2,
+    { liftCount: 3, pushCount: 1, typicalLiftDeg: 3, typicalHoldSec: 5 },
   ]);
 });

@@ -1,9 +1,9 @@
-import type { RepStats, ScoredRep, SessionOverview } from '../../types/records';
-import { isLift, isSlightPush } from '../repFeedback';
+import type { RepStats, Session, SessionOverview } from '../../types/records';
+import { countedDeg, isLift, isPush, scoredReps } from '../repOutcome';
 
-/** The median of the values that exist: halfway between the middle two of an even number. */
-export function typical(values: readonly (number | null)[]): number | null {
-  const sorted = values.filter(value => value !== null).sort((a, b) => a - b);
+/** The median: halfway between the middle two of an even number. Null if there is no value. */
+export function typical(values: readonly number[]): number | null {
+  const sorted = [...values].sort((a, b) => a - b);
   const middle = (sorted.length - 1) / 2;
   return sorted.length
     ? (sorted[Math.floor(middle)] + sorted[Math.ceil(middle)]) / 2
@@ -11,22 +11,33 @@ export function typical(values: readonly (number | null)[]): number | null {
 }
 
 /** Raise it when `repStats` changes, so that each phone works its overviews out again. */
-export const OVERVIEW_VERSION = 1;
+export const OVERVIEW_VERSION = 2;
 
-export function repStats(reps: readonly ScoredRep[]): RepStats {
-  const upward = reps.filter(rep => rep.fault !== 'bearingDown');
-  const lifts = upward.filter(rep => isLift(rep) && !isSlightPush(rep));
+export function repStats(session: Pick<Session, 'reps' | 'routine'>): RepStats {
+  const reps = scoredReps(session);
+  const lifts = reps.filter(isLift);
   return {
     liftCount: lifts.length,
-    boreDownCount: reps.length - upward.length,
-    typicalLiftDeg: typical(lifts.map(rep => rep.peakDeg)),
+    pushCount: reps.filter(isPush).length,
+    typicalLiftDeg: typical(lifts.map(countedDeg)),
     typicalHoldSec: typical(lifts.map(rep => rep.holdSec)),
   };
 }
 
-/** Each session counts once, so that one wild session does not decide it. */
+/** Each session's figure counts once for each of its lifts, so that one rep does not weigh as much as twenty. */
+export function typicalOver(
+  sessions: readonly SessionOverview[],
+  figure: (session: SessionOverview) => number | null,
+): number | null {
+  return typical(
+    sessions.flatMap(session =>
+      Array<number>(session.stats.liftCount).fill(figure(session) ?? 0),
+    ),
+  );
+}
+
 export function typicalLiftOf(
   sessions: readonly SessionOverview[],
 ): number | null {
-  return typical(sessions.map(session => session.stats.typicalLiftDeg));
+  return typicalOver(sessions, session => session.stats.typicalLiftDeg);
 }

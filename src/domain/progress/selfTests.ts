@@ -1,7 +1,7 @@
 import { MIN_LIFT_DEG } from '../../constants/limits';
 import type { SessionOverview } from '../../types/records';
-import { roundToTenth } from '../../utils/format';
 import { daysBetween } from './calendar';
+import { type LiftChange, liftChange, RESULTS_IN_A_MEAN } from './liftChange';
 
 const TEST_INTERVAL_DAYS = 7;
 
@@ -35,9 +35,21 @@ export function daysUntilTest(
   return Math.max(0, TEST_INTERVAL_DAYS - daysSince);
 }
 
-export function peakChangeDeg(
-  test: SessionOverview,
-  previous: SessionOverview,
-): number {
-  return roundToTenth(test.maxPeakDeg - previous.maxPeakDeg);
+export interface TestProgress extends LiftChange {
+  /** How many tests each end is the mean of. */
+  testsEach: number;
+}
+
+/** Her first tests against her latest. Null until there are two. `tests` are results, latest first. */
+export function testProgress(
+  tests: readonly SessionOverview[],
+): TestProgress | null {
+  if (tests.length < 2) return null;
+  const testsEach =
+    tests.length >= 2 * RESULTS_IN_A_MEAN ? RESULTS_IN_A_MEAN : 1;
+  const peaks = tests.map(test => test.maxPeakDeg);
+  return {
+    ...liftChange(peaks.slice(-testsEach), peaks.slice(0, testsEach)),
+    testsEach,
+  };
 }

@@ -1,39 +1,58 @@
-import type { Session, SessionOverview } from '../../types/records';
-import { formatDegrees, pluralize, roundToTenth } from '../../utils/format';
+import type { ScoredRep, SessionOverview } from '../../types/records';
+import { pluralize } from '../../utils/format';
+import { sessionFigures } from '../engine/sessionDraft';
 import { feedbackFor, type RepFeedback } from '../repFeedback';
+import { isLift, wasNotLetGo } from '../repOutcome';
 import { daysAfter } from './calendar';
-import { typicalLiftOf } from './repStats';
+import { type LiftChange, liftChange } from './liftChange';
 
-export interface SessionReview {
-  headline: string;
-  /** Null if no rep was a lift. */
-  typicalLift: string | null;
+/** A training session's typical lift against those of her first week. `history` is latest first. */
+export function changeSinceFirstWeek(
+  session: SessionOverview,
+  history: readonly SessionOverview[],
+): LiftChange | null {
+  const alike = history.filter(
+    other => other.type === 'training' && other.stats.liftCount > 0,
+  );
+  if (!alike.includes(session)) return null;
+  const weekEnd = daysAfter(alike[alike.length - 1].localDate, 6);
+  if (session.localDate <= weekEnd) return null;
+  const liftDeg = ({ stats }: SessionOverview): number =>
+    stats.typicalLiftDeg ?? 0;
+  return liftChange(
+    alike.filter(other => other.localDate <= weekEnd).map(liftDeg),
+    [liftDeg(session)],
+  );
 }
 
-/** Null unless her lift has grown. Tests are compared with tests, and training with training. */
-function gainSinceFirstWeek(
+/** Why a session's figures are not what its rows would lead her to expect. */
+export function figureNotes(
   session: SessionOverview,
-  liftDeg: number,
-  history: readonly SessionOverview[],
-): number | null {
-  const first = history[history.length - 1];
-  if (!first) return null;
-  const weekEnd = daysAfter(first.localDate, 6);
-  if (session.localDate <= weekEnd) return null;
-  const atFirst = typicalLiftOf(
-    history.filter(
-      other => other.localDate <= weekEnd && other.type === session.type,
-    ),
-  );
-  const gain = atFirst === null ? 0 : roundToTenth(liftDeg - atFirst);
-  return gain > 0 ? gain : null;
+  reps: readonly ScoredRep[],
+): string[] {
+  const { avgPeakDeg, maxPeakDeg, bestHoldSec } = sessionFigures(reps);
+  if (
+    avgPeakDeg !== session.avgPeakDeg ||
+    maxPeakDeg !== session.maxPeakDeg ||
+    bestHoldSec !== session.bestHoldSec
+  ) {
+    return [
+      'An earlier version of Steady worked these out. Its average takes in every rep. Its peak and best hold leave out dips, pushes and lifts that were not let go.',
+    ];
+  }
+  return [
+    ...(reps.every(isLift) ? [] : ['A rep that was no lift counts as 0°.']),
+    ...(reps.some(wasNotLetGo)
+      ? [
+          'A lift counts only as far as you let it go, because hips that shift look the same.',
+        ]
+      : []),
+  ];
 }
 
 /** The tip that most of her reps were given. On a tie, a push matters most. */
-export function mainTip(session: Pick<Session, 'reps' | 'routine'>): string {
-  const tipped = session.reps
-    .map((_, i) => feedbackFor(session, i))
-    .filter(({ tip }) => tip);
+export function mainTip(reps: readonly ScoredRep[]): string {
+  const tipped = reps.map(feedbackFor).filter(({ tip }) => tip);
   const count = ({ outcome }: RepFeedback): number =>
     tipped.filter(other => other.outcome === outcome).length;
   const [commonest] = [...tipped].sort(
@@ -44,27 +63,7 @@ export function mainTip(session: Pick<Session, 'reps' | 'routine'>): string {
   if (commonest) {
     return `${commonest.headline} in ${pluralize(count(commonest), 'rep')}. ${commonest.tip}`;
   }
-  return session.reps.every(rep => rep.correct)
+  return reps.every(rep => rep.correct)
     ? 'Keep letting go fully between lifts.'
     : 'Small, steady lifts are the right start. Keep going.';
-}
-
-/** `history` is all of her sessions, latest first. */
-export function reviewSession(
-  session: SessionOverview,
-  history: readonly SessionOverview[],
-): SessionReview {
-  const { liftCount, typicalLiftDeg } = session.stats;
-  const review = {
-    headline: `${liftCount} of ${pluralize(session.repsDone, 'lift')} went the right way.`,
-    typicalLift: null,
-  };
-  if (typicalLiftDeg === null) return review;
-  const gain = gainSinceFirstWeek(session, typicalLiftDeg, history);
-  const since =
-    gain === null ? '' : `, up ${formatDegrees(gain)} since your first week`;
-  return {
-    ...review,
-    typicalLift: `Typical lift ${formatDegrees(typicalLiftDeg)}${since}.`,
-  };
 }

@@ -1,6 +1,6 @@
 import storedByVersion1 from '../../../testing/storedByVersion1.json';
 import { someSamples, testPhone } from '../../../testing/testPhone';
-import { level, sessionOf, traceOf } from '../../../testing/traces';
+import { level, sessionOf, traceOf, withStats } from '../../../testing/traces';
 import { reportOn } from './periods';
 import { reportOnWeeks } from './weeks';
 
@@ -39,7 +39,7 @@ test('each week has its own figures, from sessions of either release, and a miss
     week.endedEarlyCount,
     week.typicalLiftDeg,
     week.typicalHoldSec,
-    week.boreDownCount,
+    week.pushCount,
   ]);
   expect(rows).toEqual([
     ['2027-01-01', '1/3', 1, 0, 2, 4, 0],
@@ -47,5 +47,15 @@ test('each week has its own figures, from sessions of either release, and a miss
     ['2027-01-04', '2/7', 3, 1, 4, 4, 3],
     ['2027-01-11', '0/7', 0, 0, null, null, 0],
     ['2027-01-18', '2/3', 2, 0, 5.5, 4.5, 0],
+  ]);
+});
+
+test("a session of one rep does not halve the week's lift", () => {
+  const sessions = [Array(20).fill(level(9)), [level(2)]].map(movements => ({
+    ...withStats(sessionOf(traceOf(movements, { routine: 'standard' }))),
+    localDate: '2027-01-04',
+  }));
+  expect(reportOnWeeks(sessions, '2027-01-04', '2027-01-05')).toMatchObject([
+    { typicalLiftDeg: 9, typicalHoldSec: 5, plannedHoldSec: 5 },
   ]);
 });

@@ -1,7 +1,8 @@
+import { ROUTINES } from '../../constants/routines';
 import type { SessionOverview } from '../../types/records';
 import { daysAfter, daysBetween, mondayOf } from './calendar';
 import { dayTrained, isCompleted, sessionsBetween } from './periods';
-import { typical, typicalLiftOf } from './repStats';
+import { typicalLiftOf, typicalOver } from './repStats';
 
 export interface WeekReport {
   /** Monday, unless the period starts later. */
@@ -15,7 +16,8 @@ export interface WeekReport {
   /** Of training alone: a test's lifts are harder and shorter. */
   typicalLiftDeg: number | null;
   typicalHoldSec: number | null;
-  boreDownCount: number;
+  plannedHoldSec: number | null;
+  pushCount: number;
 }
 
 /** From `firstDay` to the Sunday after it, or to today. */
@@ -42,11 +44,16 @@ export function reportOnWeek(
     completedCount: completed.length,
     endedEarlyCount: sessions.length - completed.length,
     typicalLiftDeg: typicalLiftOf(training),
-    typicalHoldSec: typical(
-      training.map(session => session.stats.typicalHoldSec),
+    typicalHoldSec: typicalOver(
+      training,
+      session => session.stats.typicalHoldSec,
     ),
-    boreDownCount: sessions.reduce(
-      (total, session) => total + session.stats.boreDownCount,
+    plannedHoldSec: typicalOver(
+      training,
+      session => ROUTINES[session.routine].holdMs / 1000,
+    ),
+    pushCount: sessions.reduce(
+      (total, session) => total + session.stats.pushCount,
       0,
     ),
   };

@@ -59,7 +59,10 @@ export const COLLECTIONS: { [C in Collection]: RulesFor<C> } = {
     merge: mergeSessions,
     editableFields: ['notes', 'replacedNote', 'updatedAt'],
     passOrder: 3,
-    overview: ({ reps, ...session }) => ({ ...session, stats: repStats(reps) }),
+    overview: ({ reps, ...session }) => ({
+      ...session,
+      stats: repStats({ ...session, reps }),
+    }),
     dateFields: ({ startedAt, utcOffsetMin }) => ({
       localDate: wallClock(startedAt, utcOffsetMin).day,
     }),

@@ -7,7 +7,7 @@ import { AppText } from '../../components/AppText';
 import { labelsThatFit } from '../../domain/charts/labelLayout';
 import { holdSpan, liftPath, liftPoints } from '../../domain/charts/liftCurve';
 import { rangeAround } from '../../domain/charts/liftRange';
-import type { Session } from '../../types/records';
+import type { ScoredRep, Session } from '../../types/records';
 import type { Sample } from '../../types/training';
 import { scale, type Size } from '../../utils/scale';
 import {
@@ -23,7 +23,10 @@ import { LIFT_MARKS } from './liftMarks';
 
 const REP_LABEL_GAP = 18;
 
-type Props = Pick<Session, 'reps' | 'routine'> & { samples: Sample[] };
+type Props = Pick<Session, 'routine'> & {
+  reps: ScoredRep[];
+  samples: Sample[];
+};
 
 function Plot({
   reps,

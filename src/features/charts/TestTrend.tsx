@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
-import { HStack } from '../../components/HStack';
-import { peakChangeDeg } from '../../domain/progress/selfTests';
-import { useFormatDay } from '../../hooks/useFormatDay';
+import { testProgress } from '../../domain/progress/selfTests';
 import type { SessionOverview } from '../../types/records';
 import { formatDegrees, formatSignedDegrees } from '../../utils/format';
+import { CHANGE_COLORS } from './changeColor';
 import { TestChart } from './TestChart';
 
 /** `tests` are her results, latest first. */
@@ -14,26 +13,34 @@ export function TestTrend({
 }: {
   tests: readonly SessionOverview[];
 }): ReactNode {
-  const formatDay = useFormatDay();
-  if (tests.length === 0) {
+  const progress = testProgress(tests);
+  if (!progress) {
     return (
       <Card title="Self-Test peak">
-        <AppText color="softText">No Self-Test result to show.</AppText>
+        {tests[0] && (
+          <AppText variant="large">
+            {formatDegrees(tests[0].maxPeakDeg)}
+          </AppText>
+        )}
+        <AppText color="softText">
+          {tests[0]
+            ? 'A second test starts the trend.'
+            : 'No Self-Test result to show.'}
+        </AppText>
       </Card>
     );
   }
-  const [latest, previous] = tests;
+  const { fromDeg, toDeg, changeDeg, verdict, testsEach } = progress;
   return (
     <Card title="Self-Test peak">
-      <HStack>
-        <AppText variant="large">{formatDegrees(latest.maxPeakDeg)}</AppText>
-        <AppText variant="small" color="softText" fill>
-          {previous
-            ? `${formatSignedDegrees(peakChangeDeg(latest, previous))} since the previous test`
-            : `${formatDay(latest.localDate)}. A second test starts the trend.`}
-        </AppText>
-      </HStack>
-      {previous && <TestChart tests={tests} />}
+      <AppText
+        variant="large"
+        color={CHANGE_COLORS[verdict]}
+      >{`${formatDegrees(fromDeg)} to ${formatDegrees(toDeg)}`}</AppText>
+      <AppText color="softText">
+        {`${formatSignedDegrees(changeDeg)}, ${verdict}. ${testsEach > 1 ? 'The first three tests and the latest three.' : 'The first test and the latest.'}`}
+      </AppText>
+      <TestChart tests={tests} />
     </Card>
   );
 }

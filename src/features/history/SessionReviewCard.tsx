@@ -1,36 +1,45 @@
 import type { ReactNode } from 'react';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
-import { mainTip, reviewSession } from '../../domain/progress/sessionReview';
+import { liftsLabel } from '../../domain/progress/sessionLabels';
+import {
+  changeSinceFirstWeek,
+  mainTip,
+} from '../../domain/progress/sessionReview';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectIsRestoring, selectSessions } from '../../store/selectors';
-import type { Rep, SessionOverview } from '../../types/records';
+import type { ScoredRep, SessionOverview } from '../../types/records';
+import { formatDegrees } from '../../utils/format';
+import { CHANGE_COLORS } from '../charts/changeColor';
 
 export function SessionReviewCard({
   session,
   reps,
 }: {
   session: SessionOverview;
-  reps: Rep[] | null;
+  reps: ScoredRep[] | null;
 }): ReactNode {
   const history = useAppSelector(selectSessions);
   // Her first week may not have arrived yet.
   const restoring = useAppSelector(selectIsRestoring);
-  const { headline, typicalLift } = reviewSession(
-    session,
-    restoring ? [] : history,
-  );
+  const change = restoring ? null : changeSinceFirstWeek(session, history);
+  const { typicalLiftDeg } = session.stats;
   return (
     <Card>
-      <AppText variant="pageTitle">{headline}</AppText>
-      {typicalLift && (
-        <AppText variant="heading" color="good">
-          {typicalLift}
+      <AppText variant="pageTitle">{liftsLabel(session)}</AppText>
+      {typicalLiftDeg !== null && (
+        <AppText
+          variant="strong"
+          color={change ? CHANGE_COLORS[change.verdict] : 'text'}
+        >
+          Typically {formatDegrees(typicalLiftDeg)}.
+          {change &&
+            ` Your first week averaged ${formatDegrees(change.fromDeg)}, so this is ${change.verdict}.`}
         </AppText>
       )}
       {reps && (
         <AppText variant="strong" color="softText">
-          {mainTip({ reps, routine: session.routine })}
+          {mainTip(reps)}
         </AppText>
       )}
     </Card>

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { Card } from '../../components/Card';
 import { AppText } from '../../components/AppText';
-import { isTestResult, peakChangeDeg } from '../../domain/progress/selfTests';
+import { type LiftChange, liftChange } from '../../domain/progress/liftChange';
+import { isTestResult } from '../../domain/progress/selfTests';
 import { useFormatDay } from '../../hooks/useFormatDay';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectTests } from '../../store/selectors';
@@ -11,13 +12,15 @@ import {
   formatSeconds,
   formatSignedDegrees,
 } from '../../utils/format';
+import { CHANGE_COLORS } from '../charts/changeColor';
 
-function meaningOf(changeDeg: number): string {
-  if (changeDeg > 0) return 'Your peak lift is higher than last time.';
-  return changeDeg === 0
-    ? 'Your peak lift is the same as last time.'
-    : 'Results vary from day to day. The trend over several weeks says more.';
-}
+const MEANINGS: Record<LiftChange['verdict'], string> = {
+  higher: 'Your peak lift is higher than last time.',
+  lower:
+    'Your peak lift is lower than last time. The trend over several weeks says more.',
+  'about the same':
+    'That is about the same. Results vary this much from day to day.',
+};
 
 function whyNotCompared(test: SessionOverview): string {
   if (isTestResult(test)) {
@@ -40,13 +43,16 @@ export function TestComparison({ test }: { test: SessionOverview }): ReactNode {
       </Card>
     );
   }
-  const changeDeg = peakChangeDeg(test, previous);
+  const { changeDeg, verdict } = liftChange(
+    [previous.maxPeakDeg],
+    [test.maxPeakDeg],
+  );
   return (
     <Card title="Since your previous test">
-      <AppText variant="large" color={changeDeg > 0 ? 'good' : 'text'}>
+      <AppText variant="large" color={CHANGE_COLORS[verdict]}>
         {formatSignedDegrees(changeDeg)}
       </AppText>
-      <AppText>{meaningOf(changeDeg)}</AppText>
+      <AppText>{MEANINGS[verdict]}</AppText>
       <AppText variant="small" color="softText">
         {formatDay(previous.localDate)}: peak{' '}
         {formatDegrees(previous.maxPeakDeg)}, best hold{' '}

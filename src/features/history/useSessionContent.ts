@@ -1,12 +1,12 @@
 import { useEffect, useState } from 'react';
 import { useAppDispatch } from '../../hooks/useStore';
 import { loadSessionContent } from '../../store/userThunks';
-import type { Rep, SessionOverview } from '../../types/records';
+import type { ScoredRep, SessionOverview } from '../../types/records';
 import type { Sample } from '../../types/training';
 
 /** Either is null if it cannot be read. */
 interface SessionContent {
-  reps: Rep[] | null;
+  reps: ScoredRep[] | null;
   samples: Sample[] | null;
 }
 
@@ -19,7 +19,7 @@ export function useSessionContent(
   const isWhole = Boolean(content?.reps && content.samples);
   useEffect(() => {
     if (session && !isWhole) {
-      dispatch(loadSessionContent(session.id)).then(setContent);
+      dispatch(loadSessionContent(session)).then(setContent);
     }
   }, [dispatch, session, isWhole]);
   return content;

@@ -11,8 +11,8 @@ import { useAppSelector } from '../../hooks/useStore';
 import { selectSessions, selectToday } from '../../store/selectors';
 import { formatDay } from '../../utils/dateFormat';
 import { pluralize } from '../../utils/format';
+import { TestTrend } from '../charts/TestTrend';
 import { ReportedSession } from './ReportedSession';
-import { TestProgress } from './TestProgress';
 import { WeeklyTable } from './WeeklyTable';
 
 const SESSIONS_LISTED = 10;
@@ -30,7 +30,7 @@ export function ClinicianReport({ weeks }: { weeks: number }): ReactNode {
   const latest = report.sessions.slice(0, SESSIONS_LISTED);
   return (
     <>
-      <TestProgress testsInPeriod={testResults(report.sessions)} />
+      <TestTrend tests={testResults(sessions)} />
       <Card title={`${formatDay(report.firstDay, today)} to today`}>
         {report.sinceFirstSession && (
           <StatRow
@@ -56,6 +56,8 @@ export function ClinicianReport({ weeks }: { weeks: number }): ReactNode {
         />
         <AppText variant="small" color="softText">
           Adherence counts days with a completed session.
+          {report.withoutLiftCount > 0 &&
+            ` No lift was measured in ${report.withoutLiftCount} of the ${pluralize(report.completedCount, 'completed session')}.`}
         </AppText>
       </Card>
       {latest.length > 0 && (

@@ -23,7 +23,7 @@ export function ReportedSession({
           {caveat}
         </AppText>
       )}
-      <AppText>{`${session.repsDone} of ${session.repsPlanned} reps · ${session.correctPct}% correct · ${session.stats.boreDownCount} bore down`}</AppText>
+      <AppText>{`${session.repsDone} of ${session.repsPlanned} reps · ${session.correctPct}% correct · ${session.stats.pushCount} pushed`}</AppText>
       <AppText color="softText">{`${peakName} ${peak} · best hold ${formatSeconds(session.bestHoldSec)}`}</AppText>
     </View>
   );

@@ -4,15 +4,15 @@ import { AppText } from '../../components/AppText';
 import { Table } from '../../components/Table';
 import type { WeekReport } from '../../domain/progress/weeks';
 import { formatShortDay } from '../../utils/dateFormat';
-import { formatDegrees, formatSeconds } from '../../utils/format';
+import { floorToTenth, formatDegrees } from '../../utils/format';
 
 const COLUMNS = {
   Week: 50,
   Days: 34,
   Sessions: 58,
   Lift: 38,
-  Hold: 38,
-  'Bore down': 38,
+  Hold: 48,
+  Push: 34,
 };
 
 function cellsOf(week: WeekReport): string[] {
@@ -21,8 +21,10 @@ function cellsOf(week: WeekReport): string[] {
     `${week.trainedDays.length}/${week.days}`,
     `${week.completedCount}${week.endedEarlyCount ? ` (+${week.endedEarlyCount})` : ''}`,
     week.typicalLiftDeg === null ? '–' : formatDegrees(week.typicalLiftDeg),
-    week.typicalHoldSec === null ? '–' : formatSeconds(week.typicalHoldSec),
-    isMissed(week) ? '–' : String(week.boreDownCount),
+    week.typicalHoldSec === null
+      ? '–'
+      : `${floorToTenth(week.typicalHoldSec)} of ${week.plannedHoldSec} s`,
+    isMissed(week) ? '–' : String(week.pushCount),
   ];
 }
 
@@ -47,7 +49,8 @@ export function WeeklyTable({ weeks }: { weeks: WeekReport[] }): ReactNode {
       />
       <AppText variant="small" color="softText">
         Sessions in brackets ended early. Lift and hold are the median of that
-        week’s training, without tests. Bore down counts reps.
+        week’s training, without tests. Push counts reps that went down, and no
+        cough.
       </AppText>
     </View>
   );

@@ -7,6 +7,7 @@ import { CONNECT_ATTEMPTS } from '../../constants/limits';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { connectTrainer } from '../../store/userThunks';
 import { AccessHelp } from './AccessHelp';
+import { ChargeHint } from './ChargeHint';
 
 /** What stands between her and a connected trainer, and what to do about it. */
 export function Reconnect(): ReactNode {
@@ -27,6 +28,7 @@ export function Reconnect(): ReactNode {
         title="Could not reach your trainer"
         message={`${connection.afterSearch ? '' : `Attempt ${CONNECT_ATTEMPTS} of ${CONNECT_ATTEMPTS} failed. `}Check that it is on, and move the phone closer. Steady is still listening, and will connect by itself.`}
       >
+        <ChargeHint />
         {hint}
         <Button
           variant="secondary"
@@ -46,6 +48,7 @@ export function Reconnect(): ReactNode {
           : 'Looking for it nearby. Is it switched on?'
       }
     >
+      <ChargeHint />
       {hint}
     </StatusMessage>
   );

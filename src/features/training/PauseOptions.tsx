@@ -22,7 +22,7 @@ const LABELS: Record<PauseReason, { title: string; message: string }> = {
   weakSignal: {
     title: 'Move the phone closer',
     message:
-      'The signal keeps breaking up. Rest the phone near your hips, or finish for now.',
+      'Three reps in a row could not be measured. Keep the phone near your hips, check the trainer’s position, or finish for now.',
   },
   trainerRestarted: {
     title: 'The trainer restarted',

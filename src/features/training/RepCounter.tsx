@@ -19,7 +19,7 @@ export const RepCounter = memo(
     const current = lastHold === 'scored' ? reps.length : reps.length + 1;
     const marks = Array.from({ length: planned }, (_, i) =>
       i < reps.length
-        ? TONE_MARKS[feedbackFor({ reps, routine }, i).tone]
+        ? TONE_MARKS[feedbackFor(reps[i]).tone]
         : ({
             ...TONE_MARKS.unmeasured,
             color: i < current ? 'text' : 'faintText',

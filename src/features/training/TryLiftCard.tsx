@@ -1,7 +1,6 @@
 import { type ReactNode, useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
-import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { gaugePeakDeg } from '../../domain/charts/liftRange';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
@@ -29,12 +28,6 @@ export function TryLiftCard(): ReactNode {
         Insert the trainer as its leaflet shows, and lie as you usually do. Lift
         up and in: the gauge should rise. This is not scored.
       </AppText>
-      <Button
-        variant="link"
-        icon="rotate-ccw"
-        label="Set gauge to Rest"
-        onPress={() => dispatch(startPractice())}
-      />
     </Card>
   );
 }

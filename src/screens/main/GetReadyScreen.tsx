@@ -1,5 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
+import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
 import { AsyncButton } from '../../components/AsyncButton';
 import { CueSettingsCard } from '../../features/training/CueSettingsCard';
@@ -8,7 +9,7 @@ import { TrainerGate } from '../../features/training/TrainerGate';
 import { TryLiftCard } from '../../features/training/TryLiftCard';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { selectCanStart, selectUsualRoutine } from '../../store/selectors';
-import { startSession } from '../../store/userThunks';
+import { startPractice, startSession } from '../../store/userThunks';
 import type { AppScreenProps } from '../../types/routes';
 
 export function GetReadyScreen({
@@ -33,7 +34,19 @@ export function GetReadyScreen({
       kicker="Get ready"
       title={isTest ? 'Self-Test' : 'Training'}
       onBack={navigation.goBack}
-      dock={canStart && <AsyncButton large label="Ready" onPress={start} />}
+      dock={
+        canStart && (
+          <>
+            <Button
+              variant="link"
+              icon="rotate-ccw"
+              label="Set gauge to Rest"
+              onPress={() => dispatch(startPractice())}
+            />
+            <AsyncButton large label="Ready" onPress={start} />
+          </>
+        )
+      }
     >
       <TrainerGate
         mayInterrupt={focused}

@@ -4,6 +4,7 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Screen } from '../../components/Screen';
 import { AppText } from '../../components/AppText';
+import { sessionGist } from '../../domain/progress/sessionLabels';
 import { DeletionNotice } from '../../features/account/DeletionNotice';
 import { RecoveryNotice } from '../../features/history/RecoveryNotice';
 import { RestoreNotice } from '../../features/history/RestoreNotice';
@@ -13,6 +14,7 @@ import { StrandedNotice } from '../../features/history/StrandedNotice';
 import { ThisWeekCard } from '../../features/history/ThisWeekCard';
 import { WrongDateNotice } from '../../features/history/WrongDateNotice';
 import { ReminderTrouble } from '../../features/settings/RemindersCard';
+import { ChargeHint } from '../../features/trainer/ChargeHint';
 import { ConnectionChip } from '../../features/trainer/ConnectionChip';
 import { useAppSelector } from '../../hooks/useStore';
 import {
@@ -38,6 +40,7 @@ export function HomeScreen(): ReactNode {
       title={nickname ? `Hello, ${nickname}` : 'Hello'}
     >
       <ConnectionChip />
+      <ChargeHint />
       <DeletionNotice />
       <RecoveryNotice />
       <RestoreNotice />
@@ -75,6 +78,7 @@ export function HomeScreen(): ReactNode {
           onPress={() => navigate('SessionDetail', { id: last.id })}
         >
           <SessionTitle session={last} />
+          <AppText>{sessionGist(last)}</AppText>
           <SessionSummary session={last} />
         </Card>
       )}

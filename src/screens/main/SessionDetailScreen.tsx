@@ -9,6 +9,7 @@ import { StatusMessage } from '../../components/StatusMessage';
 import { StatRow } from '../../components/StatRow';
 import { Screen } from '../../components/Screen';
 import { ABANDONED_MESSAGE, correctMeaning } from '../../constants/labels';
+import { figureNotes } from '../../domain/progress/sessionReview';
 import { SessionCurve } from '../../features/charts/SessionCurve';
 import { DeleteSessionSheet } from '../../features/history/DeleteSessionSheet';
 import { NoteField } from '../../features/history/NoteField';
@@ -75,7 +76,10 @@ export function SessionDetailScreen({
         <SessionTitle session={session} />
         <SessionSummary session={session} />
         <AppText variant="small" color="softText">
-          {correctMeaning(session.routine)}.
+          {[
+            `${correctMeaning(session.routine)}.`,
+            ...(reps ? figureNotes(session, reps) : []),
+          ].join(' ')}
         </AppText>
       </Card>
       <Card>
@@ -95,7 +99,7 @@ export function SessionDetailScreen({
           message="This session’s curve could not be read. Its results are safe."
         />
       )}
-      {reps && <RepTable reps={reps} routine={session.routine} />}
+      {reps && <RepTable reps={reps} />}
       <BelowTheFold>
         <NoteField session={session} />
         <HStack>

@@ -20,6 +20,12 @@ export function alertOnCues(
     if (settings.get().spokenCues) alerts.speak(headline);
   }
 
+  /** The phone may be lying beside her. */
+  function call(headline: string): void {
+    alerts.buzz(BUZZES.attention);
+    tell(headline);
+  }
+
   let previous = training.get();
   function onTraining(state: TrainingState | null): void {
     const before = previous;
@@ -41,10 +47,12 @@ export function alertOnCues(
     }
 
     if (!promptOf(before)) return;
-    if (state.stage.kind === 'saving') tell('Done');
+    if (promptOf(state)?.canStartAnyway && !promptOf(before)?.canStartAnyway) {
+      call('Keep still, or tap Start anyway');
+    }
+    if (state.stage.kind === 'saving') call('Done');
     if (state.stage.kind === 'paused' && !isHerOwnPause(state.stage.reason)) {
-      alerts.buzz(BUZZES.attention);
-      tell('Paused');
+      call('Paused');
     }
   }
 
@@ -53,8 +61,7 @@ export function alertOnCues(
     const stage = training.get()?.stage;
     const reason = stage?.kind === 'paused' ? stage.reason : null;
     if (kind === 'connected' && wasLost && reason) {
-      alerts.buzz(BUZZES.attention);
-      tell('Your trainer is back');
+      call('Your trainer is back');
     }
     // The quick reconnection after she comes back to the app is no news.
     wasLost =

@@ -130,10 +130,10 @@ test('she is asked to let go while she stays up, and the next cue is on time', a
     return coachingFor(app.training.state.get());
   };
   await trainFor(8000);
-  phone.trainer.extraLiftDeg = 1.5;
+  phone.trainer.extraLiftDeg = 1.6;
   expect(await coachingAfter(2000)).toBeNull();
   expect(await coachingAfter(3000)).toBe('Let go a little more.');
-  phone.trainer.extraLiftDeg = 1;
+  phone.trainer.extraLiftDeg = 1.5;
   expect(await coachingAfter(2000)).toBeNull();
   await clock.advance(3100);
   expect(stage().cue).toBe('lift');
@@ -174,6 +174,20 @@ test('a trial lift shows from wherever she settles, and stores nothing', async (
   phone.trainer.stopFor(2000);
   expect(await shownAfter(0, 600)).toBeNull();
   expect(phone.disk.contents('steady-her')).toEqual(stored);
+});
+
+test('the phone buzzes when the session ends, and when it waits for Start anyway', async () => {
+  app.training.start('test');
+  for (let second = 0; second < 16; second++) {
+    phone.trainer.extraLiftDeg += 2;
+    await clock.advance(1000);
+  }
+  expect(phone.felt.slice(1)).toEqual([
+    3,
+    expect.stringContaining('Start anyway'),
+  ]);
+  await clock.advance(50_000);
+  expect(phone.felt.slice(-2)).toEqual([3, 'Done']);
 });
 
 test('during a hold the gauge marks 70% of her peak so far', async () => {
