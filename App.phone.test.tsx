@@ -158,6 +158,10 @@ test('she picks a reminder time, and it is scheduled with a sound', async () => 
   expect(notifee.createTriggerNotification.mock.lastCall[0].ios.sound).toBe(
     'default',
   );
+  // Her earlier times may have filled all 48 places.
+  expect(notifee.cancelTriggerNotifications.mock.lastCall[0]).toEqual(
+    Array.from({ length: 18 }, (_, i) => `reminder-${30 + i}`),
+  );
   expect(notifee.createChannel.mock.lastCall[0].sound).toBe('default');
 });
 

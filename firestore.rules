@@ -73,13 +73,18 @@ service cloud.firestore {
         && midnight <= request.time + duration.value(38, 'h');
     }
 
-    // Each setting goes to its own later edit. Without a stamp, updatedAt stands for it.
+    // Each setting goes to its own later edit. Format 1 had no stamps, so there updatedAt stands for them.
+    function editedAt(p, setting, stamp) {
+      return p.get(stamp, setting in p ? p.updatedAt : timestamp.value(0));
+    }
+
     function isLatest(p, setting, stamp) {
-      return isTime(p.get(stamp, p.updatedAt))
+      let time = editedAt(p, setting, stamp);
+      return isTime(time)
         && (resource == null || follows(
-          p.get(stamp, p.updatedAt),
-          believed(resource.data.get(stamp, resource.data.updatedAt)),
-          p[setting] == resource.data[setting]
+          time,
+          believed(editedAt(resource.data, setting, stamp)),
+          p.get(setting, null) == resource.data.get(setting, null)
         ));
     }
 
@@ -87,16 +92,57 @@ service cloud.firestore {
       return time > earlier || (time == earlier && unchanged);
     }
 
+    function isWhole(value, least, most) {
+      return value is int && value >= least && value <= most;
+    }
+
+    function isPosition(value) {
+      return value in ['lying', 'sitting', 'standing'];
+    }
+
+    function isSessionPlan(plan) {
+      return isWhole(plan.holds, 1, 20)
+        && isWhole(plan.holdSec, 2, 15)
+        && isWhole(plan.restSec, 4, 20)
+        && isWhole(plan.fastLifts, 0, 20);
+    }
+
+    function isPlan(plan) {
+      return plan.size() == 8
+        && isSessionPlan(plan)
+        && isWhole(plan.sessionsPerDay, 1, 6)
+        && isPosition(plan.position)
+        && (plan.buildToSec == null || isWhole(plan.buildToSec, 2, 15))
+        && isWhole(plan.weeks, 1, 52);
+    }
+
+    function isCourse(c) {
+      return c.size() == 3
+        && (c.plan == null || isPlan(c.plan))
+        && c.prescribed.keys().concat([c.startedOn]).join('').matches('([0-9]{4}-[0-9]{2}-[0-9]{2})+')
+        && c.prescribed.size() <= 1000
+        && c.prescribed.values().hasOnly([0, 1, 2, 3, 4, 5, 6]);
+    }
+
+    function areTimesOfDay(times) {
+      return times.concat(['']).join(' ').matches('(([01][0-9]|2[0-3]):[0-5][0-9] ){1,6}');
+    }
+
     function isProfile(p) {
       return mayEdit(p, [
           'nickname', 'reminderTime', 'discreetNotifications', 'createdAt',
-          'nicknameEditedAt', 'reminderEditedAt', 'discreetEditedAt'
+          'nicknameEditedAt', 'reminderEditedAt', 'discreetEditedAt',
+          'reminderTimes', 'reminderTimesEditedAt', 'course', 'courseEditedAt'
         ])
         && isLatest(p, 'nickname', 'nicknameEditedAt')
         && isLatest(p, 'reminderTime', 'reminderEditedAt')
         && isLatest(p, 'discreetNotifications', 'discreetEditedAt')
+        && isLatest(p, 'reminderTimes', 'reminderTimesEditedAt')
+        && isLatest(p, 'course', 'courseEditedAt')
         && (p.nickname == null || isText(p.nickname, 40))
-        && (p.reminderTime == null || p.reminderTime.matches('([01][0-9]|2[0-3]):[0-5][0-9]'))
+        && (p.reminderTime == null || areTimesOfDay([p.reminderTime]))
+        && (!('reminderTimes' in p) || areTimesOfDay(p.reminderTimes))
+        && (!('course' in p) || isCourse(p.course))
         && p.discreetNotifications is bool
         && isTime(p.createdAt);
     }
@@ -121,7 +167,7 @@ service cloud.firestore {
         && r.sessionId is string
         && isCount(r.index, 19)
         && isAmount(r.peakDeg, 360)
-        && isAmount(r.holdSec, 5)
+        && isAmount(r.holdSec, 15)
         && r.correct is bool
         && r.fault in ['none', 'bearingDown', 'weakHold', 'tooShort']
         && r.cueMs is number
@@ -135,22 +181,36 @@ service cloud.firestore {
         );
     }
 
-    // A request may evaluate 1,000 expressions, too few for twenty reps.
+    // A request may evaluate 1,000 expressions, which leaves room for one rep.
     function areReps(reps) {
       return reps is list
         && reps.size() <= 20
-        && (reps.size() == 0 || (isRep(reps[0]) && isRep(reps[reps.size() - 1])));
+        && (reps.size() == 0 || isRep(reps[reps.size() - 1]));
+    }
+
+    function isFastSet(f, planned) {
+      return f.size() == 7
+        && isCount(f.lifts, planned)
+        && isCount(f.released, f.lifts)
+        && isCount(f.pushes, planned)
+        && isAmount(f.typicalDeg, 360)
+        && f.cueMs is number
+        && f.baselineDeg is number
+        && f.hadGap is bool;
     }
 
     function isNewSession(s) {
       return mayEdit(s, [
           'deviceId', 'type', 'routine', 'startedAt', 'localDate', 'durationSec', 'repsPlanned', 'repsDone',
           'avgPeakDeg', 'maxPeakDeg', 'bestHoldSec', 'correctPct', 'notes', 'status', 'syncState', 'deleted',
-          'reps', 'samples', 'utcOffsetMin'
+          'reps', 'samples', 'utcOffsetMin', 'plan', 'position', 'fastSet'
         ])
         && isText(s.deviceId, 128)
         && s.type in ['training', 'test']
-        && s.routine in ['quick', 'standard', 'test']
+        && s.routine in ['quick', 'standard', 'test', 'plan']
+        && ('plan' in s ? s.plan.size() == 4 && isSessionPlan(s.plan) : s.routine != 'plan')
+        && isPosition(s.get('position', 'lying'))
+        && (!('fastSet' in s) || isFastSet(s.fastSet, s.plan.fastLifts))
         && isTime(s.startedAt)
         && isDay(s.localDate)
         && math.abs(s.get('utcOffsetMin', 0)) <= 1440
@@ -159,7 +219,7 @@ service cloud.firestore {
         && isCount(s.repsDone, s.repsPlanned)
         && isAmount(s.avgPeakDeg, 360)
         && isAmount(s.maxPeakDeg, 360)
-        && isAmount(s.bestHoldSec, 5)
+        && isAmount(s.bestHoldSec, 15)
         && isCount(s.correctPct, 100)
         && isText(s.notes, 500)
         && s.status in ['completed', 'aborted']

@@ -61,7 +61,7 @@ for (const viewport of [
     await she.taps('Back');
     await doubleTaps('Start Training', 'Pair your trainer first');
     await doubleTaps('Pair trainer', 'Tap your trainer');
-    await doubleTaps(/Stand-in trainer/, 'Routine');
+    await doubleTaps(/Stand-in trainer/, 'Set a plan');
     await she.sets('Switched on', false);
     await she.waits(8);
     await doubleTaps('Pair another trainer', 'Looking for trainers');

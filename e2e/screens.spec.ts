@@ -100,7 +100,7 @@ test('the tabs are accessible on a small phone', async ({ she, page }) => {
   await she.sets('Airplane mode', true);
   await she.loadsSampleHistory();
   await inspect(she, 'history', 'the latest three');
-  await she.taps(/^Quick training/);
+  await she.taps(/My plan/);
   await inspect(she, 'detail', 'Each rep');
   await she.taps('Delete');
   await inspect(she, 'delete', 'Delete this session?');

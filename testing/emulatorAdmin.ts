@@ -39,6 +39,18 @@ export const uidOf = async email =>
   (await manageAccounts('accounts:lookup', { email: [email] })).users?.[0]
     .localId;
 
+function plainValue(value) {
+  if ('integerValue' in value) return Number(value.integerValue);
+  if (value.arrayValue) return (value.arrayValue.values ?? []).map(plainValue);
+  if (!value.mapValue) return Object.values(value)[0];
+  return Object.fromEntries(
+    Object.entries(value.mapValue.fields ?? {}).map(([name, field]) => [
+      name,
+      plainValue(field),
+    ]),
+  );
+}
+
 /** What the server holds, read past the rules and without any of the app's code. */
 export async function serverDocuments(uid, collectionId) {
   const rows = await asServer(
@@ -48,17 +60,9 @@ export async function serverDocuments(uid, collectionId) {
       structuredQuery: { from: [{ collectionId }] },
     },
   );
-  const plain = ([name, value]) => [
-    name,
-    'integerValue' in value
-      ? Number(value.integerValue)
-      : Object.values(value)[0],
-  ];
   return rows
     .filter(row => row.document)
-    .map(row =>
-      Object.fromEntries(Object.entries(row.document.fields).map(plain)),
-    );
+    .map(row => plainValue({ mapValue: row.document }));
 }
 
 /** Sets fields, given in Firestore's REST form, on documents, in one commit. */

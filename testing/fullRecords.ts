@@ -1,3 +1,4 @@
+import { DEFAULT_PLAN } from '../src/constants/routines';
 import { aSession } from './testPhone';
 
 const AT = Date.UTC(2025, 0, 6);
@@ -15,6 +16,14 @@ export const fullRecords = {
     nicknameEditedAt: AT,
     reminderEditedAt: 0,
     discreetEditedAt: AT - 1,
+    reminderTimes: ['08:30', '20:00'],
+    reminderTimesEditedAt: AT,
+    course: {
+      plan: { ...DEFAULT_PLAN, buildToSec: 10 },
+      startedOn: '2025-01-06',
+      prescribed: { '2025-01-06': 1 },
+    },
+    courseEditedAt: AT,
   },
   'devices/x': {
     ...owned,
@@ -29,6 +38,17 @@ export const fullRecords = {
   'sessions/x': {
     ...draft,
     ...owned,
+    routine: 'plan',
+    plan: { ...draft.plan, fastLifts: 10 },
+    fastSet: {
+      lifts: 9,
+      released: 8,
+      pushes: 0,
+      typicalDeg: 4,
+      cueMs: 9000,
+      baselineDeg: 30,
+      hadGap: false,
+    },
     notes: 'Easier today',
     replacedNote: 'Tired',
     deleted: false,

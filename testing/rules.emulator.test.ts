@@ -19,6 +19,8 @@ import {
   Timestamp,
   where,
 } from 'firebase/firestore';
+import { PLAN_RANGES } from '../src/constants/limits';
+import { fullRecords } from './fullRecords';
 import storedByVersion1 from './storedByVersion1.json';
 import { settings } from './emulatorAdmin';
 
@@ -237,6 +239,9 @@ test.each([
   [SESSION, 'deleted', true, false],
   [PROFILE, 'nickname', 'x'.repeat(41), 'x'.repeat(40)],
   [PROFILE, 'reminderTime', '24:00', '23:59'],
+  [PROFILE, 'reminderTimes', ['08:00', '24:00'], ['08:00', '23:59']],
+  [PROFILE, 'reminderTimes', Array(7).fill('08:00'), Array(6).fill('08:00')],
+  [SESSION, 'routine', 'plan', 'standard'],
   [PROFILE, 'discreetNotifications', 'no', false],
   [DEVICE, 'lastBattery', 101, 100],
   [DEVICE, 'state', 'lost', 'forgotten'],
@@ -246,6 +251,55 @@ test.each([
     () => write(path, { ...valid[path], [field]: right }),
   ),
 );
+
+describe('a plan', () => {
+  const { course } = fullRecords['profile/main'];
+  const { plan, fastSet } = fullRecords['sessions/x'];
+  const inCourse = fields =>
+    write(PROFILE, { ...profile, course: { ...course, ...fields } });
+  const inPlan = fields => inCourse({ plan: { ...course.plan, ...fields } });
+  const inSession = fields =>
+    write(SESSION, { ...session, routine: 'plan', plan, fastSet, ...fields });
+
+  test.each(
+    Object.entries({ ...PLAN_RANGES, buildToSec: PLAN_RANGES.holdSec }).flatMap(
+      ([field, [least, most]]) => [
+        [field, least - 1, least],
+        [field, most + 1, most],
+      ],
+    ),
+  )('has no %s of %d, but of %d', async (field, wrong, right) => {
+    await expectOnlySecond(
+      () => inPlan({ [field]: wrong }),
+      () => inPlan({ [field]: right }),
+    );
+    if (!(field in plan)) return;
+    const copy = value =>
+      write(SESSION, { ...session, plan: { ...plan, [field]: value } });
+    await expectOnlySecond(
+      () => copy(wrong),
+      () => copy(right),
+    );
+  });
+
+  test.each([
+    [{ position: 'kneeling' }, inPlan],
+    [{ holds: 1.5 }, inPlan],
+    [{ paid: true }, inPlan],
+    [{ role: 'prescriber' }, inCourse],
+    [{ startedOn: 'Monday' }, inCourse],
+    [{ prescribed: { '2025-01-06': 7 } }, inCourse],
+    [{ position: 'kneeling' }, inSession],
+    [{ fastSet: { ...fastSet, lifts: 11 } }, inSession],
+    [{ fastSet: { ...fastSet, released: 10 } }, inSession],
+    [{ fastSet: { ...fastSet, pushes: -1 } }, inSession],
+  ])('refuses %j', (wrong, writeWith) =>
+    expectOnlySecond(
+      () => writeWith(wrong),
+      () => writeWith({}),
+    ),
+  );
+});
 
 test('a session is marked as deleted, never removed, and that is final whatever the times', async () => {
   await write(SESSION, session);
@@ -277,6 +331,8 @@ test.each([
 test.each([
   ['nicknameEditedAt', { nickname: 'Zoë' }],
   ['reminderEditedAt', { reminderTime: '08:00' }],
+  ['reminderTimesEditedAt', { reminderTimes: ['08:00'] }],
+  ['courseEditedAt', { course: fullRecords['profile/main'].course }],
   ['discreetEditedAt', { discreetNotifications: false }],
 ])('%s guards its own setting', async (stamp, change) => {
   await assertFails(write(PROFILE, { ...profile, [stamp]: 500 }));

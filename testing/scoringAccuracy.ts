@@ -49,6 +49,8 @@ export const HARD_KINDS = {
   'tense and shifting': () => ({ tensionDeg: 3, shiftDeg: 5 }),
 };
 
+const NO_LIFT = ['slightPush', 'bearDown', 'none'];
+
 const OUTCOMES = {
   fade: 'faded',
   letGoEarly: 'dropped',
@@ -61,7 +63,7 @@ const OUTCOMES = {
 
 /** The label comes from what she set out to do, and from none of the engine's code. */
 function isRight({ effort, strengthDeg, fromDeg, toDeg }, rep) {
-  if (['slightPush', 'bearDown', 'none'].includes(effort)) {
+  if (NO_LIFT.includes(effort)) {
     return fits(effort, 0, rep);
   }
   // If she began tense and then let that go, her lift is as true from where she truly rests.
@@ -89,49 +91,74 @@ function fits(effort, liftedDeg, { outcome, peakDeg }) {
   );
 }
 
-/** Every rep that this kind of wearer is cued for, and whether it was told rightly. */
-export function scoreWearers(kind, firstSeed, count) {
-  return Array.from({ length: count }, (_, i) => firstSeed + i).flatMap(
-    seed => {
-      const rolls = dice(seed);
-      const { between, oneOf } = rolls;
-      const settings = {
-        ...WEARER_SCRIPTS.lifelike(between(2, 12)),
-        reactionMs: between(200, 800),
-        riseMs: between(150, 500),
-        noiseDeg: between(0.05, 0.3),
-        ...{ ...WEARER_KINDS, ...HARD_KINDS }[kind](rolls),
-      };
-      // A late effort on top of a slow reaction would start after Relax, and after an early one is in time.
-      const canBeLate =
-        settings.reactionMs >= 200 && settings.reactionMs <= 800;
-      settings.efforts = [
-        ...Array(17).fill('lift'),
-        ...Object.keys(EFFORTS).filter(
-          effort => effort !== 'late' || canBeLate,
-        ),
-      ];
-      const { engine, attempts } = perform({
-        seed,
-        settings,
-        routine: oneOf(['quick', 'standard', 'test']),
-        carry: settings.carry,
-      });
-      return [
-        ...engine.reps.map((rep, index) => ({
-          seed,
-          rep,
-          attempt: attempts[index],
-          right: isRight(attempts[index], rep),
-        })),
-        ...Array(engine.scoreboard.fullHolds.length - engine.reps.length).fill({
-          seed,
-          right: false,
-        }),
-      ];
-    },
-  );
+/** Sessions by this kind of wearer: of the plan, or without one of the fixed routines. */
+export function performances(kind, firstSeed, count, plan) {
+  return Array.from({ length: count }, (_, i) => {
+    const seed = firstSeed + i;
+    const rolls = dice(seed);
+    const { between, oneOf } = rolls;
+    const settings = {
+      ...WEARER_SCRIPTS.lifelike(between(2, 12)),
+      reactionMs: between(200, 800),
+      riseMs: between(150, 500),
+      noiseDeg: between(0.05, 0.3),
+      ...{ ...WEARER_KINDS, ...HARD_KINDS }[kind](rolls),
+    };
+    // A late effort would start after Relax in a 2 s hold or on top of a slow reaction, and after an early one is in time.
+    const canBeLate =
+      settings.reactionMs >= 200 &&
+      settings.reactionMs <= 800 &&
+      plan?.holdSec !== 2;
+    settings.efforts = [
+      ...Array(17).fill('lift'),
+      ...Object.keys(EFFORTS).filter(effort => effort !== 'late' || canBeLate),
+    ];
+    const routine = plan ? 'plan' : oneOf(['quick', 'standard', 'test']);
+    return {
+      seed,
+      ...perform({ seed, settings, routine, plan, carry: settings.carry }),
+    };
+  });
 }
+
+/** Every rep that was cued, and whether it was told rightly. */
+export const judged = sessions =>
+  sessions.flatMap(({ seed, engine, attempts }) => [
+    ...engine.reps.map((rep, i) => ({
+      seed,
+      rep,
+      attempt: attempts[i],
+      right: isRight(attempts[i], rep),
+    })),
+    ...Array(engine.scoreboard.fullHolds.length - engine.reps.length).fill({
+      seed,
+      right: false,
+    }),
+  ]);
+
+export const scoreWearers = (...choice) => judged(performances(...choice));
+
+/** The share of cues that came later than her plan has them. */
+export function percentHeldUp(sessions) {
+  const waits = sessions.flatMap(({ engine }) => {
+    const { holdSec, restSec } = engine.setup.plan;
+    return engine.scoreboard.fullHolds.slice(1).map(({ fromMs }, i) => {
+      const before = engine.scoreboard.fullHolds[i];
+      return (
+        fromMs -
+        Math.max(before.fromMs + (holdSec + restSec) * 1000, before.toMs + 4000)
+      );
+    });
+  });
+  return (100 * waits.filter(ms => ms > 100).length) / waits.length;
+}
+
+export const judgedFastSets = sessions =>
+  sessions.map(({ engine, fastAttempts }) => ({
+    right:
+      engine.fastSet.lifts ===
+      fastAttempts.filter(({ effort }) => !NO_LIFT.includes(effort)).length,
+  }));
 
 export const percentRight = reps =>
   (100 * reps.filter(rep => rep.right).length) / reps.length;

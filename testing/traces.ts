@@ -1,7 +1,8 @@
-import { playTrace } from '../scripts/replay/playTrace';
-import { REST_MS, ROUTINES } from '../src/constants/routines';
+import { playTrace, setupOf } from '../scripts/replay/playTrace';
 import { draftSession } from '../src/domain/engine/sessionDraft';
 import { repStats } from '../src/domain/progress/repStats';
+
+export { setupOf };
 
 /** A movement is degrees of lift by milliseconds since its cue. */
 export const level =
@@ -19,12 +20,24 @@ export const goodLift = level(8);
 /** The frames of someone who makes these movements on the routine's plain timetable. */
 export function traceOf(
   movements,
-  { routine = 'quick', posture = () => 30, missing = () => false } = {},
+  {
+    plan,
+    routine = plan ? 'plan' : 'quick',
+    fast = [],
+    posture = () => 30,
+    missing = () => false,
+  } = {},
 ) {
-  const cycleMs = ROUTINES[routine].holdMs + REST_MS;
-  const liftAt = ms => movements[Math.floor(ms / cycleMs)]?.(ms % cycleMs) ?? 0;
+  const { holdSec, restSec } = setupOf(routine, plan).plan;
+  const cycleMs = (holdSec + restSec) * 1000;
+  const holdsMs = movements.length * cycleMs;
+  const fastMs = fast.length && fast.length * 3000 + 4000;
+  const inTurn = (list, eachMs, ms) =>
+    list[Math.floor(ms / eachMs)]?.(ms % eachMs) ?? 0;
+  const liftAt = ms =>
+    inTurn(movements, cycleMs, ms) + inTurn(fast, 3000, ms - holdsMs);
   const frames = Array.from(
-    { length: (3000 + movements.length * cycleMs) / 50 + 1 },
+    { length: (3000 + holdsMs + fastMs) / 50 + 1 },
     (_, seq) => {
       const tMs = seq * 50;
       return [
@@ -35,7 +48,7 @@ export function traceOf(
       ];
     },
   );
-  return { routine, frames: frames.filter(([, tMs]) => !missing(tMs)) };
+  return { routine, plan, frames: frames.filter(([, tMs]) => !missing(tMs)) };
 }
 
 export const asFrame = ([seq, tMs, angleTenths, battery]) => ({

@@ -91,12 +91,21 @@ export function Panel({
       </fieldset>
       <fieldset>
         <legend>Account</legend>
-        <button
-          disabled={!records || busy}
-          onClick={() => records && run(() => loadSampleHistory(records))}
-        >
-          Load 12 weeks of sample history
-        </button>
+        {[3, 12].map(weeks => (
+          <button
+            key={weeks}
+            disabled={!records || busy}
+            onClick={() =>
+              records &&
+              run(() =>
+                loadSampleHistory(records, weeks, switches.get().historyDeg),
+              )
+            }
+          >
+            Load {weeks} weeks of sample history
+          </button>
+        ))}
+        <Slider name="historyDeg" label="Her first lifts" max={20} unit="°" />
         <p>
           {error ??
             warning ??

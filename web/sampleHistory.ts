@@ -1,17 +1,28 @@
+import { DEFAULT_PLAN } from '../src/constants/routines';
 import { draftSession } from '../src/domain/engine/sessionDraft';
-import { dayOf, daysAfter, mondayOf } from '../src/domain/progress/calendar';
+import { withPlan } from '../src/domain/plan/course';
+import { dayOf, daysAfter } from '../src/domain/progress/calendar';
 import { encodeSamples } from '../src/domain/sampleBlob';
 import type { RecordService } from '../src/services/storage/recordService';
 import { WEARER_SCRIPTS } from '../src/services/trainer/standIn/wearerScripts';
-import type { Routine, SessionDraft } from '../src/types/records';
+import type { Plan, Routine, SessionDraft } from '../src/types/records';
 import { momentOf } from '../src/utils/timeZone';
 import { perform } from '../testing/perform';
 
-const DAYS = 84;
+export const SAMPLE_PLAN: Plan = {
+  ...DEFAULT_PLAN,
+  holds: 8,
+  restSec: 6,
+  fastLifts: 10,
+  sessionsPerDay: 3,
+  buildToSec: 10,
+};
+const HOURS = ['08', '13', '21'];
 
 interface Rehearsal {
   seed: number;
   routine: Routine;
+  plan?: Plan;
   strengthDeg: number;
   startedAt: number;
   endAfterMs?: number;
@@ -20,6 +31,7 @@ interface Rehearsal {
 export function rehearse({
   seed,
   routine,
+  plan,
   strengthDeg,
   startedAt,
   endAfterMs = Infinity,
@@ -27,6 +39,7 @@ export function rehearse({
   const { engine } = perform({
     seed,
     routine,
+    plan,
     endAfterMs,
     settings: { ...WEARER_SCRIPTS.beginner(), strengthDeg },
   });
@@ -40,24 +53,48 @@ export function rehearse({
   ];
 }
 
-/** A beginner's twelve weeks: she starts near 3°, misses days and one whole week, and sometimes stops early. */
-export async function loadSampleHistory(records: RecordService): Promise<void> {
-  const today = dayOf(Date.now());
-  const missedWeek = mondayOf(daysAfter(today, -DAYS / 2));
-  for (let day = 1; day < DAYS; day++) {
-    const date = daysAfter(today, day - DAYS);
-    if (mondayOf(date) === missedWeek) continue;
-    const isTest = day % 7 === 1;
-    if (!isTest && day % 4 === 0) continue;
-    const training = day % 5 === 0 ? 'standard' : 'quick';
-    await records.saveSession(
-      ...rehearse({
-        seed: day,
-        routine: isTest ? 'test' : training,
-        strengthDeg: 2.8 + (3.8 * day) / DAYS,
-        startedAt: momentOf(date, `08:${10 + (day % 40)}`),
-        endAfterMs: !isTest && day % 9 === 0 ? 80_000 : undefined,
-      }),
-    );
+/** A beginner who is now in this week of her plan. She grows stronger, misses sessions, and sometimes stops early. */
+export async function loadSampleHistory(
+  records: RecordService,
+  week: number,
+  firstDeg: number,
+): Promise<void> {
+  const days = week * 7 - 2;
+  const firstDay = daysAfter(dayOf(Date.now()), -days);
+  await records.saveProfile({
+    course: withPlan(undefined, SAMPLE_PLAN, firstDay),
+  });
+  for (let day = 0; day <= days; day++) {
+    for (const [turn, hour] of HOURS.entries()) {
+      const seed = day * HOURS.length + turn;
+      const startedAt = momentOf(
+        daysAfter(firstDay, day),
+        `${hour}:${10 + (seed % 40)}`,
+      );
+      if (startedAt > Date.now()) return;
+      const session = {
+        seed,
+        plan: SAMPLE_PLAN,
+        strengthDeg: firstDeg * (1 + day / 84),
+        startedAt,
+      };
+      if (day % 7 === 0 && turn === 0) {
+        await records.saveSession(
+          ...rehearse({
+            ...session,
+            routine: 'test',
+            startedAt: startedAt - 300_000,
+          }),
+        );
+      }
+      if (seed % 5 === 1 || day % 11 === 6) continue;
+      await records.saveSession(
+        ...rehearse({
+          ...session,
+          routine: 'plan',
+          endAfterMs: seed % 13 === 4 ? 60_000 : undefined,
+        }),
+      );
+    }
   }
 }

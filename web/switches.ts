@@ -6,6 +6,7 @@ const STORAGE_KEY = 'preview';
 const DEFAULTS = {
   script: 'good' as keyof typeof WEARER_SCRIPTS,
   strengthDeg: 8,
+  historyDeg: 3,
   battery: 86,
   advertising: true,
   switchedOn: true,

@@ -10,6 +10,11 @@ test('replay scores the good files, and names each bad one with its cause', () =
     'notepad.json': `\ufeff${JSON.stringify({ ...traceOf([goodLift]), routine: 'Quick' })}\r\n`,
     'cut.json': '{"routine": "qu',
     'degrees.json': '{"routine": "quick", "frames": [[0, 0, 4.5, 80]]}',
+    'long.json': JSON.stringify(
+      traceOf([], {
+        plan: { holds: 1, holdSec: 16, restSec: 4, fastLifts: 0 },
+      }),
+    ),
     'empty.json': '{"routine": "test", "frames": []}',
   };
   const files = Object.entries(contents).map(([name, text]) => {
@@ -33,6 +38,9 @@ test('replay scores the good files, and names each bad one with its cause', () =
   expect(run.stderr).toMatch(/cut\.json: .*JSON/);
   expect(run.stderr).toContain(
     'degrees.json: frames.0.2: angleTenths must be a whole number',
+  );
+  expect(run.stderr).toContain(
+    'long.json: plan.holdSec: must be a whole number from 2 to 15',
   );
   expect(run.status).toBe(1);
 });

@@ -1,10 +1,14 @@
+import { DEFAULT_PLAN } from '../../src/constants/routines';
 import { SessionEngine } from '../../src/domain/engine/sessionEngine';
+import { planFor } from '../../src/domain/plan/sessionPlan';
 import {
   decodeFrame,
   encodeFrame,
   trainerElapsed,
 } from '../../src/domain/protocol';
+import type { Plan, Routine } from '../../src/types/records';
 import type { Frame } from '../../src/types/trainer';
+import type { SessionSetup } from '../../src/types/training';
 import type { Trace } from './traceFile';
 
 const LOOK_AHEAD = 5;
@@ -26,13 +30,18 @@ function arrivalStep(
   return step <= 0 || traceGoesBack ? 0 : step;
 }
 
+export function setupOf(routine: Routine, plan?: Partial<Plan>): SessionSetup {
+  const whole = { ...DEFAULT_PLAN, ...plan };
+  return { routine, plan: planFor(routine, whole), position: whole.position };
+}
+
 export function playTrace(trace: Trace): SessionEngine {
   const frames = trace.frames
     .map(([seq, tMs, angleTenths, battery]) =>
       decodeFrame(encodeFrame({ seq, tMs, angleTenths, battery })),
     )
     .filter(frame => frame !== null);
-  const engine = new SessionEngine(trace.routine, 0);
+  const engine = new SessionEngine(setupOf(trace.routine, trace.plan), 0);
   const is = (kind: string): boolean => engine.status.kind === kind;
   let uptime = 0;
   let previous = frames[0];

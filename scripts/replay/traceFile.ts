@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 import * as v from 'valibot';
+import { sessionPlanSchema, sessionSchema } from '../../src/types/records';
 
 function wholeNumber(
   name: string,
@@ -19,14 +20,16 @@ function wholeNumber(
 const traceSchema = v.object(
   {
     routine: v.pipe(
-      v.string('must be "quick", "standard" or "test"'),
+      v.string('must be "quick", "standard", "test" or "plan"'),
       v.trim(),
       v.toLowerCase(),
       v.picklist(
-        ['quick', 'standard', 'test'],
-        issue => `must be "quick", "standard" or "test", not ${issue.received}`,
+        sessionSchema.entries.routine.options,
+        issue =>
+          `must be "quick", "standard", "test" or "plan", not ${issue.received}`,
       ),
     ),
+    plan: v.optional(sessionPlanSchema),
     frames: v.array(
       v.strictTuple(
         [
@@ -51,7 +54,13 @@ export function readTrace(path: string): Trace {
     new TextDecoder().decode(readFileSync(path)),
   );
   const result = v.safeParse(traceSchema, json, { abortEarly: true });
-  if (result.success) return result.output;
+  if (result.success) {
+    const { routine, plan } = result.output;
+    if ((routine === 'plan') === Boolean(plan)) return result.output;
+    throw new Error(
+      'plan: must be given with the routine "plan", and with no other',
+    );
+  }
   const [issue] = result.issues;
   throw new Error(
     [v.getDotPath(issue), issue.message].filter(Boolean).join(': '),

@@ -11,15 +11,22 @@ import { shieldTap } from './TapShield';
 
 interface Props extends PressableProps {
   style?: StyleProp<ViewStyle>;
+  /** It stays in place, and is meant to be tapped again at once. */
+  repeats?: boolean;
 }
 
 /** The base of every control: big enough for a thumb, and it shows a press. */
-export function Touchable({ style, onPress, ...pressable }: Props): ReactNode {
+export function Touchable({
+  style,
+  repeats,
+  onPress,
+  ...pressable
+}: Props): ReactNode {
   return (
     <Pressable
       role="button"
       onPress={event => {
-        shieldTap(event);
+        if (!repeats) shieldTap(event);
         onPress?.(event);
       }}
       style={({ pressed }) => [

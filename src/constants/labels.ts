@@ -1,4 +1,4 @@
-import type { Routine } from '../types/records';
+import type { Position, Routine, SessionPlan } from '../types/records';
 import type { SyncProblem } from '../types/sync';
 import type { Cue } from '../types/training';
 import { formatDegrees, formatSeconds, pluralize } from '../utils/format';
@@ -8,7 +8,6 @@ import {
   MAX_PAUSE_MS,
   TARGET_DEG,
 } from './limits';
-import { ROUTINES } from './routines';
 
 export const CUE_LABELS: Record<Cue, string> = {
   keepStill: 'Keep still',
@@ -17,23 +16,32 @@ export const CUE_LABELS: Record<Cue, string> = {
   relax: 'Relax',
   stayRelaxed: 'Stay relaxed',
   letGo: 'Let go fully and keep still',
+  fastLift: 'Lift',
+  fastLetGo: 'Let go',
 };
 
 export const ROUTINE_LABELS: Record<Routine, string> = {
   quick: 'Quick training',
   standard: 'Standard training',
   test: 'Self-Test',
+  plan: 'My plan',
 };
 
-function correctHoldLabel(routine: Routine): string {
-  return formatSeconds((ROUTINES[routine].holdMs * CORRECT_HOLD_PCT) / 100_000);
-}
+export const POSITION_LABELS: Record<Position, string> = {
+  lying: 'Lying down',
+  sitting: 'Sitting',
+  standing: 'Standing',
+};
 
-export function correctMeaning(routine: Routine): string {
-  return `Correct means a lift of ${formatDegrees(TARGET_DEG)} or more, kept at ${HOLD_LEVEL_PCT}% of its peak or above for ${correctHoldLabel(routine)}`;
-}
+export const POSITIONS = Object.keys(POSITION_LABELS) as Position[];
 
-export const CORRECT_DEFINITION = `${correctMeaning('quick')} (${correctHoldLabel('test')} in a test).`;
+/** Without a plan, it is said for a hold of any length. */
+export function correctMeaning(plan?: SessionPlan): string {
+  const time = plan
+    ? formatSeconds((plan.holdSec * CORRECT_HOLD_PCT) / 100)
+    : `${CORRECT_HOLD_PCT}% of the hold`;
+  return `Correct means a lift of ${formatDegrees(TARGET_DEG)} or more, kept at ${HOLD_LEVEL_PCT}% of its peak or above for ${time}.`;
+}
 
 export const ABANDONED_MESSAGE = `This session ended after ${MAX_PAUSE_MS / 60_000} minutes paused.`;
 

@@ -30,3 +30,12 @@ export const BATTERY_BLOCK_PCT = 5;
 export const NOTE_MAX_LENGTH = 500;
 export const REPLACED_NOTE_MAX_LENGTH = 2000;
 export const NICKNAME_MAX_LENGTH = 40;
+
+export const PLAN_RANGES = {
+  holds: [1, 20],
+  holdSec: [2, 15],
+  restSec: [4, 20],
+  fastLifts: [0, 20],
+  sessionsPerDay: [1, 6],
+  weeks: [1, 52],
+} as const;

@@ -1,17 +1,24 @@
-import type { Routine } from '../types/records';
+import type { Plan, Routine, SessionPlan } from '../types/records';
 
-export interface RoutinePlan {
-  reps: number;
-  holdMs: number;
-}
-
-export const ROUTINES: Record<Routine, RoutinePlan> = {
-  quick: { reps: 10, holdMs: 5000 },
-  standard: { reps: 20, holdMs: 5000 },
-  test: { reps: 3, holdMs: 3000 },
+export const FIXED_PLANS: Record<Exclude<Routine, 'plan'>, SessionPlan> = {
+  quick: { holds: 10, holdSec: 5, restSec: 10, fastLifts: 0 },
+  standard: { holds: 20, holdSec: 5, restSec: 10, fastLifts: 0 },
+  test: { holds: 3, holdSec: 3, restSec: 10, fastLifts: 0 },
 };
 
-export const REST_MS = 10_000;
+export const DEFAULT_PLAN: Plan = {
+  ...FIXED_PLANS.quick,
+  sessionsPerDay: 1,
+  position: 'lying',
+  buildToSec: null,
+  weeks: 12,
+};
 
 /** The longest that a hold waits for her to start. */
 export const MAX_ONSET_MS = 2000;
+/** However late she started, she rests this long. */
+export const MIN_REST_MS = 4000;
+
+/** A fast lift is cued for this long, once in each beat. */
+export const FAST_LIFT_MS = 1000;
+export const FAST_BEAT_MS = 3000;

@@ -1,5 +1,4 @@
 import { MIN_LIFT_DEG } from '../constants/limits';
-import { ROUTINES } from '../constants/routines';
 import type { ScoredRep } from '../types/records';
 import type { TrainingState } from '../types/training';
 import { median } from './engine/statistics';
@@ -24,7 +23,7 @@ function isTiring(reps: readonly ScoredRep[]): boolean {
 
 /** Advice for this rest, in place of the verdict's tip. It changes no timing. */
 export function coachingFor(training: TrainingState): string | null {
-  const { stage, reps, routine, lastHold } = training;
+  const { stage, reps, plan, lastHold } = training;
   if (stage.kind !== 'running') return null;
   if (stage.stillLifted) return 'Let go a little more.';
   if (lastHold !== 'scored') return null;
@@ -35,7 +34,7 @@ export function coachingFor(training: TrainingState): string | null {
   if (missed >= REPS_IN_A_ROW && (!pushed || missed % REPS_IN_A_ROW === 0)) {
     return 'Check the trainer’s position. If this goes on, tell your prescriber.';
   }
-  if (!pushed && reps.length < ROUTINES[routine].reps && isTiring(reps)) {
+  if (!pushed && reps.length < plan.holds && isTiring(reps)) {
     return 'It is fine to stop when you are tired.';
   }
   return null;

@@ -3,10 +3,16 @@ import {
   MIN_LIFT_DEG,
   REST_TOLERANCE_DEG,
 } from '../constants/limits';
-import { ROUTINES } from '../constants/routines';
-import type { Rep, RepOutcome, ScoredRep, Session } from '../types/records';
+import type {
+  Rep,
+  RepOutcome,
+  ScoredRep,
+  Session,
+  SessionPlan,
+} from '../types/records';
 import { roundToTenth } from '../utils/format';
 import { isHeldLongEnough } from './engine/scoring';
+import { planOf } from './plan/sessionPlan';
 
 export function isPush({ outcome }: ScoredRep): boolean {
   return outcome === 'bearingDown' || outcome === 'slightPush';
@@ -17,6 +23,13 @@ export function isLift(rep: ScoredRep): boolean {
   return (
     !isPush(rep) && rep.outcome !== 'noLift' && rep.outcome !== 'stillTense'
   );
+}
+
+export function wasHeld(
+  { holdSec }: Pick<Rep, 'holdSec'>,
+  plan: SessionPlan,
+): boolean {
+  return isHeldLongEnough(Math.round(holdSec * 1000), plan.holdSec * 1000);
 }
 
 /** What stayed up after Relax may have been her hips. */
@@ -34,8 +47,8 @@ export function countedDeg(rep: ScoredRep): number {
 }
 
 /** Formats 1 and 2 stored no outcome. This is what she was told then. */
-function earlierOutcome(rep: Rep, plannedMs: number): RepOutcome {
-  const { fault, peakDeg, holdSec, lowDeg = 0, lapse } = rep;
+function earlierOutcome(rep: Rep, plan: SessionPlan): RepOutcome {
+  const { fault, peakDeg, lowDeg = 0, lapse } = rep;
   if (fault === 'none') return 'correct';
   if (fault === 'tooShort' && -lowDeg >= MIN_LIFT_DEG && -lowDeg > peakDeg) {
     return 'slightPush';
@@ -43,18 +56,15 @@ function earlierOutcome(rep: Rep, plannedMs: number): RepOutcome {
   if (lapse) return lapse;
   if (fault === 'bearingDown') return 'bearingDown';
   if (peakDeg < MIN_LIFT_DEG) return 'noLift';
-  return isHeldLongEnough(Math.round(holdSec * 1000), plannedMs)
-    ? 'small'
-    : 'short';
+  return wasHeld(rep, plan) ? 'small' : 'short';
 }
 
 /** A stored session's reps, each with its outcome. */
-export function scoredReps({
-  reps,
-  routine,
-}: Pick<Session, 'reps' | 'routine'>): ScoredRep[] {
-  return reps.map(rep => ({
+export function scoredReps(
+  session: Pick<Session, 'reps' | 'routine' | 'plan' | 'repsPlanned'>,
+): ScoredRep[] {
+  return session.reps.map(rep => ({
     ...rep,
-    outcome: rep.outcome ?? earlierOutcome(rep, ROUTINES[routine].holdMs),
+    outcome: rep.outcome ?? earlierOutcome(rep, planOf(session)),
   }));
 }

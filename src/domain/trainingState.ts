@@ -1,7 +1,11 @@
 import type { PauseReason, Prompt, TrainingState } from '../types/training';
 
 export function isHolding(prompt: Pick<Prompt, 'cue'> | null): boolean {
-  return prompt?.cue === 'lift' || prompt?.cue === 'hold';
+  return (
+    prompt?.cue === 'lift' ||
+    prompt?.cue === 'hold' ||
+    prompt?.cue === 'fastLift'
+  );
 }
 
 /** Null unless a session is running. */
@@ -18,5 +22,14 @@ export function isUnderWay(training: TrainingState | null): boolean {
   return (
     training !== null &&
     ['running', 'paused', 'saving'].includes(training.stage.kind)
+  );
+}
+
+export function areFastLiftsNext(training: TrainingState): boolean {
+  const { plan, reps } = training;
+  return (
+    plan.fastLifts > 0 &&
+    reps.length === plan.holds &&
+    !promptOf(training)?.beat
   );
 }

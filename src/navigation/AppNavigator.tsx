@@ -13,10 +13,12 @@ import { OpeningScreen } from '../screens/auth/OpeningScreen';
 import { SignInScreen } from '../screens/auth/SignInScreen';
 import { GetReadyScreen } from '../screens/main/GetReadyScreen';
 import { LiveScreen } from '../screens/main/LiveScreen';
+import { MyPlanScreen } from '../screens/main/MyPlanScreen';
 import { PairTrainerScreen } from '../screens/main/PairTrainerScreen';
 import { SessionDetailScreen } from '../screens/main/SessionDetailScreen';
 import { ShareScreen } from '../screens/main/ShareScreen';
 import { FirstPairingScreen } from '../screens/onboarding/FirstPairingScreen';
+import { FirstPlanScreen } from '../screens/onboarding/FirstPlanScreen';
 import { SetupScreen } from '../screens/onboarding/SetupScreen';
 import { type Flow, selectFlow } from '../store/selectors';
 import { colors } from '../theme/colors';
@@ -39,7 +41,12 @@ const SCREENS: Record<Exclude<Flow, 'loading'>, ReactNode> = {
       <Stack.Screen name="SignIn" component={SignInScreen} />
     </>
   ),
-  setup: <Stack.Screen name="Setup" component={SetupScreen} />,
+  setup: (
+    <>
+      <Stack.Screen name="Setup" component={SetupScreen} />
+      <Stack.Screen name="FirstPlan" component={FirstPlanScreen} />
+    </>
+  ),
   firstPairing: (
     <Stack.Screen name="FirstPairing" component={FirstPairingScreen} />
   ),
@@ -51,6 +58,7 @@ const SCREENS: Record<Exclude<Flow, 'loading'>, ReactNode> = {
         options={{ animation: 'none' }}
       />
       <Stack.Screen name="PairTrainer" component={PairTrainerScreen} />
+      <Stack.Screen name="MyPlan" component={MyPlanScreen} />
       <Stack.Screen name="GetReady" component={GetReadyScreen} />
       <Stack.Screen name="Live" component={LiveScreen} />
       <Stack.Screen name="SessionDetail" component={SessionDetailScreen} />

@@ -3,6 +3,7 @@ import { configureStore } from '@reduxjs/toolkit';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Provider } from 'react-redux';
 import { testPhone } from '../../testing/testPhone';
+import { setupOf } from '../../testing/traces';
 import { AppText } from '../components/AppText';
 import { rootReducer } from '../store/slices';
 import { observable } from '../utils/observable';
@@ -12,7 +13,7 @@ test('a crash is recorded, keeps the reps of a running session, and leaves a way
   jest.spyOn(global.console, 'error').mockImplementation(() => {});
   const phone = testPhone();
   const user = await phone.openConnected();
-  user.training.start('quick');
+  user.training.start(setupOf('quick'));
   await phone.clock.advance(30_000);
   const extraArgument = {
     reporter: phone.host.reporter,

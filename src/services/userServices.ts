@@ -82,7 +82,7 @@ export async function openUserServices(
   });
   const trainer = createTrainerManager(host, records, phoneSettings);
   const training = createTrainingService(host, records, trainer);
-  const reminders = createReminderService(host, records, phoneSettings);
+  const reminders = createReminderService(host, records, isTraining);
   const subscriptions = [
     alertOnCues(training.state, trainer.connection, host.alerts, phoneSettings),
     training.state.subscribe(state => isTraining.set(isUnderWay(state))),

@@ -59,6 +59,7 @@ export function createAppStore(services: AppServices): Store<RootState> {
       follow(user.trainer.pairing, mirrors.pairing),
       follow(user.training.state, mirrors.training),
       follow(user.reminders.status, mirrors.reminders),
+      follow(user.reminders.nextAt, mirrors.nextReminderAt),
       follow(user.recovery, mirrors.recovery),
       // Last, because her screens open as soon as her records are there.
       follow(user.records.snapshot, mirrors.records),

@@ -6,9 +6,11 @@ import { daysBetween, mondayOf } from '../domain/progress/calendar';
 import { testResults, daysUntilTest } from '../domain/progress/selfTests';
 import { reportOnWeek } from '../domain/progress/weeks';
 import type {
+  Course,
   Device,
+  Plan,
+  Position,
   Profile,
-  Routine,
   SessionOverview,
 } from '../types/records';
 import type { RootState } from './slices';
@@ -44,9 +46,10 @@ export function selectCanStart(state: RootState): boolean {
   return battery !== null && batteryVerdict(battery) !== 'block';
 }
 
-export const selectUsualRoutine = (state: RootState): Routine =>
-  selectSessions(state).find(session => session.type === 'training')?.routine ??
-  'quick';
+export const selectCourse = (state: RootState): Course | undefined =>
+  selectProfile(state)?.course;
+export const selectPlan = (state: RootState): Plan | null =>
+  selectCourse(state)?.plan ?? null;
 
 /** The server may hold sessions that this phone has not seen yet. */
 export const selectIsRestoring = ({ account, sync }: RootState): boolean =>
@@ -63,12 +66,18 @@ export function selectHasStrandedSessions({
   return since ? daysBetween(since, today) >= STRANDED_DAYS : false;
 }
 
-export const selectUsualLift = createSelector(selectSessions, usualLiftDeg);
+export const selectUsualLift = createSelector(
+  selectSessions,
+  (_: RootState, position: Position) => position,
+  usualLiftDeg,
+);
 export const selectTests = createSelector(selectSessions, testResults);
 export const selectThisWeek = createSelector(
   selectSessions,
+  selectCourse,
   selectToday,
-  (sessions, today) => reportOnWeek(sessions, mondayOf(today), today),
+  (sessions, course, today) =>
+    reportOnWeek(sessions, course, mondayOf(today), today),
 );
 export const selectDaysUntilTest = createSelector(
   selectTests,

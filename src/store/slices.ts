@@ -73,6 +73,7 @@ export const mirrors = {
   pairing: mirror<Pairing>('pairing', { kind: 'idle' }),
   training: mirror<TrainingState | null>('training', null),
   reminders: mirror<ReminderStatus>('reminders', 'off'),
+  nextReminderAt: mirror<number | null>('nextReminderAt', null),
 };
 
 export const firstPairing = createSlice({

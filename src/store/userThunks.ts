@@ -1,8 +1,10 @@
+import { withPlan } from '../domain/plan/course';
 import { scoredReps } from '../domain/repOutcome';
 import { NOTHING_RECOVERED } from '../services/storage/recovery';
 import type { UserServices } from '../services/userServices';
-import type { Preferences, SessionOverview } from '../types/records';
+import type { Plan, Preferences, SessionOverview } from '../types/records';
 import type { AppThunk } from './appStore';
+import { selectCourse } from './selectors';
 import { firstPairing, mirrors } from './slices';
 
 /** Makes a thunk of one of the signed-in user's operations. */
@@ -72,6 +74,18 @@ export const endSession = command(user => user.training.end);
 export const retrySave = command(user => user.training.retrySave);
 export const discardSession = command(user => user.training.discard);
 export const dismissSession = tidyUp(user => user.training.dismiss());
+
+/** Null removes her plan. */
+export const savePlan =
+  (plan: Plan | null): AppThunk<Promise<void>> =>
+  (dispatch, getState) => {
+    const state = getState();
+    return dispatch(
+      savePreferences({
+        course: withPlan(selectCourse(state), plan, state.today),
+      }),
+    );
+  };
 
 export const acknowledgeRecovery = (): AppThunk<unknown> => dispatch =>
   dispatch(mirrors.recovery.changed(NOTHING_RECOVERED));

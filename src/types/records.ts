@@ -1,7 +1,11 @@
 // The one description of her records. The types, the reader and the sync code follow from it.
 import { isExists } from 'date-fns/isExists';
 import * as v from 'valibot';
-import { NICKNAME_MAX_LENGTH, NOTE_MAX_LENGTH } from '../constants/limits';
+import {
+  NICKNAME_MAX_LENGTH,
+  NOTE_MAX_LENGTH,
+  PLAN_RANGES,
+} from '../constants/limits';
 
 /** Milliseconds since 1970 on the phone, and a timestamp on the server. */
 export const timeSchema = v.pipe(
@@ -27,6 +31,53 @@ const owned = {
   syncState: v.picklist(['local', 'synced', 'failed']),
 };
 
+function planField(name: keyof typeof PLAN_RANGES): v.GenericSchema<number> {
+  const [least, most] = PLAN_RANGES[name];
+  const message = `must be a whole number from ${least} to ${most}`;
+  return v.pipe(
+    v.number(message),
+    v.integer(message),
+    v.minValue(least, message),
+    v.maxValue(most, message),
+  );
+}
+
+/** What one session is made of. */
+export const sessionPlanSchema = v.object(
+  {
+    holds: planField('holds'),
+    holdSec: planField('holdSec'),
+    restSec: planField('restSec'),
+    fastLifts: planField('fastLifts'),
+  },
+  'a plan needs holds, holdSec, restSec and fastLifts',
+);
+
+const positionSchema = v.picklist(['lying', 'sitting', 'standing']);
+
+const planSchema = v.object({
+  ...sessionPlanSchema.entries,
+  sessionsPerDay: planField('sessionsPerDay'),
+  position: positionSchema,
+  /** The longest that she will be offered to make her hold. */
+  buildToSec: v.nullable(planField('holdSec')),
+  weeks: planField('weeks'),
+});
+
+const courseSchema = v.object({
+  /** Null once she has removed it. */
+  plan: v.nullable(planSchema),
+  /** The first day of week 1. */
+  startedOn: daySchema,
+  /** Sessions a day from each of these days on, so that a change leaves earlier weeks as they were. */
+  prescribed: v.record(daySchema, v.number()),
+});
+
+const reminderTimeSchema = v.pipe(
+  v.string(),
+  v.isoTime('A reminder needs a time such as 08:30.'),
+);
+
 export const preferencesSchema = v.object({
   nickname: v.nullable(
     v.pipe(
@@ -37,11 +88,12 @@ export const preferencesSchema = v.object({
       ),
     ),
   ),
-  /** HH:mm on her own clock, or null for no reminder. */
-  reminderTime: v.nullable(
-    v.pipe(v.string(), v.isoTime('A reminder needs a time such as 08:30.')),
-  ),
+  /** The day's first reminder, as HH:mm on her own clock. Null switches them all off. */
+  reminderTime: v.nullable(reminderTimeSchema),
+  /** All of her times, which stay while reminders are off. */
+  reminderTimes: v.optional(v.array(reminderTimeSchema)),
   discreetNotifications: v.boolean(),
+  course: v.optional(courseSchema),
 });
 
 export const profileSchema = v.object({
@@ -52,6 +104,8 @@ export const profileSchema = v.object({
   nicknameEditedAt: v.optional(timeSchema),
   reminderEditedAt: v.optional(timeSchema),
   discreetEditedAt: v.optional(timeSchema),
+  reminderTimesEditedAt: v.optional(timeSchema),
+  courseEditedAt: v.optional(timeSchema),
 });
 
 export const deviceSchema = v.object({
@@ -104,6 +158,18 @@ export const repSchema = v.object({
   ),
 });
 
+const fastSetSchema = v.object({
+  lifts: v.number(),
+  released: v.number(),
+  pushes: v.number(),
+  typicalDeg: v.number(),
+  /** When its first Lift was cued, on the samples' timeline. */
+  cueMs: v.number(),
+  baselineDeg: v.number(),
+  /** Part of it was not measured, so some lifts may have been missed. */
+  hadGap: v.boolean(),
+});
+
 export const noteSchema = v.pipe(
   v.string(),
   v.maxLength(
@@ -117,7 +183,10 @@ export const sessionSchema = v.object({
   deleted: v.literal(false),
   deviceId: v.string(),
   type: v.picklist(['training', 'test']),
-  routine: v.picklist(['quick', 'standard', 'test']),
+  routine: v.picklist(['quick', 'standard', 'test', 'plan']),
+  plan: v.optional(sessionPlanSchema),
+  position: v.optional(positionSchema),
+  fastSet: v.optional(fastSetSchema),
   startedAt: timeSchema,
   /** YYYY-MM-DD where she trained. */
   localDate: daySchema,
@@ -145,6 +214,11 @@ export const tombstoneSchema = v.object({
   deleted: v.literal(true),
 });
 
+export type SessionPlan = v.InferOutput<typeof sessionPlanSchema>;
+export type Plan = v.InferOutput<typeof planSchema>;
+export type Course = v.InferOutput<typeof courseSchema>;
+export type Position = Plan['position'];
+export type FastSet = v.InferOutput<typeof fastSetSchema>;
 export type Preferences = v.InferOutput<typeof preferencesSchema>;
 export type Profile = v.InferOutput<typeof profileSchema>;
 /** The record of a trainer that she has paired. */
@@ -156,6 +230,8 @@ export type Tombstone = v.InferOutput<typeof tombstoneSchema>;
 /** What lists and charts need from a session's reps. It is worked out on the phone, and never sent. */
 export interface RepStats {
   liftCount: number;
+  /** Lifts that she kept for the time, at any height. */
+  heldCount: number;
   pushCount: number;
   /** Of the lifts. Null if there was none. */
   typicalLiftDeg: number | null;

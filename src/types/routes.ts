@@ -1,7 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { AccountTask } from './account';
-import type { SessionType } from './records';
+import type { Plan, SessionType } from './records';
 
 export type TabParamList = {
   Home: undefined;
@@ -15,10 +15,12 @@ export type AppStackParamList = {
   SignIn: { task: AccountTask };
   Opening: undefined;
   Deleting: undefined;
-  Setup: undefined;
+  Setup: { plan: Plan } | undefined;
+  FirstPlan: { plan?: Plan };
   FirstPairing: undefined;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   PairTrainer: undefined;
+  MyPlan: undefined;
   GetReady: { type: SessionType };
   Live: undefined;
   SessionDetail: { id: string; justFinished?: boolean; abandoned?: boolean };

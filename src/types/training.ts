@@ -1,4 +1,11 @@
-import type { Routine, ScoredRep } from './records';
+import type { Position, Routine, ScoredRep, SessionPlan } from './records';
+
+/** What she chose on Get ready. */
+export interface SessionSetup {
+  routine: Routine;
+  plan: SessionPlan;
+  position: Position;
+}
 
 export type Cue =
   /** The baseline at the start or after a pause. */
@@ -9,7 +16,9 @@ export type Cue =
   /** The countdown to the next lift. */
   | 'stayRelaxed'
   /** Not back at rest: a new baseline is being taken. */
-  | 'letGo';
+  | 'letGo'
+  | 'fastLift'
+  | 'fastLetGo';
 
 export type PauseReason =
   | 'asked'
@@ -22,11 +31,13 @@ export type PauseReason =
 
 export interface Prompt {
   cue: Cue;
-  /** Whole seconds left of the hold or the rest; null during a baseline. */
+  /** Whole seconds left of the hold or the rest; null during a baseline or a fast lift. */
   secondsLeft: number | null;
   canStartAnyway: boolean;
   /** Well into a rest, she has not let go. */
   stillLifted: boolean;
+  /** Which fast lift this is, from 1. Absent until they begin. */
+  beat?: number;
 }
 
 export type Stage =
@@ -42,8 +53,7 @@ export type Stage =
 export type HoldOutcome = 'scored' | 'unmeasured' | null;
 
 /** Changes about once a second, never with each frame. */
-export interface TrainingState {
-  routine: Routine;
+export interface TrainingState extends SessionSetup {
   stage: Stage;
   reps: readonly ScoredRep[];
   lastHold: HoldOutcome;

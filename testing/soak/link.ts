@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
-import { ROUTINES } from '../../src/constants/routines';
 import { WEARER_SCRIPTS } from '../../src/services/trainer/standIn/wearerScripts';
 import { dice } from '../dice';
 import { testPhone } from '../testPhone';
+import { setupOf } from '../traces';
 import { roughLink } from './roughLink';
 import { runSoak } from './runSoak';
 
@@ -58,9 +58,15 @@ async function soakSession(seed) {
   const phone = testPhone({ seed });
   const { clock, trainer, host } = phone;
   const link = (host.link = roughLink(host.link, clock, rolls));
-  const routine = oneOf(['quick', 'quick', 'test', 'test', 'standard']);
-  const seen = witness(phone, ROUTINES[routine].holdMs);
-  const restless = chance(0.4);
+  const setup = setupOf(oneOf(['quick', 'test', 'standard', 'plan', 'plan']), {
+    holds: oneOf([1, 4, 8]),
+    holdSec: oneOf([2, 3, 8, 15]),
+    restSec: oneOf([4, 6, 20]),
+    fastLifts: oneOf([0, 5, 10]),
+  });
+  const seen = witness(phone, setup.plan.holdSec * 1000);
+  // In a shorter rest her shift would fall inside the next hold, where it is a true fault.
+  const restless = chance(0.4) && setup.plan.restSec >= 10;
   trainer.wearer.settings = {
     ...WEARER_SCRIPTS.lifelike(between(8, 15)),
     reactionMs: between(-700, 1700),
@@ -121,7 +127,7 @@ async function soakSession(seed) {
     }
   }
 
-  app.training.start(routine);
+  app.training.start(setup);
   const troubleRate = between(0.01, 0.12);
   while (
     ['running', 'paused', 'saving'].includes(
@@ -161,6 +167,12 @@ async function soakSession(seed) {
     reps.length >= seen.untroubledHolds().length,
     'a finished rep was lost',
   );
+  for (const { status, repsDone, fastSet } of sessions) {
+    const isWhole =
+      repsDone === setup.plan.holds &&
+      Boolean(fastSet) === setup.plan.fastLifts > 0;
+    assert.equal(status === 'completed', isWhole, 'the status is wrong');
+  }
   // After a shift, a second shift or a stop can hide the release that settles the verdict.
   assert.deepEqual(
     reps.filter(

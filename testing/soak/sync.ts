@@ -1,20 +1,28 @@
+import { dequal } from 'dequal/lite';
 import assert from 'node:assert/strict';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { DEFAULT_PREFERENCES } from '../../src/constants/preferences';
+import { DEFAULT_PLAN } from '../../src/constants/routines';
+import { withPlan } from '../../src/domain/plan/course';
 import { isPageKey } from '../../src/services/storage/overviewPages';
 import { isRefusal } from '../../src/services/sync/remote';
 import { cloudPhone, isWrite, networks } from '../cloudPhone';
 import { dice } from '../dice';
 import { newEmail, serverDocuments } from '../emulatorAdmin';
+import { fullRecords } from '../fullRecords';
 import { aSession, someCurve, someSamples } from '../testPhone';
 import { runSoak } from './runSoak';
 import { soakClock } from './wrongClock';
 
+const { routine, plan, fastSet } = fullRecords['sessions/x'];
 const STEPS = 30;
 const DAY = 86_400_000;
 const SETTINGS = {
   nickname: step => `name ${step}`,
   reminderTime: step => `08:${10 + step}`,
+  reminderTimes: step => ['08:00', `20:${10 + step}`],
+  course: step =>
+    withPlan(undefined, { ...DEFAULT_PLAN, weeks: step + 1 }, '2025-01-06'),
   discreetNotifications: step => step % 2 === 0,
 };
 
@@ -27,7 +35,7 @@ function lastWrites() {
     check(what, value, untouched) {
       const rightful = [...(writes[what]?.values() ?? [untouched])];
       assert.ok(
-        rightful.includes(value),
+        rightful.some(other => dequal(other, value)),
         `${what} ended as "${value}", not one of ${rightful}`,
       );
     },
@@ -80,7 +88,12 @@ async function soakAccount(seed) {
   const save = (phone, step) => {
     living.add(`s${step}`);
     return phone.records.saveSession(
-      aSession(`s${step}`, { startedAt: phone.host.clock.now() }),
+      aSession(`s${step}`, {
+        startedAt: phone.host.clock.now(),
+        routine,
+        plan,
+        fastSet,
+      }),
       someSamples,
     );
   };
@@ -95,8 +108,10 @@ async function soakAccount(seed) {
     const setting = oneOf(Object.keys(SETTINGS));
     const value = SETTINGS[setting](step);
     if (
-      value ===
-      (phone.records.snapshot.get().profile ?? DEFAULT_PREFERENCES)[setting]
+      dequal(
+        value,
+        (phone.records.snapshot.get().profile ?? DEFAULT_PREFERENCES)[setting],
+      )
     ) {
       return;
     }
@@ -203,7 +218,7 @@ async function soakAccount(seed) {
       }
       for (const setting of Object.keys(SETTINGS)) {
         written.check(setting, profile[setting], DEFAULT_PREFERENCES[setting]);
-        assert.equal(snapshot.profile[setting], profile[setting]);
+        assert.deepEqual(snapshot.profile[setting], profile[setting]);
       }
       assert.equal(
         snapshot.unsentCount + snapshot.unreadableCount,

@@ -51,7 +51,11 @@ test('the saved curve follows a new baseline', () => {
 
 test('the gauge fits her usual lift, whatever one wild session did', () => {
   const sessions = [2, 40, 3].map(deg => sessionOf(traceOf([level(deg)])));
-  expect(usualLiftDeg(sessions.map(withStats))).toBe(3);
+  expect(
+    ['lying', 'standing'].map(position =>
+      usualLiftDeg(sessions.map(withStats), position),
+    ),
+  ).toEqual([3, null]);
   expect([rangeAround(3), rangeAround(20)]).toEqual([
     [-4, 6],
     [-8, 24],

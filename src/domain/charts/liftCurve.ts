@@ -1,6 +1,5 @@
 import { GAP_MS } from '../../constants/limits';
-import { ROUTINES } from '../../constants/routines';
-import type { Routine, ScoredRep } from '../../types/records';
+import type { ScoredRep, SessionPlan } from '../../types/records';
 import type { LiftPoint, Sample, Span } from '../../types/training';
 import type { Scale } from '../../utils/scale';
 import { BASELINE_MS } from '../engine/restingAngle';
@@ -8,7 +7,7 @@ import { BASELINE_MS } from '../engine/restingAngle';
 /** Each sample as a lift from the baseline that was in force. */
 export function liftPoints(
   samples: readonly Sample[],
-  reps: readonly ScoredRep[],
+  reps: readonly Pick<ScoredRep, 'cueMs' | 'baselineDeg'>[],
 ): LiftPoint[] {
   let rep = 0;
   return samples.map(({ tMs, angleTenths }) => {
@@ -20,11 +19,11 @@ export function liftPoints(
 /** From Lift to Relax. */
 export function holdSpan(
   { cueMs, onsetSec = 0 }: ScoredRep,
-  routine: Routine,
+  plan: SessionPlan,
 ): Span {
   return {
     fromMs: cueMs,
-    toMs: cueMs + onsetSec * 1000 + ROUTINES[routine].holdMs,
+    toMs: cueMs + (onsetSec + plan.holdSec) * 1000,
   };
 }
 

@@ -1,5 +1,6 @@
 import { BEARING_DOWN_DEG, TARGET_DEG } from '../../constants/limits';
-import type { ScoredRep, SessionOverview } from '../../types/records';
+import type { Position, ScoredRep, SessionOverview } from '../../types/records';
+import { inPosition } from '../plan/sessionPlan';
 import { typicalLiftOf } from '../progress/repStats';
 
 const RECENT_SESSIONS = 5;
@@ -18,8 +19,11 @@ export function rangeAround(peakDeg: number): LiftRange {
 /** Null until she has lifted. `sessions` are latest first. */
 export function usualLiftDeg(
   sessions: readonly SessionOverview[],
+  position: Position,
 ): number | null {
-  return typicalLiftOf(sessions.slice(0, RECENT_SESSIONS));
+  return typicalLiftOf(
+    inPosition(sessions, position).slice(0, RECENT_SESSIONS),
+  );
 }
 
 /** The lift that the gauge is sized for: her usual one, until a rep reaches the top. */

@@ -1,11 +1,15 @@
+import type { SessionPlan } from '../../types/records';
 import type { Cue, Prompt, Sample, Span } from '../../types/training';
 import { CuedRep } from './cuedRep';
+import { fastPrompt, type FastSchedule } from './fastSchedule';
 import {
   BASELINE_MS,
   isLevelWithBlockBefore,
   isSameRest,
   isSteady,
   levelSoFar,
+  RELEASED_MS,
+  restBefore,
   secondBefore,
   settledLevel,
 } from './restingAngle';
@@ -13,8 +17,6 @@ import {
 const LIFT_CUE_MS = 1000;
 const COUNTDOWN_MS = 3000;
 const PATIENCE_MS = 15_000;
-/** She has this long after Relax to let go before she is reminded. */
-const LET_GO_MS = 4000;
 const STILL_LIFTED_TENTHS = 15;
 
 interface Settling {
@@ -27,11 +29,13 @@ interface Settling {
 export class CueSchedule {
   /** The latest rep to be cued. */
   rep: CuedRep | null = null;
+  fastSet: FastSchedule | null = null;
   private readonly samples: readonly Sample[];
-  private readonly holdMs: number;
+  private readonly plan: SessionPlan;
   private readonly firstCueMs: number;
   /** Set while the next cue waits for a steady block. */
   private settling: Settling | null;
+  private holdsAreDone = false;
   private backAtRest = false;
   private stillLifted = false;
   private liftCheckedMs = 0;
@@ -39,12 +43,12 @@ export class CueSchedule {
   /** The first cue waits until `restLeftMs` have passed. */
   constructor(
     samples: readonly Sample[],
-    holdMs: number,
+    plan: SessionPlan,
     originMs: number,
     restLeftMs: number,
   ) {
     this.samples = samples;
-    this.holdMs = holdMs;
+    this.plan = plan;
     this.firstCueMs = originMs + restLeftMs;
     this.settling = {
       cue: 'keepStill',
@@ -61,12 +65,17 @@ export class CueSchedule {
   /** A prompt changes on whole seconds: from Relax in a hold, else from the next cue. */
   msToNextChange(nowMs: number): number {
     const { rep } = this;
-    const beatMs = rep && nowMs < rep.relaxMs ? rep.relaxMs : this.nextCueMs;
+    const beatMs =
+      rep && nowMs < rep.relaxMs
+        ? rep.relaxMs
+        : (this.fastSet?.cueMs ?? this.nextCueMs);
     return (((beatMs - nowMs) % 1000) + 1000) % 1000 || 1000;
   }
 
   /** Moves toward the next lift, once the latest rep has its verdict. */
-  advance(nowMs: number): void {
+  advance(nowMs: number, holdsAreDone: boolean): void {
+    this.holdsAreDone = holdsAreDone;
+    if (this.fastSet) return;
     if (this.rep && !this.settling) this.rest(this.rep, nowMs);
     if (this.settling) this.settle(this.settling, nowMs);
   }
@@ -79,6 +88,7 @@ export class CueSchedule {
 
   prompt(nowMs: number): Prompt {
     const { rep, settling, stillLifted } = this;
+    if (this.fastSet) return fastPrompt(this.fastSet, nowMs);
     if (settling || !rep) {
       return {
         cue: settling?.cue ?? 'keepStill',
@@ -102,33 +112,46 @@ export class CueSchedule {
     }
     return prompt(
       nowMs < Math.max(rep.cueMs + LIFT_CUE_MS, rep.onsetMs) ? 'lift' : 'hold',
-      Math.min(this.holdMs, rep.relaxMs - nowMs),
+      Math.min(this.plan.holdSec * 1000, rep.relaxMs - nowMs),
     );
   }
 
   private rest(rep: CuedRep, nowMs: number): void {
     // Once a second, so that the reminder does not flicker.
-    if (nowMs >= Math.max(rep.relaxMs + LET_GO_MS, this.liftCheckedMs + 1000)) {
+    if (
+      nowMs >= Math.max(rep.relaxMs + RELEASED_MS, this.liftCheckedMs + 1000)
+    ) {
       this.liftCheckedMs = nowMs;
       this.stillLifted =
         levelSoFar(this.samples, secondBefore(nowMs)) - rep.baselineTenths >
         STILL_LIFTED_TENTHS;
     }
     if (!this.backAtRest) {
-      const countdownMs = rep.nextCueMs - COUNTDOWN_MS;
-      const level = settledLevel(this.samples, secondBefore(countdownMs));
-      if (level !== null && !isSameRest(level, rep.baselineTenths)) {
+      // As the countdown starts, or in a short rest as late as can be.
+      const checkMs = Math.min(
+        rep.restReadMs,
+        Math.max(
+          rep.nextCueMs - COUNTDOWN_MS,
+          rep.relaxMs + RELEASED_MS + 1000,
+        ),
+      );
+      const level = settledLevel(this.samples, secondBefore(checkMs));
+      if (
+        level !== null &&
+        !this.holdsAreDone &&
+        !isSameRest(level, rep.baselineTenths)
+      ) {
         this.settling = {
           cue: 'letGo',
-          sinceMs: countdownMs,
-          blockFromMs: countdownMs,
+          sinceMs: checkMs,
+          blockFromMs: checkMs,
         };
         return;
       }
       this.backAtRest = level !== null;
     }
     if (nowMs >= rep.nextCueMs) {
-      this.cueLift(nowMs, { fromMs: nowMs - BASELINE_MS, toMs: nowMs });
+      this.cueLift(nowMs, restBefore(nowMs, BASELINE_MS, rep.relaxMs));
     }
   }
 
@@ -149,11 +172,20 @@ export class CueSchedule {
     }
   }
 
-  private cueLift(cueMs: number, steadyBlock: Span): void {
-    const start = this.rep
-      ? { previousTenths: this.rep.baselineTenths }
-      : { steadyBlock };
-    this.rep = new CuedRep(this.samples, cueMs, this.holdMs, start);
+  private cueLift(cueMs: number, rest: Span): void {
+    const { rep, plan } = this;
+    if (this.holdsAreDone) {
+      this.fastSet = {
+        cueMs,
+        count: plan.fastLifts,
+        baselineTenths: levelSoFar(this.samples, rest),
+      };
+    } else {
+      const start = rep
+        ? { previousTenths: rep.baselineTenths, previousRelaxMs: rep.relaxMs }
+        : { steadyBlock: rest };
+      this.rep = new CuedRep(this.samples, cueMs, plan, start);
+    }
     this.settling = null;
     this.backAtRest = this.stillLifted = false;
   }

@@ -1,10 +1,12 @@
-import { GAP_MS, MIN_LIFT_DEG } from '../../constants/limits';
-import { MAX_ONSET_MS, REST_MS } from '../../constants/routines';
-import type { Fault, ScoredRep } from '../../types/records';
+import { MIN_LIFT_DEG } from '../../constants/limits';
+import { MAX_ONSET_MS, MIN_REST_MS } from '../../constants/routines';
+import type { Fault, ScoredRep, SessionPlan } from '../../types/records';
 import type { Sample, Span } from '../../types/training';
 import { outcomeOf } from './outcome';
 import {
   levelSoFar,
+  RELEASED_MS,
+  restBefore,
   rivalBaselines,
   secondBefore,
   settledLevel,
@@ -19,6 +21,7 @@ import {
   peakOf,
 } from './scoring';
 import {
+  isMeasured,
   liftSteps,
   lowestTenths,
   smoothedUntilMs,
@@ -28,22 +31,20 @@ import {
 
 /** A rest is read until this long before a cue, because she may start early. */
 const EARLY_START_MS = 500;
-const OWN_REST_MS = 2000;
-/** Even a slow woman has let go by the second that ends this long after Relax. */
-const RELEASED_MS = 4000;
-/** No pelvic floor moves so far. */
-const IMPOSSIBLE_TENTHS = 450;
+const OWN_REST_MS = 1500;
 
 export type RepScore = Omit<ScoredRep, 'index'>;
 
 /** The first rep after a start or resume has a steady block. A later one has a rep before it. */
-export type RepStart = { steadyBlock: Span } | { previousTenths: number };
+export type RepStart =
+  { steadyBlock: Span } | { previousTenths: number; previousRelaxMs: number };
 
 /** One rep, from its Lift cue to the end of its rest, read from the samples as they come. */
 export class CuedRep {
   cueMs: number;
   private readonly samples: readonly Sample[];
   private readonly plannedMs: number;
+  private readonly restMs: number;
   private readonly start: RepStart;
   private movedMs: number | null = null;
   private searchedMs = -Infinity;
@@ -54,12 +55,13 @@ export class CuedRep {
   constructor(
     samples: readonly Sample[],
     cueMs: number,
-    plannedMs: number,
+    plan: SessionPlan,
     start: RepStart,
   ) {
     this.samples = samples;
     this.cueMs = cueMs;
-    this.plannedMs = plannedMs;
+    this.plannedMs = plan.holdSec * 1000;
+    this.restMs = plan.restSec * 1000;
     this.start = start;
   }
 
@@ -73,7 +75,15 @@ export class CuedRep {
   }
 
   get nextCueMs(): number {
-    return this.cueMs + this.plannedMs + REST_MS;
+    return Math.max(
+      this.cueMs + this.plannedMs + this.restMs,
+      this.relaxMs + MIN_REST_MS,
+    );
+  }
+
+  /** Every window that reads her rest ends by then. */
+  get restReadMs(): number {
+    return this.nextCueMs - EARLY_START_MS;
   }
 
   /** Her own rest, until her release shows that another level is the true one. */
@@ -99,7 +109,7 @@ export class CuedRep {
     if (this.isInDoubt) {
       const released = settledLevel(
         this.samples,
-        secondBefore(this.relaxMs + RELEASED_MS),
+        secondBefore(Math.min(this.relaxMs + RELEASED_MS, this.restReadMs)),
       );
       if (released !== null) {
         this.settledBaseline = trueBaseline(
@@ -144,12 +154,7 @@ export class CuedRep {
       : this.baselineTenths;
     const toMs = Math.min(nowMs, relaxMs + GRACE_MS);
     const steps = liftSteps(samples, { fromMs: cueMs, toMs }, baseline);
-    const isUnsound = steps.some(
-      step =>
-        step.toMs - step.fromMs > GAP_MS ||
-        Math.abs(step.tenths) > IMPOSSIBLE_TENTHS,
-    );
-    if (isUnsound) return null;
+    if (!steps.every(isMeasured)) return null;
 
     const hold = afterStrain(
       stepsWithin(steps, cueMs, relaxMs),
@@ -192,14 +197,14 @@ export class CuedRep {
     const knownMs = hasStopped
       ? this.heardUntilMs
       : smoothedUntilMs(this.samples);
-    return knownMs >= this.nextCueMs - EARLY_START_MS;
+    return knownMs >= this.restReadMs;
   }
 
   /** What she has not let go: the lowest lift heard in her rest. */
   releaseDeg(baselineDeg: number): number {
     const rest = {
       fromMs: this.relaxMs,
-      toMs: this.nextCueMs - EARLY_START_MS,
+      toMs: this.restReadMs,
     };
     const steps = liftSteps(this.samples, rest, Math.round(baselineDeg * 10));
     return Math.max(0, lowestTenths(steps)) / 10;
@@ -230,10 +235,11 @@ export class CuedRep {
     const span =
       'steadyBlock' in this.start
         ? this.start.steadyBlock
-        : {
-            fromMs: this.cueMs - OWN_REST_MS,
-            toMs: this.cueMs - EARLY_START_MS,
-          };
+        : restBefore(
+            this.cueMs - EARLY_START_MS,
+            OWN_REST_MS,
+            this.start.previousRelaxMs,
+          );
     const level = levelSoFar(this.samples, span);
     if (this.heardUntilMs >= span.toMs) this.settledRest = level;
     return level;

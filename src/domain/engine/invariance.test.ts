@@ -1,7 +1,7 @@
 import { randomLcg, randomNormal } from 'd3-random';
 import fc from 'fast-check';
 import { playTrace } from '../../../scripts/replay/playTrace';
-import { asFrame, level, traceOf } from '../../../testing/traces';
+import { asFrame, level, traceOf, setupOf } from '../../../testing/traces';
 import { LiveWindow } from './liveWindow';
 import { draftSession } from './sessionDraft';
 import { SessionEngine } from './sessionEngine';
@@ -77,7 +77,7 @@ test('repeated frames change no score', () => {
 
 test('bursty arrival changes no score', () => {
   expectSameScores(fc.integer({ min: 2, max: 28 }), (frames, burst) => {
-    const engine = new SessionEngine('quick', 0);
+    const engine = new SessionEngine(setupOf('quick'), 0);
     frames.forEach(([, uptime], i) => {
       if (i % burst) return engine.tick(uptime);
       frames
@@ -89,7 +89,7 @@ test('bursty arrival changes no score', () => {
 });
 
 test('a cue is never placed in the past, even if the first 4 s arrive at once', () => {
-  const engine = new SessionEngine('quick', 0);
+  const engine = new SessionEngine(setupOf('quick'), 0);
   for (let ms = 0; ms <= 4000; ms += 50) {
     engine.frame(asFrame([0, ms, 300, 90]), 4000);
   }
@@ -120,7 +120,7 @@ test('no order of frames and commands throws or yields NaN', () => {
     fc.property(
       fc.array(fc.oneof(commands, runs), { minLength: 10, maxLength: 30 }),
       steps => {
-        const engine = new SessionEngine('test', 0);
+        const engine = new SessionEngine(setupOf('test'), 0);
         const live = new LiveWindow(engine);
         const seen = [];
         let [uptime, tMs] = [0, 0];

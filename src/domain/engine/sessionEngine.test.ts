@@ -5,13 +5,14 @@ import {
   sessionOf,
   together,
   traceOf,
+  setupOf,
 } from '../../../testing/traces';
 import { LiveWindow } from './liveWindow';
 import { SessionEngine } from './sessionEngine';
 
 /** An engine and a way to feed it the trace's frames up to a time. */
 function begin(trace) {
-  const engine = new SessionEngine(trace.routine, 0);
+  const engine = new SessionEngine(setupOf(trace.routine, trace.plan), 0);
   const waiting = trace.frames.map(asFrame).reverse();
   const until = ms => {
     while (waiting.at(-1)?.tMs <= ms) {
@@ -249,7 +250,7 @@ test.each([3000, 900_000])(
 );
 
 test('a trainer whose clock slips back 3 s gives a pause, never a fault', () => {
-  const engine = new SessionEngine('quick', 0);
+  const engine = new SessionEngine(setupOf('quick'), 0);
   for (const frame of goodLifts(1).frames.map(asFrame)) {
     engine.frame(
       { ...frame, tMs: frame.tMs < 4000 ? frame.tMs : frame.tMs - 3000 },
@@ -260,7 +261,7 @@ test('a trainer whose clock slips back 3 s gives a pause, never a fault', () => 
 });
 
 test('frames held up for 4 s of a hold are late, not lost', () => {
-  const engine = new SessionEngine('quick', 0);
+  const engine = new SessionEngine(setupOf('quick'), 0);
   for (const frame of goodLifts(1).frames.map(asFrame)) {
     engine.frame(
       frame,
@@ -285,7 +286,7 @@ test('a drop in the last rest completes the session', () => {
 });
 
 test('a session that never settles ends after an hour', () => {
-  const engine = new SessionEngine('quick', 0);
+  const engine = new SessionEngine(setupOf('quick'), 0);
   for (let ms = 0; ms <= 3_600_000; ms += 1000) {
     engine.frame(asFrame([0, ms, 0, 90]), ms);
   }

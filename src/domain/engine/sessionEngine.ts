@@ -1,17 +1,19 @@
 import { GAP_MS, MAX_SESSION_MS, SILENCE_MS } from '../../constants/limits';
-import { REST_MS, ROUTINES } from '../../constants/routines';
-import type { Routine, ScoredRep } from '../../types/records';
+import type { FastSet, ScoredRep } from '../../types/records';
 import type { Frame } from '../../types/trainer';
 import type {
   HoldOutcome,
   PauseReason,
   Prompt,
   Sample,
+  SessionSetup,
 } from '../../types/training';
 import { FRAME_INTERVAL_MS } from '../protocol';
 import { isHerOwnPause } from '../trainingState';
 import type { CuedRep } from './cuedRep';
 import { CueSchedule } from './cueSchedule';
+import { beatsEndMs, setEndMs } from './fastSchedule';
+import { scoreFastSet } from './fastScoring';
 import { FrameTimeline } from './frameTimeline';
 import { BASELINE_MS, levelSoFar } from './restingAngle';
 import { Scoreboard } from './scoreboard';
@@ -25,19 +27,20 @@ export type EngineStatus =
 
 /** One session. The caller reads the phone's `uptime` and hands it in. */
 export class SessionEngine {
-  readonly routine: Routine;
+  readonly setup: SessionSetup;
   readonly scoreboard = new Scoreboard();
   readonly samples: Sample[] = [];
   /** On the samples' timeline, which stands still during a pause. */
   nowMs = 0;
+  fastSet: FastSet | null = null;
   private timeline!: FrameTimeline;
   private schedule!: CueSchedule;
   private halted: Exclude<EngineStatus, { kind: 'running' }> | null = null;
   private closedRep: CuedRep | null = null;
   private restEndUptime = -Infinity;
 
-  constructor(routine: Routine, uptime: number) {
-    this.routine = routine;
+  constructor(setup: SessionSetup, uptime: number) {
+    this.setup = setup;
     this.run(uptime);
   }
 
@@ -58,11 +61,15 @@ export class SessionEngine {
   }
 
   get lastHold(): HoldOutcome {
-    return this.openRep ? null : this.scoreboard.lastHold;
+    return this.openRep || this.schedule.fastSet
+      ? null
+      : this.scoreboard.lastHold;
   }
 
   /** An angle as the gauge shows it. Before the first cue, it is measured from where she lies now. */
   gaugeTenths(angleTenths: number): number {
+    const { fastSet } = this.schedule;
+    if (fastSet) return angleTenths - fastSet.baselineTenths;
     return (
       this.schedule.rep?.gaugeTenths(angleTenths) ??
       angleTenths -
@@ -112,11 +119,9 @@ export class SessionEngine {
     if (this.openRep) this.follow(this.openRep, uptime);
     if (this.halted) return;
 
-    const isRestOver = this.nowMs >= this.schedule.nextCueMs;
-    if (this.nowMs >= MAX_SESSION_MS || (this.hasAllReps && isRestOver)) {
-      this.complete();
-    } else if (!this.openRep && !this.hasAllReps) {
-      this.schedule.advance(this.nowMs);
+    if (this.nowMs >= Math.min(MAX_SESSION_MS, this.endMs)) this.complete();
+    else if (!this.openRep && !this.isInLastRest) {
+      this.schedule.advance(this.nowMs, this.hasAllReps);
     }
   }
 
@@ -140,7 +145,17 @@ export class SessionEngine {
   }
 
   private get hasAllReps(): boolean {
-    return this.reps.length === ROUTINES[this.routine].reps;
+    return this.reps.length === this.setup.plan.holds;
+  }
+
+  private get isInLastRest(): boolean {
+    return this.hasAllReps && this.setup.plan.fastLifts === 0;
+  }
+
+  private get endMs(): number {
+    const { fastSet, nextCueMs } = this.schedule;
+    if (fastSet) return setEndMs(fastSet);
+    return this.isInLastRest ? nextCueMs : Infinity;
   }
 
   private run(uptime: number): void {
@@ -149,7 +164,7 @@ export class SessionEngine {
     this.timeline = new FrameTimeline(this.nowMs, uptime);
     this.schedule = new CueSchedule(
       this.timeline.samples,
-      ROUTINES[this.routine].holdMs,
+      this.setup.plan,
       this.nowMs,
       Math.max(0, Math.round(this.restEndUptime - uptime)),
     );
@@ -180,6 +195,7 @@ export class SessionEngine {
 
   private complete(): void {
     this.closeRep(true);
+    this.closeFastSet();
     this.halted = { kind: 'ended' };
   }
 
@@ -187,12 +203,30 @@ export class SessionEngine {
   private halt(reason: PauseReason, uptime: number): void {
     // Time spent paused counts as rest, and a pause never shortens one.
     this.restEndUptime =
-      uptime + Math.min(REST_MS, this.schedule.nextCueMs - this.nowMs);
+      uptime +
+      Math.min(
+        this.setup.plan.restSec * 1000,
+        this.schedule.nextCueMs - this.nowMs,
+      );
     this.closeRep(!isHerOwnPause(reason));
+    this.closeFastSet();
     this.halted =
-      this.hasAllReps && reason !== 'asked'
+      this.fastSet || (this.isInLastRest && reason !== 'asked')
         ? { kind: 'ended' }
         : { kind: 'paused', reason };
+  }
+
+  /** A set whose beats are over is scored now. One that was cut off is repeated. */
+  private closeFastSet(): void {
+    const { schedule, timeline, nowMs, reps } = this;
+    if (schedule.fastSet && nowMs >= beatsEndMs(schedule.fastSet)) {
+      this.fastSet = scoreFastSet(
+        timeline.samples,
+        schedule.fastSet,
+        nowMs,
+        reps,
+      );
+    }
   }
 
   /** A rep that has reached Relax is judged now. One that has not is repeated. */
@@ -206,7 +240,7 @@ export class SessionEngine {
     }
     // In a test, a hip movement must not stand as her peak because its rest was cut short.
     scoreboard.noteRelease(
-      rep => this.routine === 'test' || rep.isRestHeard(true),
+      rep => this.setup.routine === 'test' || rep.isRestHeard(true),
     );
   }
 }

@@ -1,3 +1,4 @@
+import { GAP_MS } from '../../constants/limits';
 import type { Sample, Span } from '../../types/training';
 import { framesIn } from '../protocol';
 import { anglesOf, firstIndexFrom, median } from './statistics';
@@ -5,6 +6,8 @@ import { anglesOf, firstIndexFrom, median } from './statistics';
 const TURN_TENTHS = 3600;
 /** A jolt this long or shorter leaves no trace. */
 const JOLT_MS = 250;
+/** No pelvic floor moves so far. */
+const IMPOSSIBLE_TENTHS = 450;
 const REACH = framesIn(JOLT_MS);
 // A count, not a span of time: where frames are lost, a jolt must still be outnumbered.
 export const SMOOTHING_SAMPLES = 2 * REACH + 1;
@@ -12,6 +15,10 @@ export const SMOOTHING_SAMPLES = 2 * REACH + 1;
 /** The smoothed lift from one sample until the next. */
 export interface LiftStep extends Span {
   tenths: number;
+}
+
+export function isMeasured({ fromMs, toMs, tenths }: LiftStep): boolean {
+  return toMs - fromMs <= GAP_MS && Math.abs(tenths) <= IMPOSSIBLE_TENTHS;
 }
 
 /** Before this time, no frame that is still to come can change the smoothed lift. */

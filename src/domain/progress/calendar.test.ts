@@ -39,14 +39,14 @@ test('weeks, adherence and the due date turn at her midnight, across both clock 
         {
           localDate: steady.dayOf(Date.parse(week.tested)),
           status: 'completed',
-          stats: {},
+          stats: { liftCount: 0 },
         },
       ];
       return [0, 60000].map(ms => {
         const today = steady.dayOf(Date.parse(week.sunday2359) + ms);
         const report = steady.reportOn(tests, 12, today);
         return [
-          steady.reportOnWeek(tests, steady.mondayOf(today), today)
+          steady.reportOnWeek(tests, null, steady.mondayOf(today), today)
             .completedCount,
           steady.daysUntilTest(tests, today),
           report.adherence.days,

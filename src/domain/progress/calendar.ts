@@ -23,3 +23,9 @@ export function daysBetween(from: string, to: string): number {
 export function mondayOf(day: string): string {
   return asDay(startOfISOWeek(parseISO(day)));
 }
+
+/** Monday to Sunday. */
+export function weekOf(day: string): string[] {
+  const monday = startOfISOWeek(parseISO(day));
+  return Array.from({ length: 7 }, (_, i) => asDay(addDays(monday, i)));
+}

@@ -10,7 +10,13 @@ test('the version names the formula that the cached overviews were made by', () 
     OVERVIEW_VERSION,
     repStats({ routine: 'quick', reps: [...reps, pushed, coughed] }),
   ]).toEqual([
-    2,
-    { liftCount: 3, pushCount: 1, typicalLiftDeg: 3, typicalHoldSec: 5 },
+    3,
+    {
+      liftCount: 3,
+      heldCount: 2,
+      pushCount: 1,
+      typicalLiftDeg: 3,
+      typicalHoldSec: 5,
+    },
   ]);
 });

@@ -1,5 +1,6 @@
 import type { RepStats, Session, SessionOverview } from '../../types/records';
-import { countedDeg, isLift, isPush, scoredReps } from '../repOutcome';
+import { planOf } from '../plan/sessionPlan';
+import { countedDeg, isLift, isPush, scoredReps, wasHeld } from '../repOutcome';
 
 /** The median: halfway between the middle two of an even number. Null if there is no value. */
 export function typical(values: readonly number[]): number | null {
@@ -11,13 +12,14 @@ export function typical(values: readonly number[]): number | null {
 }
 
 /** Raise it when `repStats` changes, so that each phone works its overviews out again. */
-export const OVERVIEW_VERSION = 2;
+export const OVERVIEW_VERSION = 3;
 
-export function repStats(session: Pick<Session, 'reps' | 'routine'>): RepStats {
+export function repStats(session: Session): RepStats {
   const reps = scoredReps(session);
   const lifts = reps.filter(isLift);
   return {
     liftCount: lifts.length,
+    heldCount: lifts.filter(rep => wasHeld(rep, planOf(session))).length,
     pushCount: reps.filter(isPush).length,
     typicalLiftDeg: typical(lifts.map(countedDeg)),
     typicalHoldSec: typical(lifts.map(rep => rep.holdSec)),
@@ -40,4 +42,11 @@ export function typicalLiftOf(
   sessions: readonly SessionOverview[],
 ): number | null {
   return typicalOver(sessions, session => session.stats.typicalLiftDeg);
+}
+
+export function totalOf(
+  sessions: readonly SessionOverview[],
+  count: (session: SessionOverview) => number,
+): number {
+  return sessions.reduce((total, session) => total + count(session), 0);
 }

@@ -1,5 +1,6 @@
 import { MIN_LIFT_DEG } from '../../constants/limits';
 import type { SessionOverview } from '../../types/records';
+import { inPosition, positionOf } from '../plan/sessionPlan';
 import { daysBetween } from './calendar';
 import { type LiftChange, liftChange, RESULTS_IN_A_MEAN } from './liftChange';
 
@@ -52,4 +53,13 @@ export function testProgress(
     ...liftChange(peaks.slice(-testsEach), peaks.slice(0, testsEach)),
     testsEach,
   };
+}
+
+/** A list for each position that she has tested in, the latest test's first. */
+export function testsByPosition(
+  tests: readonly SessionOverview[],
+): SessionOverview[][] {
+  return [...new Set(tests.map(positionOf))].map(position =>
+    inPosition(tests, position),
+  );
 }

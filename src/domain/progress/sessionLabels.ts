@@ -1,5 +1,7 @@
+import { POSITION_LABELS } from '../../constants/labels';
 import type { SessionOverview } from '../../types/records';
 import { formatDegrees, pluralize } from '../../utils/format';
+import { planOf, positionOf } from '../plan/sessionPlan';
 import { isTestResult } from './selfTests';
 
 /** A test gives the peak that the trend plots. Training gives its average. */
@@ -33,4 +35,25 @@ export function sessionGist(session: SessionOverview): string {
       ? ''
       : ` · typically ${formatDegrees(typicalLiftDeg)}`)
   );
+}
+
+/** Null if the session had no fast lifts planned. */
+export function fastSetResult(session: SessionOverview): string | null {
+  const { fastSet } = session;
+  const planned = planOf(session).fastLifts;
+  if (!fastSet) return planned > 0 ? 'Fast lifts: not done.' : null;
+  return [
+    `Fast lifts: ${fastSet.lifts} of ${planned} lifted, ${fastSet.released} let go.`,
+    fastSet.pushes > 0 && `${fastSet.pushes} pushed down.`,
+    fastSet.hadGap && 'The signal broke up, so some may have been missed.',
+  ]
+    .filter(Boolean)
+    .join(' ');
+}
+
+/** For the middle of a sentence. */
+export function positionLabel(
+  session: Pick<SessionOverview, 'position'>,
+): string {
+  return POSITION_LABELS[positionOf(session)].toLowerCase();
 }

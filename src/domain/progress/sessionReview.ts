@@ -1,6 +1,7 @@
 import type { ScoredRep, SessionOverview } from '../../types/records';
 import { pluralize } from '../../utils/format';
 import { sessionFigures } from '../engine/sessionDraft';
+import { inPosition, positionOf } from '../plan/sessionPlan';
 import { feedbackFor, type RepFeedback } from '../repFeedback';
 import { isLift, wasNotLetGo } from '../repOutcome';
 import { daysAfter } from './calendar';
@@ -11,7 +12,7 @@ export function changeSinceFirstWeek(
   session: SessionOverview,
   history: readonly SessionOverview[],
 ): LiftChange | null {
-  const alike = history.filter(
+  const alike = inPosition(history, positionOf(session)).filter(
     other => other.type === 'training' && other.stats.liftCount > 0,
   );
   if (!alike.includes(session)) return null;

@@ -32,15 +32,17 @@ test('each week has its own figures, from sessions of either release, and a miss
     12,
     '2027-01-20',
   );
-  const rows = reportOnWeeks(sessions, activeFrom, '2027-01-20').map(week => [
-    week.firstDay,
-    `${week.trainedDays.length}/${week.days}`,
-    week.completedCount,
-    week.endedEarlyCount,
-    week.typicalLiftDeg,
-    week.typicalHoldSec,
-    week.pushCount,
-  ]);
+  const rows = reportOnWeeks(sessions, undefined, activeFrom, '2027-01-20').map(
+    week => [
+      week.firstDay,
+      `${week.trainedDays.length}/${week.days.length}`,
+      week.completedCount,
+      week.endedEarlyCount,
+      week.typicalLiftDeg,
+      week.typicalHoldSec,
+      week.pushCount,
+    ],
+  );
   expect(rows).toEqual([
     ['2027-01-01', '1/3', 1, 0, 2, 4, 0],
     // The middle of 3°, 4° and 8°, and of 3 s, 4 s and 5 s. The test adds a day and a push.
@@ -55,7 +57,9 @@ test("a session of one rep does not halve the week's lift", () => {
     ...withStats(sessionOf(traceOf(movements, { routine: 'standard' }))),
     localDate: '2027-01-04',
   }));
-  expect(reportOnWeeks(sessions, '2027-01-04', '2027-01-05')).toMatchObject([
+  expect(
+    reportOnWeeks(sessions, undefined, '2027-01-04', '2027-01-05'),
+  ).toMatchObject([
     { typicalLiftDeg: 9, typicalHoldSec: 5, plannedHoldSec: 5 },
   ]);
 });

@@ -35,11 +35,12 @@ test('only a collection whose records can be deleted has tombstones', () => {
 });
 
 test('a setting that is a list is stamped only when its content changes', () => {
-  const profile = { ...fullRecords['profile/main'], nickname: ['a'] };
-  const stampAfter = nickname =>
-    changeSettings(profile, { ...profile, nickname }, 9e12).nicknameEditedAt;
-  expect([stampAfter(['a']), stampAfter(['b'])]).toEqual([
-    profile.nicknameEditedAt,
+  const profile = { ...fullRecords['profile/main'], reminderTimes: ['08:30'] };
+  const stampAfter = reminderTimes =>
+    changeSettings(profile, { ...profile, reminderTimes }, 9e12)
+      .reminderTimesEditedAt;
+  expect([stampAfter(['08:30']), stampAfter(['08:30', '20:00'])]).toEqual([
+    profile.reminderTimesEditedAt,
     9e12,
   ]);
 });

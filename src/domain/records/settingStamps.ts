@@ -5,13 +5,17 @@ import type { Preferences, Profile } from '../../types/records';
 const STAMPS = {
   nickname: 'nicknameEditedAt',
   reminderTime: 'reminderEditedAt',
+  reminderTimes: 'reminderTimesEditedAt',
+  course: 'courseEditedAt',
   discreetNotifications: 'discreetEditedAt',
 } as const satisfies Record<keyof Preferences, keyof Profile>;
 
 const SETTINGS = Object.keys(STAMPS) as (keyof Preferences)[];
 
 function editedAt(profile: Profile, setting: keyof Preferences): number {
-  return profile[STAMPS[setting]] ?? profile.updatedAt;
+  return (
+    profile[STAMPS[setting]] ?? (setting in profile ? profile.updatedAt : 0)
+  );
 }
 
 export function withSettingStamps(profile: Profile): Profile {

@@ -7,7 +7,9 @@ import { AppText } from '../../components/AppText';
 import { labelsThatFit } from '../../domain/charts/labelLayout';
 import { holdSpan, liftPath, liftPoints } from '../../domain/charts/liftCurve';
 import { rangeAround } from '../../domain/charts/liftRange';
-import type { ScoredRep, Session } from '../../types/records';
+import { fastLiftSpans } from '../../domain/engine/fastSchedule';
+import { planOf } from '../../domain/plan/sessionPlan';
+import type { ScoredRep, SessionOverview } from '../../types/records';
 import type { Sample } from '../../types/training';
 import { scale, type Size } from '../../utils/scale';
 import {
@@ -23,29 +25,32 @@ import { LIFT_MARKS } from './liftMarks';
 
 const REP_LABEL_GAP = 18;
 
-type Props = Pick<Session, 'routine'> & {
-  reps: ScoredRep[];
-  samples: Sample[];
-};
+type Props = { session: SessionOverview; reps: ScoredRep[]; samples: Sample[] };
 
 function Plot({
   reps,
-  routine,
+  session,
   samples,
   size,
 }: Props & { size: Size }): ReactNode {
+  const [plan, { fastSet }] = [planOf(session), session];
   const width = size.width - LABEL_WIDTH;
-  const range = rangeAround(Math.max(...reps.map(rep => rep.peakDeg)));
+  const range = rangeAround(
+    Math.max(fastSet?.typicalDeg ?? 0, ...reps.map(rep => rep.peakDeg)),
+  );
   const x = scale([0, samples[samples.length - 1]?.tMs ?? 0], [0, width]);
   const height = size.height - LABEL_HEIGHT;
   const y = scale(range, [height - 2, 8]);
-  const holds = reps.map(rep => holdSpan(rep, routine));
+  const holds = reps.map(rep => holdSpan(rep, plan));
+  const fastLifts = fastSet
+    ? fastLiftSpans({ cueMs: fastSet.cueMs, count: plan.fastLifts })
+    : [];
   const centers = holds.map(hold =>
     Math.max(4, x((hold.fromMs + hold.toMs) / 2)),
   );
   return (
     <Svg {...size}>
-      <HoldBands holds={holds} x={x} height={height} />
+      <HoldBands holds={[...holds, ...fastLifts]} x={x} height={height} />
       {labelsThatFit(centers, REP_LABEL_GAP).map(i => (
         <ChartLabel
           key={i}
@@ -63,21 +68,26 @@ function Plot({
         size={size}
       />
       <ChartLine
-        path={liftPath(liftPoints(samples, reps), x, y)}
+        path={liftPath(
+          liftPoints(samples, fastSet ? [...reps, fastSet] : reps),
+          x,
+          y,
+        )}
         width={1.25}
       />
     </Svg>
   );
 }
 
-export const SessionCurve = memo((session: Props): ReactNode => {
+export const SessionCurve = memo((props: Props): ReactNode => {
   return (
     <Card title="Lift over time">
       <MeasuredView label="Curve of the whole session" style={styles.plot}>
-        {size => <Plot {...session} size={size} />}
+        {size => <Plot {...props} size={size} />}
       </MeasuredView>
       <AppText variant="small" color="softText">
         Shaded bands are the holds, numbered by rep.
+        {props.session.fastSet && ' The narrow ones are the fast lifts.'}
       </AppText>
     </Card>
   );

@@ -1,38 +1,31 @@
 import type { ReactNode } from 'react';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
-import { testProgress } from '../../domain/progress/selfTests';
+import { testProgress, testsByPosition } from '../../domain/progress/selfTests';
+import { positionLabel } from '../../domain/progress/sessionLabels';
 import type { SessionOverview } from '../../types/records';
 import { formatDegrees, formatSignedDegrees } from '../../utils/format';
 import { CHANGE_COLORS } from './changeColor';
 import { TestChart } from './TestChart';
 
-/** `tests` are her results, latest first. */
-export function TestTrend({
+function PositionTrend({
   tests,
 }: {
   tests: readonly SessionOverview[];
 }): ReactNode {
   const progress = testProgress(tests);
+  const title = `Self-Test peak, ${positionLabel(tests[0])}`;
   if (!progress) {
     return (
-      <Card title="Self-Test peak">
-        {tests[0] && (
-          <AppText variant="large">
-            {formatDegrees(tests[0].maxPeakDeg)}
-          </AppText>
-        )}
-        <AppText color="softText">
-          {tests[0]
-            ? 'A second test starts the trend.'
-            : 'No Self-Test result to show.'}
-        </AppText>
+      <Card title={title}>
+        <AppText variant="large">{formatDegrees(tests[0].maxPeakDeg)}</AppText>
+        <AppText color="softText">A second test starts the trend.</AppText>
       </Card>
     );
   }
   const { fromDeg, toDeg, changeDeg, verdict, testsEach } = progress;
   return (
-    <Card title="Self-Test peak">
+    <Card title={title}>
       <AppText
         variant="large"
         color={CHANGE_COLORS[verdict]}
@@ -43,4 +36,22 @@ export function TestTrend({
       <TestChart tests={tests} />
     </Card>
   );
+}
+
+/** `tests` are her results, latest first. */
+export function TestTrend({
+  tests,
+}: {
+  tests: readonly SessionOverview[];
+}): ReactNode {
+  if (tests.length === 0) {
+    return (
+      <Card title="Self-Test peak">
+        <AppText color="softText">No Self-Test result to show.</AppText>
+      </Card>
+    );
+  }
+  return testsByPosition(tests).map(alike => (
+    <PositionTrend key={alike[0].id} tests={alike} />
+  ));
 }

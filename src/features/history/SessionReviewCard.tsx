@@ -1,7 +1,11 @@
 import type { ReactNode } from 'react';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
-import { liftsLabel } from '../../domain/progress/sessionLabels';
+import {
+  fastSetResult,
+  liftsLabel,
+  positionLabel,
+} from '../../domain/progress/sessionLabels';
 import {
   changeSinceFirstWeek,
   mainTip,
@@ -23,6 +27,7 @@ export function SessionReviewCard({
   // Her first week may not have arrived yet.
   const restoring = useAppSelector(selectIsRestoring);
   const change = restoring ? null : changeSinceFirstWeek(session, history);
+  const fastResult = fastSetResult(session);
   const { typicalLiftDeg } = session.stats;
   return (
     <Card>
@@ -34,9 +39,10 @@ export function SessionReviewCard({
         >
           Typically {formatDegrees(typicalLiftDeg)}.
           {change &&
-            ` Your first week averaged ${formatDegrees(change.fromDeg)}, so this is ${change.verdict}.`}
+            ` Your first week ${positionLabel(session)} averaged ${formatDegrees(change.fromDeg)}, so this is ${change.verdict}.`}
         </AppText>
       )}
+      {fastResult && <AppText variant="strong">{fastResult}</AppText>}
       {reps && (
         <AppText variant="strong" color="softText">
           {mainTip(reps)}

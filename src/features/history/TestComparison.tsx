@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
 import { Card } from '../../components/Card';
 import { AppText } from '../../components/AppText';
+import { inPosition, positionOf } from '../../domain/plan/sessionPlan';
 import { type LiftChange, liftChange } from '../../domain/progress/liftChange';
 import { isTestResult } from '../../domain/progress/selfTests';
+import { positionLabel } from '../../domain/progress/sessionLabels';
 import { useFormatDay } from '../../hooks/useFormatDay';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectTests } from '../../store/selectors';
@@ -24,7 +26,7 @@ const MEANINGS: Record<LiftChange['verdict'], string> = {
 
 function whyNotCompared(test: SessionOverview): string {
   if (isTestResult(test)) {
-    return 'This is your first test. The next one will be compared with it.';
+    return `This is your first test ${positionLabel(test)}. The next in that position will be compared with it.`;
   }
   return test.status === 'completed'
     ? 'This test measured no clear lift, so it is not counted as a result. Check the trainer’s position and try again.'
@@ -33,9 +35,10 @@ function whyNotCompared(test: SessionOverview): string {
 
 export function TestComparison({ test }: { test: SessionOverview }): ReactNode {
   const formatDay = useFormatDay();
-  const previous = useAppSelector(selectTests).find(
-    other => other.startedAt < test.startedAt,
-  );
+  const previous = inPosition(
+    useAppSelector(selectTests),
+    positionOf(test),
+  ).find(other => other.startedAt < test.startedAt);
   if (!isTestResult(test) || !previous) {
     return (
       <Card>

@@ -2,18 +2,20 @@ import type { ReactNode } from 'react';
 import { Card } from '../../components/Card';
 import { Notice } from '../../components/Notice';
 import { AsyncButton } from '../../components/AsyncButton';
+import { Row } from '../../components/Row';
 import { ToggleRow } from '../../components/ToggleRow';
 import { useAsyncAction } from '../../components/useAsyncAction';
 import { DEFAULT_PREFERENCES } from '../../constants/preferences';
 import { reminderText } from '../../domain/reminderPlan';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
-import { selectProfile } from '../../store/selectors';
+import { selectProfile, selectToday } from '../../store/selectors';
 import {
   openNotificationSettings,
   savePreferences,
 } from '../../store/userThunks';
 import type { Preferences } from '../../types/records';
 import type { ReminderStatus } from '../../types/reminders';
+import { formatMoment } from '../../utils/dateFormat';
 import { ReminderRows } from './ReminderRows';
 
 const TROUBLE: Partial<Record<ReminderStatus, string>> = {
@@ -42,15 +44,21 @@ export function ReminderTrouble(): ReactNode {
 export function RemindersCard(): ReactNode {
   const dispatch = useAppDispatch();
   const preferences = useAppSelector(selectProfile) ?? DEFAULT_PREFERENCES;
+  const nextAt = useAppSelector(state => state.nextReminderAt);
+  const today = useAppSelector(selectToday);
   const { error, run } = useAsyncAction();
   const save = (changes: Partial<Preferences>): unknown =>
     run(() => dispatch(savePreferences(changes)));
   return (
     <Card title="Reminders">
       <ReminderRows
-        time={preferences.reminderTime}
-        onChange={reminderTime => save({ reminderTime })}
+        settings={preferences}
+        plan={preferences.course?.plan}
+        onChange={save}
       />
+      {nextAt !== null && (
+        <Row label="Next reminder" value={formatMoment(nextAt, today)} />
+      )}
       <ToggleRow
         label="Discreet notifications"
         hint={`Reads “${reminderText(preferences.discreetNotifications)}”`}

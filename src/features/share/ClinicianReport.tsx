@@ -3,12 +3,22 @@ import { AppText } from '../../components/AppText';
 import { BelowTheFold } from '../../components/BelowTheFold';
 import { Card } from '../../components/Card';
 import { StatRow } from '../../components/StatRow';
-import { CORRECT_DEFINITION } from '../../constants/labels';
+import { correctMeaning } from '../../constants/labels';
+import { planProgress } from '../../domain/plan/course';
+import {
+  planSentence,
+  progressLabel,
+  weekLabel,
+} from '../../domain/plan/planLabels';
 import { type Adherence, reportOn } from '../../domain/progress/periods';
 import { testResults } from '../../domain/progress/selfTests';
-import { reportOnWeeks } from '../../domain/progress/weeks';
+import { firstReportedDay, reportOnWeeks } from '../../domain/progress/weeks';
 import { useAppSelector } from '../../hooks/useStore';
-import { selectSessions, selectToday } from '../../store/selectors';
+import {
+  selectCourse,
+  selectSessions,
+  selectToday,
+} from '../../store/selectors';
 import { formatDay } from '../../utils/dateFormat';
 import { pluralize } from '../../utils/format';
 import { TestTrend } from '../charts/TestTrend';
@@ -27,10 +37,29 @@ export function ClinicianReport({ weeks }: { weeks: number }): ReactNode {
     () => reportOn(sessions, weeks, today),
     [sessions, weeks, today],
   );
+  const course = useAppSelector(selectCourse);
+  const byWeek = reportOnWeeks(
+    report.sessions,
+    course,
+    firstReportedDay(report, course),
+    today,
+  );
+  const progress = planProgress(byWeek.flatMap(week => week.days));
   const latest = report.sessions.slice(0, SESSIONS_LISTED);
   return (
     <>
       <TestTrend tests={testResults(sessions)} />
+      {progress.prescribed > 0 && (
+        <Card title={weekLabel(course, today) ?? 'Plan'}>
+          <StatRow
+            values={{
+              'Prescribed sessions done': progressLabel(progress),
+              'Done in part': String(progress.inPart),
+            }}
+          />
+          {course?.plan && <AppText>{planSentence(course.plan)}</AppText>}
+        </Card>
+      )}
       <Card title={`${formatDay(report.firstDay, today)} to today`}>
         {report.sinceFirstSession && (
           <StatRow
@@ -60,14 +89,10 @@ export function ClinicianReport({ weeks }: { weeks: number }): ReactNode {
             ` No lift was measured in ${report.withoutLiftCount} of the ${pluralize(report.completedCount, 'completed session')}.`}
         </AppText>
       </Card>
-      {latest.length > 0 && (
-        <WeeklyTable
-          weeks={reportOnWeeks(report.sessions, report.activeFrom, today)}
-        />
-      )}
+      {latest.length > 0 && <WeeklyTable weeks={byWeek} />}
       <Card title="Latest sessions">
         <AppText variant="small" color="softText">
-          {CORRECT_DEFINITION} Angles are the probe’s tilt from its resting
+          {correctMeaning()} Angles are the probe’s tilt from its resting
           position, not a measure of muscle strength.
         </AppText>
         <BelowTheFold>

@@ -18,9 +18,11 @@ const COLUMNS = {
 function cellsOf(week: WeekReport): string[] {
   return [
     formatShortDay(week.firstDay),
-    `${week.trainedDays.length}/${week.days}`,
+    `${week.trainedDays.length}/${week.days.length}`,
     `${week.completedCount}${week.endedEarlyCount ? ` (+${week.endedEarlyCount})` : ''}`,
-    week.typicalLiftDeg === null ? '–' : formatDegrees(week.typicalLiftDeg),
+    week.typicalLiftDeg === null
+      ? '–'
+      : `${formatDegrees(week.typicalLiftDeg)} ${week.position}`,
     week.typicalHoldSec === null
       ? '–'
       : `${floorToTenth(week.typicalHoldSec)} of ${week.plannedHoldSec} s`,

@@ -3,7 +3,6 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BackButton } from '../../components/BackButton';
 import { HStack } from '../../components/HStack';
-import { ROUTINES } from '../../constants/routines';
 import { gaugePeakDeg } from '../../domain/charts/liftRange';
 import { isHolding, promptOf } from '../../domain/trainingState';
 import { useAppSelector } from '../../hooks/useStore';
@@ -29,12 +28,12 @@ interface Props {
 
 /** Everything fits without scrolling: the gauge takes whatever height is left. */
 export function LiveLayout({ training, onBack }: Props): ReactNode {
-  const { stage, routine, reps, lastHold } = training;
+  const { stage, routine, plan, position, reps, lastHold } = training;
   const insets = useSafeAreaInsets();
   const compact =
     useWindowDimensions().height - insets.top - insets.bottom < COMPACT_HEIGHT;
   const gap = compact ? spacing.sm : spacing.md;
-  const usualDeg = useAppSelector(selectUsualLift);
+  const usualDeg = useAppSelector(state => selectUsualLift(state, position));
   const peakDeg = gaugePeakDeg(usualDeg, reps);
   const prompt = promptOf(training);
   return (
@@ -51,11 +50,16 @@ export function LiveLayout({ training, onBack }: Props): ReactNode {
     >
       <HStack>
         <BackButton onPress={onBack} />
-        <RepCounter routine={routine} reps={reps} lastHold={lastHold} />
+        <RepCounter
+          plan={plan}
+          beat={prompt?.beat}
+          reps={reps}
+          lastHold={lastHold}
+        />
       </HStack>
       <View>
         <CueBanner stage={stage} compact={compact} />
-        <TimeBar prompt={prompt} routine={routine} />
+        <TimeBar prompt={prompt} plan={plan} />
       </View>
       <LiftGauge peakDeg={peakDeg} usualDeg={usualDeg} style={styles.gauge} />
       {!prompt?.canStartAnyway && (
@@ -66,7 +70,11 @@ export function LiveLayout({ training, onBack }: Props): ReactNode {
         storageError={prompt && training.storageError}
         canStartAnyway={prompt?.canStartAnyway ?? false}
         // A test needs its last rest, which tells a lift from a hip movement.
-        canFinish={routine !== 'test' && reps.length === ROUTINES[routine].reps}
+        canFinish={
+          routine !== 'test' &&
+          reps.length === plan.holds &&
+          plan.fastLifts === 0
+        }
       />
     </View>
   );

@@ -2,7 +2,6 @@ import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { AppText } from '../../components/AppText';
-import { ROUTINES } from '../../constants/routines';
 import { feedbackFor } from '../../domain/repFeedback';
 import { colors } from '../../theme/colors';
 import type { TrainingState } from '../../types/training';
@@ -10,13 +9,16 @@ import { TONE_MARKS } from './toneMarks';
 
 const SEGMENT_PITCH = 14;
 
-type Props = Pick<TrainingState, 'routine' | 'reps' | 'lastHold'>;
+type Props = Pick<TrainingState, 'plan' | 'reps' | 'lastHold'> & {
+  beat?: number;
+};
 
 export const RepCounter = memo(
-  ({ routine, reps, lastHold }: Props): ReactNode => {
-    const planned = ROUTINES[routine].reps;
+  ({ plan, beat, reps, lastHold }: Props): ReactNode => {
+    const planned = plan.holds;
     // A rep's rest belongs to it, so the count moves on at the next lift.
-    const current = lastHold === 'scored' ? reps.length : reps.length + 1;
+    const current =
+      lastHold === 'scored' ? reps.length : Math.min(planned, reps.length + 1);
     const marks = Array.from({ length: planned }, (_, i) =>
       i < reps.length
         ? TONE_MARKS[feedbackFor(reps[i]).tone]
@@ -28,7 +30,9 @@ export const RepCounter = memo(
     return (
       <View style={styles.counter}>
         <AppText variant="heading" maxFontSizeMultiplier={1.2}>
-          Rep {current} of {planned}
+          {beat
+            ? `Fast lift ${beat} of ${plan.fastLifts}`
+            : `Rep ${current} of ${planned}`}
         </AppText>
         <Svg
           aria-hidden

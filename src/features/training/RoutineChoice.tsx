@@ -1,47 +1,61 @@
 import type { ReactNode } from 'react';
-import { Card } from '../../components/Card';
-import { Chips } from '../../components/Chips';
-import { StatRow } from '../../components/StatRow';
 import { AppText } from '../../components/AppText';
-import { REST_MS, ROUTINES } from '../../constants/routines';
+import { Button } from '../../components/Button';
+import { Chips } from '../../components/Chips';
+import { HStack } from '../../components/HStack';
+import { durationLabel, exercisesLabel } from '../../domain/plan/planLabels';
+import type { SessionChoice } from '../../domain/plan/usualChoice';
+import { useAppSelector } from '../../hooks/useStore';
+import { selectPlan } from '../../store/selectors';
 import type { Routine } from '../../types/records';
-import { formatSeconds } from '../../utils/format';
+import type { SessionSetup } from '../../types/training';
+import { PositionChips } from '../plan/PositionChips';
 
 const OPTIONS = [
+  ['plan', 'My plan'],
   ['quick', 'Quick'],
   ['standard', 'Standard'],
 ] as const;
 
 interface Props {
-  routine: Routine;
-  onChoose: (routine: Routine) => void;
+  setup: SessionSetup;
+  onChoose: (choice: Partial<SessionChoice>) => void;
+  onEditPlan: () => void;
 }
 
-export function RoutineChoice({ routine, onChoose }: Props): ReactNode {
-  const { reps, holdMs } = ROUTINES[routine];
+export function RoutineChoice({
+  setup,
+  onChoose,
+  onEditPlan,
+}: Props): ReactNode {
+  const hasPlan = useAppSelector(selectPlan) !== null;
+  const isTest = setup.routine === 'test';
   return (
-    <Card title="Routine">
-      {routine === 'test' ? (
-        <AppText>
-          Lift as strongly as you can each time, and hold it until you see
-          Relax.
-        </AppText>
-      ) : (
+    <>
+      {!isTest && (
         <Chips<Routine>
           label="Routine"
-          options={OPTIONS}
-          chosen={routine}
-          onChoose={onChoose}
+          options={OPTIONS.slice(hasPlan ? 0 : 1)}
+          chosen={setup.routine}
+          onChoose={routine => onChoose({ routine })}
         />
       )}
-      <StatRow
-        values={{
-          Reps: String(reps),
-          Hold: formatSeconds(holdMs / 1000),
-          Rest: formatSeconds(REST_MS / 1000),
-          About: `${Math.round((reps * (holdMs + REST_MS)) / 60_000)} min`,
-        }}
+      <PositionChips
+        chosen={setup.position}
+        onChoose={position => onChoose({ position })}
       />
-    </Card>
+      <HStack>
+        <AppText color="softText" fill>
+          {`${exercisesLabel(setup.plan)}${isTest ? ', each as strong as you can' : ''}. ${durationLabel(setup.plan)}.`}
+        </AppText>
+        {!isTest && (
+          <Button
+            variant="link"
+            label={hasPlan ? 'Edit plan' : 'Set a plan'}
+            onPress={onEditPlan}
+          />
+        )}
+      </HStack>
+    </>
   );
 }

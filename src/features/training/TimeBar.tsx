@@ -1,21 +1,20 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { REST_MS, ROUTINES } from '../../constants/routines';
 import { isHolding } from '../../domain/trainingState';
 import { colors } from '../../theme/colors';
 import { radius } from '../../theme/radius';
-import type { Routine } from '../../types/records';
+import type { SessionPlan } from '../../types/records';
 import type { Prompt } from '../../types/training';
 
 interface Props {
   prompt: Prompt | null;
-  routine: Routine;
+  plan: SessionPlan;
 }
 
 /** Empties, a step each second, as the hold or the rest runs out. The cue's figure says the same to a screen reader. */
-export function TimeBar({ prompt, routine }: Props): ReactNode {
+export function TimeBar({ prompt, plan }: Props): ReactNode {
   const holding = isHolding(prompt);
-  const totalSeconds = (holding ? ROUTINES[routine].holdMs : REST_MS) / 1000;
+  const totalSeconds = holding ? plan.holdSec : plan.restSec;
   const width =
     `${(100 * (prompt?.secondsLeft ?? 0)) / totalSeconds}%` as const;
   return (

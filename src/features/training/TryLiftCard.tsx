@@ -6,11 +6,18 @@ import { gaugePeakDeg } from '../../domain/charts/liftRange';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { selectUsualLift } from '../../store/selectors';
 import { startPractice, stopPractice } from '../../store/userThunks';
+import type { Position } from '../../types/records';
 import { LiftGauge } from './LiftGauge';
 
-export function TryLiftCard(): ReactNode {
+const POSTURES: Record<Position, string> = {
+  lying: 'lie with your knees bent',
+  sitting: 'sit upright with your feet flat',
+  standing: 'stand with your feet apart',
+};
+
+export function TryLiftCard({ position }: { position: Position }): ReactNode {
   const dispatch = useAppDispatch();
-  const usualDeg = useAppSelector(selectUsualLift);
+  const usualDeg = useAppSelector(state => selectUsualLift(state, position));
 
   useEffect(() => {
     dispatch(startPractice());
@@ -25,7 +32,7 @@ export function TryLiftCard(): ReactNode {
         style={styles.gauge}
       />
       <AppText variant="strong">
-        Insert the trainer as its leaflet shows, and lie as you usually do. Lift
+        Insert the trainer as its leaflet shows, and {POSTURES[position]}. Lift
         up and in: the gauge should rise. This is not scored.
       </AppText>
     </Card>

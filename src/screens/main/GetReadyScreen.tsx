@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode } from 'react';
 import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
 import { AsyncButton } from '../../components/AsyncButton';
@@ -7,8 +7,9 @@ import { CueSettingsCard } from '../../features/training/CueSettingsCard';
 import { RoutineChoice } from '../../features/training/RoutineChoice';
 import { TrainerGate } from '../../features/training/TrainerGate';
 import { TryLiftCard } from '../../features/training/TryLiftCard';
+import { useSessionSetup } from '../../features/training/useSessionSetup';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
-import { selectCanStart, selectUsualRoutine } from '../../store/selectors';
+import { selectCanStart } from '../../store/selectors';
 import { startPractice, startSession } from '../../store/userThunks';
 import type { AppScreenProps } from '../../types/routes';
 
@@ -18,14 +19,13 @@ export function GetReadyScreen({
 }: AppScreenProps<'GetReady'>): ReactNode {
   const dispatch = useAppDispatch();
   const isTest = route.params.type === 'test';
-  const usual = useAppSelector(selectUsualRoutine);
-  const [routine, setRoutine] = useState(isTest ? 'test' : usual);
+  const [setup, choose] = useSessionSetup(route.params.type);
   const canStart = useAppSelector(selectCanStart);
   // Otherwise the reconnect sheet could rise over the pairing screen.
   const focused = useIsFocused();
 
   function start(): void {
-    dispatch(startSession(routine));
+    dispatch(startSession(setup));
     navigation.replace('Live');
   }
 
@@ -53,8 +53,12 @@ export function GetReadyScreen({
         onPair={() => navigation.navigate('PairTrainer')}
         onGiveUp={navigation.goBack}
       >
-        <RoutineChoice routine={routine} onChoose={setRoutine} />
-        <TryLiftCard />
+        <RoutineChoice
+          setup={setup}
+          onChoose={choose}
+          onEditPlan={() => navigation.navigate('MyPlan')}
+        />
+        <TryLiftCard position={setup.position} />
         <CueSettingsCard />
       </TrainerGate>
     </Screen>

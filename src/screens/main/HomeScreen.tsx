@@ -4,6 +4,8 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Screen } from '../../components/Screen';
 import { AppText } from '../../components/AppText';
+import { planProgress } from '../../domain/plan/course';
+import { progressLabel, weekLabel } from '../../domain/plan/planLabels';
 import { sessionGist } from '../../domain/progress/sessionLabels';
 import { DeletionNotice } from '../../features/account/DeletionNotice';
 import { RecoveryNotice } from '../../features/history/RecoveryNotice';
@@ -13,12 +15,15 @@ import { SessionTitle } from '../../features/history/SessionTitle';
 import { StrandedNotice } from '../../features/history/StrandedNotice';
 import { ThisWeekCard } from '../../features/history/ThisWeekCard';
 import { WrongDateNotice } from '../../features/history/WrongDateNotice';
+import { ReviewNotice } from '../../features/plan/ReviewNotice';
 import { ReminderTrouble } from '../../features/settings/RemindersCard';
 import { ChargeHint } from '../../features/trainer/ChargeHint';
 import { ConnectionChip } from '../../features/trainer/ConnectionChip';
 import { useAppSelector } from '../../hooks/useStore';
 import {
+  selectCourse,
   selectIsRestoring,
+  selectThisWeek,
   selectProfile,
   selectSessions,
   selectToday,
@@ -31,12 +36,14 @@ export function HomeScreen(): ReactNode {
   const nickname = useAppSelector(selectProfile)?.nickname?.trim();
   const last = useAppSelector(state => selectSessions(state)[0]);
 
+  const course = useAppSelector(selectCourse);
+  const progress = planProgress(useAppSelector(selectThisWeek).days.slice(-1));
   const restoring = useAppSelector(selectIsRestoring);
   return (
     <Screen
       inTabs
       titleLines={1}
-      kicker={formatDay(today, today)}
+      kicker={weekLabel(course, today) ?? formatDay(today, today)}
       title={nickname ? `Hello, ${nickname}` : 'Hello'}
     >
       <ConnectionChip />
@@ -45,6 +52,13 @@ export function HomeScreen(): ReactNode {
       <RecoveryNotice />
       <RestoreNotice />
       <WrongDateNotice />
+      <ReviewNotice />
+      {course?.plan && (
+        <AppText variant="heading">
+          {progressLabel(progress)} today
+          {progress.inPart > 0 && `, and ${progress.inPart} in part`}
+        </AppText>
+      )}
 
       <Button
         icon="play"

@@ -5,7 +5,7 @@ import { Card } from '../../components/Card';
 import { type IconGlyph, Icon } from '../../components/Icon';
 import { Screen } from '../../components/Screen';
 import { AppText } from '../../components/AppText';
-import { CORRECT_DEFINITION } from '../../constants/labels';
+import { correctMeaning } from '../../constants/labels';
 import { PublisherLinks } from '../../features/account/PublisherLinks';
 import { LiftIllustration } from '../../features/learn/LiftIllustration';
 
@@ -44,8 +44,7 @@ export function LearnScreen(): ReactNode {
       </Card>
       <Card title="What to expect">
         <AppText>
-          Degrees show how far the trainer tilts as you lift.{' '}
-          {CORRECT_DEFINITION}
+          Degrees show how far the trainer tilts as you lift. {correctMeaning()}
         </AppText>
         <AppText>
           Small lifts are normal at first. Going the right way matters most.

@@ -9,6 +9,7 @@ import { StatusMessage } from '../../components/StatusMessage';
 import { StatRow } from '../../components/StatRow';
 import { Screen } from '../../components/Screen';
 import { ABANDONED_MESSAGE, correctMeaning } from '../../constants/labels';
+import { planOf } from '../../domain/plan/sessionPlan';
 import { figureNotes } from '../../domain/progress/sessionReview';
 import { SessionCurve } from '../../features/charts/SessionCurve';
 import { DeleteSessionSheet } from '../../features/history/DeleteSessionSheet';
@@ -19,6 +20,7 @@ import { SessionSummary } from '../../features/history/SessionSummary';
 import { SessionTitle } from '../../features/history/SessionTitle';
 import { TestComparison } from '../../features/history/TestComparison';
 import { useSessionContent } from '../../features/history/useSessionContent';
+import { BuildUpOffer } from '../../features/plan/BuildUpOffer';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectSessions } from '../../store/selectors';
 import type { AppScreenProps } from '../../types/routes';
@@ -71,13 +73,14 @@ export function SessionDetailScreen({
         />
       )}
       <SessionReviewCard session={session} reps={reps} />
+      {justFinished && session.routine === 'plan' && <BuildUpOffer />}
       {session.type === 'test' && <TestComparison test={session} />}
       <Card>
         <SessionTitle session={session} />
         <SessionSummary session={session} />
         <AppText variant="small" color="softText">
           {[
-            `${correctMeaning(session.routine)}.`,
+            correctMeaning(planOf(session)),
             ...(reps ? figureNotes(session, reps) : []),
           ].join(' ')}
         </AppText>
@@ -92,7 +95,7 @@ export function SessionDetailScreen({
         />
       </Card>
       {reps && samples ? (
-        <SessionCurve reps={reps} samples={samples} routine={session.routine} />
+        <SessionCurve reps={reps} samples={samples} session={session} />
       ) : (
         <Notice
           tone="accent"

@@ -6,22 +6,30 @@ import { TextField } from '../../components/TextField';
 import { AppText } from '../../components/AppText';
 import { NICKNAME_MAX_LENGTH } from '../../constants/limits';
 import { DEFAULT_PREFERENCES } from '../../constants/preferences';
-import { reminderText } from '../../domain/reminderPlan';
+import { withPlan } from '../../domain/plan/course';
+import { reminderSettings, reminderText } from '../../domain/reminderPlan';
+import { PlanRow } from '../../features/plan/PlanRow';
 import { ReminderRows } from '../../features/settings/ReminderRows';
-import { useAppDispatch } from '../../hooks/useStore';
+import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { signOut } from '../../store/accountThunks';
+import { selectToday } from '../../store/selectors';
 import { finishSetup } from '../../store/userThunks';
+import type { AppScreenProps } from '../../types/routes';
 
-export function SetupScreen(): ReactNode {
+export function SetupScreen({
+  navigation,
+  route,
+}: AppScreenProps<'Setup'>): ReactNode {
   const dispatch = useAppDispatch();
   const [nickname, setNickname] = useState('');
-  const [reminderTime, setReminderTime] = useState(
-    DEFAULT_PREFERENCES.reminderTime,
-  );
+  const [reminders, setReminders] = useState(reminderSettings([]));
+  const today = useAppSelector(selectToday);
+  const plan = route.params?.plan;
   // Only what she chose: her other phone may have set the rest meanwhile.
   const preferences = {
     ...(nickname.trim() && { nickname: nickname.trim() }),
-    ...(reminderTime && { reminderTime }),
+    ...(reminders.reminderTime && reminders),
+    ...(plan && { course: withPlan(undefined, plan, today) }),
   };
   return (
     <Screen
@@ -44,7 +52,17 @@ export function SetupScreen(): ReactNode {
         onChangeText={setNickname}
       />
       <Card>
-        <ReminderRows time={reminderTime} onChange={setReminderTime} />
+        <PlanRow
+          plan={plan}
+          onPress={() => navigation.navigate('FirstPlan', { plan })}
+        />
+      </Card>
+      <Card>
+        <ReminderRows
+          settings={reminders}
+          plan={plan}
+          onChange={changes => setReminders({ ...reminders, ...changes })}
+        />
         <AppText variant="small" color="softText">
           It will say only “
           {reminderText(DEFAULT_PREFERENCES.discreetNotifications)}”.

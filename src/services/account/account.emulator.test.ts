@@ -7,6 +7,7 @@ import {
   settings,
 } from '../../../testing/emulatorAdmin';
 import { aSession, detailsOf, someSamples } from '../../../testing/testPhone';
+import { setupOf } from '../../../testing/traces';
 import { createAppStore } from '../../store/appStore';
 import { selectFlow, selectIsRestoring } from '../../store/selectors';
 
@@ -65,7 +66,7 @@ test('a running session finishes before an expired token takes effect', async ()
   await a.records.pairDevice(detailsOf(a.trainer));
   await a.clock.advance(500);
   const { training } = a.app.user.get();
-  training.start('test');
+  training.start(setupOf('test'));
   await expireToken(a);
   await a.clock.advance(43_000);
   expect(training.state.get().stage.kind).toBe('saved');

@@ -8,6 +8,7 @@ import {
   uidOf,
 } from '../../../testing/emulatorAdmin';
 import { aSession, detailsOf, someSamples } from '../../../testing/testPhone';
+import { setupOf } from '../../../testing/traces';
 import { createAppStore } from '../../store/appStore';
 import { selectFlow } from '../../store/selectors';
 import { errorMessage } from '../../utils/errors';
@@ -199,7 +200,7 @@ describe('Delete account', () => {
     await a.records.pairDevice(detailsOf(a.trainer));
     await a.clock.advance(500);
     const { training } = a.app.user.get();
-    training.start('test');
+    training.start(setupOf('test'));
     await land();
     await a.clock.advance(43_000);
     expect(training.state.get().stage.kind).toBe('saved');

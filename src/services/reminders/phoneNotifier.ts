@@ -5,7 +5,13 @@ import notifee, {
   TriggerType,
 } from '@notifee/react-native';
 import { openSettings } from 'react-native-permissions';
+import { MAX_SCHEDULED } from '../../domain/reminderPlan';
 import type { Notifier } from '../../types/reminders';
+
+const IDS = Array.from(
+  { length: MAX_SCHEDULED },
+  (_, place) => `reminder-${place}`,
+);
 
 export const phoneNotifier: Notifier = {
   async isAllowed(mayPrompt) {
@@ -26,10 +32,10 @@ export const phoneNotifier: Notifier = {
       visibility,
     });
     // An id replaces its earlier reminder. Cancelling first would race with that.
-    for (const [day, timestamp] of times.entries()) {
+    for (const [place, timestamp] of times.entries()) {
       await notifee.createTriggerNotification(
         {
-          id: `reminder-${day}`,
+          id: IDS[place],
           body: text,
           ios: { sound: 'default' },
           android: {
@@ -48,6 +54,8 @@ export const phoneNotifier: Notifier = {
         },
       );
     }
+    const unused = IDS.slice(times.length);
+    if (unused.length > 0) await notifee.cancelTriggerNotifications(unused);
   },
 
   cancelAll: () => notifee.cancelAllNotifications(),

@@ -1,4 +1,6 @@
 import { aSession, someSamples, testPhone } from '../../../testing/testPhone';
+import { setupOf } from '../../../testing/traces';
+import { reminderSettings } from '../../domain/reminderPlan';
 import { wallClock } from '../../utils/timeZone';
 
 let phone, app;
@@ -85,4 +87,65 @@ test('old sessions, as a restore brings them, schedule nothing again', async () 
     await phone.clock.advance(0);
   }
   expect(schedule).toHaveBeenCalledTimes(0);
+});
+
+describe('with several times a day', () => {
+  const HOUR = 3_600_000;
+  let start;
+  const remindIn = (...hours) =>
+    prefer(
+      reminderSettings(hours.map(hour => wallClock(start + hour * HOUR).time)),
+    );
+  const dueInHours = () =>
+    phone.reminders.times.map(time => (time - start) / HOUR);
+  const finish = (id, fields) =>
+    app.records
+      .saveSession(
+        aSession(id, {
+          status: 'completed',
+          startedAt: phone.clock.now(),
+          ...fields,
+        }),
+        someSamples,
+      )
+      .then(() => phone.clock.advance(0));
+  beforeEach(() => {
+    start = phone.clock.now();
+  });
+
+  test('the near days are full, and every one of 30 days has a reminder', async () => {
+    await remindIn(1, 2, 3);
+    expect(dueInHours().slice(0, 6)).toEqual([1, 2, 3, 25, 26, 27]);
+    const days = new Set(
+      phone.reminders.times.map(time => wallClock(time).day),
+    );
+    expect([phone.reminders.times.length, days.size]).toEqual([48, 30]);
+  });
+
+  test('a session skips one reminder, and a test none', async () => {
+    await remindIn(1, 2, 3);
+    await finish('test', { type: 'test' });
+    expect(dueInHours()[0]).toBe(1);
+    await finish('one');
+    expect(app.reminders.nextAt.get()).toBe(start + 2 * HOUR);
+  });
+
+  test('a session that answers a reminder does not skip the next', async () => {
+    await remindIn(1, 3);
+    await phone.clock.advance(1.25 * HOUR);
+    expect(app.reminders.nextAt.get()).toBe(start + 3 * HOUR);
+    await finish('one');
+    expect(dueInHours()[0]).toBe(3);
+  });
+
+  test('none can ring during a session', async () => {
+    app.stop();
+    app = await phone.openConnected();
+    await remindIn(0.25, 3);
+    app.training.start(setupOf('test'));
+    await phone.clock.advance(1000);
+    expect(dueInHours()[0]).toBe(3);
+    await phone.clock.advance(43_000);
+    expect(dueInHours()[0]).toBe(0.25);
+  });
 });

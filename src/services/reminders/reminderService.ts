@@ -1,38 +1,56 @@
 import { dequal } from 'dequal/lite';
-import { justTrainedAt, planReminders } from '../../domain/reminderPlan';
+import { MAX_PAUSE_MS, MAX_SESSION_MS } from '../../constants/limits';
+import {
+  activeTimes,
+  planReminders,
+  recentlyTrainedAt,
+} from '../../domain/reminderPlan';
 import type { ReminderPlan, ReminderStatus } from '../../types/reminders';
 import type { Stoppable } from '../../types/system';
+import { cancelSlot } from '../../utils/cancelSlot';
 import { type Observable, observable } from '../../utils/observable';
 import { serialQueue } from '../../utils/serialQueue';
 import type { Host } from '../host';
-import type { PhoneSettings } from '../storage/phoneSettings';
 import type { RecordSnapshot } from '../storage/recordIndex';
 import type { RecordService } from '../storage/recordService';
-import type { StoredValue } from '../storage/storedValue';
 
 /** Keeps the phone's notifications in step with her profile. */
 export interface ReminderService extends Stoppable {
   status: Observable<ReminderStatus>;
+  /** When the next is due. */
+  nextAt: Observable<number | null>;
   openSettings: () => Promise<void>;
   /** Removes every scheduled and shown reminder. */
   cancelAll: () => Promise<void>;
 }
+
+/** The longest that a session can last, with a pause. */
+const QUIET_MS = MAX_SESSION_MS + MAX_PAUSE_MS;
 
 type Parts = Pick<Host, 'clock' | 'appState' | 'notifier' | 'reporter'>;
 
 export function createReminderService(
   { clock, appState, notifier, reporter }: Parts,
   { snapshot }: RecordService,
-  phoneSettings: StoredValue<PhoneSettings>,
+  isTraining: Observable<boolean>,
 ): ReminderService {
   const status = observable<ReminderStatus>('off');
+  const nextAt = observable<number | null>(null);
+  const afterNext = cancelSlot();
   const inTurn = serialQueue();
   let stopped = false;
 
   const currentPlan = (): ReminderPlan | null => {
     const { profile, sessions } = snapshot.get();
     const now = clock.now();
-    return profile && planReminders(profile, now, justTrainedAt(sessions, now));
+    return (
+      profile &&
+      planReminders(
+        profile,
+        isTraining.get() ? now + QUIET_MS : now,
+        recentlyTrainedAt(sessions, now),
+      )
+    );
   };
 
   async function schedule(mayPrompt: boolean): Promise<ReminderStatus> {
@@ -42,6 +60,7 @@ export function createReminderService(
       (await notifier.isAllowed(mayPrompt));
     // Planned again: the first time may have passed while she read the prompt.
     const plan = currentPlan();
+    nextAt.set(plan && allowed ? plan.times[0] : null);
     if (!plan || !allowed) {
       await notifier.cancelAll();
       return plan ? 'denied' : 'off';
@@ -51,12 +70,6 @@ export function createReminderService(
   }
 
   function renew(mayPrompt: boolean): void {
-    const lastReminderTime = snapshot.get().profile?.reminderTime;
-    if (lastReminderTime) {
-      phoneSettings
-        .update({ lastReminderTime })
-        .catch(error => reporter.report('reminders.remember', error));
-    }
     inTurn(() => schedule(mayPrompt)).then(status.set, error => {
       reporter.report('reminders.schedule', error);
       status.set('failed');
@@ -64,9 +77,9 @@ export function createReminderService(
   }
 
   const basisOf = ({ profile, sessions }: RecordSnapshot): unknown[] => [
-    profile?.reminderTime,
+    profile && activeTimes(profile),
     profile?.discreetNotifications,
-    justTrainedAt(sessions, clock.now()),
+    recentlyTrainedAt(sessions, clock.now()),
   ];
   let before = snapshot.get();
   const subscriptions = [
@@ -76,6 +89,19 @@ export function createReminderService(
       }
       before = latest;
     }),
+    isTraining.subscribe(training => {
+      const dueAt = nextAt.get();
+      if (dueAt && (!training || dueAt <= clock.now() + QUIET_MS)) renew(false);
+    }),
+    // Only the figure moves on: scheduling again could replace a reminder that Android is delivering late.
+    nextAt.subscribe(dueAt => {
+      if (dueAt === null) return afterNext.cancel();
+      afterNext.replace(
+        clock.after(dueAt + 1000 - clock.now(), () =>
+          nextAt.set(currentPlan()?.times[0] ?? null),
+        ),
+      );
+    }),
     // No prompt here: on Android a prompt is itself a trip out of the foreground.
     appState.subscribe(now => now === 'active' && renew(false)),
   ];
@@ -83,10 +109,12 @@ export function createReminderService(
 
   return {
     status,
+    nextAt,
     openSettings: notifier.openSettings,
     cancelAll: () => inTurn(notifier.cancelAll),
     stop() {
       stopped = true;
+      afterNext.cancel();
       subscriptions.forEach(unsubscribe => unsubscribe());
     },
   };

@@ -8,27 +8,19 @@ const json = v.pipe(v.string(), v.parseJson());
 const format1Journal = v.pipe(
   json,
   v.object({
-    cursors: v.record(v.string(), v.object({ micros: v.number() })),
     lastSyncedAt: v.nullable(v.number()),
     skipped: v.array(v.string()),
   }),
 );
 
-/** A cursor was the latest write seen. It becomes the point from which to pull. */
+/** The journal has a new key, and its cursors start again. */
 async function toFormat2(storage: KeyValueStorage): Promise<void> {
   const texts = await storage.getMany(['sync/1']);
   const { success, output: old } = v.safeParse(format1Journal, texts['sync/1']);
   if (!success) return;
-  const fiveMinutesMicros = 300e6;
-  const cursors = Object.fromEntries(
-    Object.entries(old.cursors).map(([name, { micros }]) => [
-      name,
-      Math.max(0, micros - fiveMinutesMicros),
-    ]),
-  );
   const restored = old.lastSyncedAt !== null;
   await storage.setMany({
-    sync: JSON.stringify({ ...old, cursors, restored }),
+    sync: JSON.stringify({ ...old, cursors: {}, restored }),
   });
   await storage.removeMany(['sync/1']);
 }
@@ -74,9 +66,19 @@ async function toFormat3(storage: KeyValueStorage): Promise<void> {
     }
     await storage.removeMany([key]);
   }
+  // Format 2 dropped the fields that it did not know, so everything is pulled again.
+  const journal = v.safeParse(
+    v.pipe(json, v.looseObject({})),
+    (await storage.getMany(['sync'])).sync,
+  );
+  if (journal.success) {
+    await storage.setMany({
+      sync: JSON.stringify({ ...journal.output, cursors: {} }),
+    });
+  }
 }
 
-/** In order. What a released step does to her data never changes. */
+/** In order. Each starts from what the one before it leaves. */
 export const UPGRADE_STEPS: readonly UpgradeStep[] = [
   { toFormat: 2, run: toFormat2, canWait: true },
   { toFormat: 3, run: toFormat3, canWait: true },

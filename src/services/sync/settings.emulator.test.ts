@@ -12,6 +12,9 @@ import {
   uid,
 } from '../../../testing/syncedPhones';
 import { detailsOf } from '../../../testing/testPhone';
+import { DEFAULT_PLAN } from '../../constants/routines';
+import { withPlan } from '../../domain/plan/course';
+import { reminderSettings } from '../../domain/reminderPlan';
 import { createAppStore } from '../../store/appStore';
 import { selectFlow } from '../../store/selectors';
 
@@ -94,6 +97,35 @@ describe('settings', () => {
       expect(a.reminders.text).toBe('Time for your session');
     },
   );
+
+  test.each(['plan', 'nickname'])(
+    'a plan from one phone and a nickname from the other are both kept, if the %s syncs first',
+    async first => {
+      await a.records.saveProfile({});
+      await syncInTurn(a, b);
+      const course = withPlan(undefined, DEFAULT_PLAN, '2025-01-06');
+      await a.records.saveProfile({ course });
+      await b.records.saveProfile({ nickname: 'Zoë' });
+      await syncInTurn(...(first === 'plan' ? [a, b, a] : [b, a, b]));
+      expect((await profiles()).slice(0, 2)).toMatchObject(
+        Array(2).fill({ course, nickname: 'Zoë' }),
+      );
+    },
+  );
+
+  test('reminders that one phone switched off keep the times that the other chose', async () => {
+    await a.records.saveProfile(reminderSettings(['09:00']));
+    await syncInTurn(a, b);
+    await a.records.saveProfile(reminderSettings(['20:00', '07:00']));
+    b.clockErrorMs = 1000;
+    await b.records.saveProfile(reminderSettings([]));
+    await syncInTurn(a, b, a);
+    expect(a.reminders).toBeNull();
+    expect(b.records.snapshot.get().profile.reminderTimes).toEqual([
+      '07:00',
+      '20:00',
+    ]);
+  });
 
   test('one that lands between a pull and a push is kept too', async () => {
     await b.records.saveProfile({ reminderTime: '20:30' });

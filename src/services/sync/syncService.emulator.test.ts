@@ -11,6 +11,7 @@ import {
   uid,
 } from '../../../testing/syncedPhones';
 import { detailsOf } from '../../../testing/testPhone';
+import { setupOf } from '../../../testing/traces';
 import { PASS_ORDER } from '../../domain/records/collections';
 
 test('an edit is sent if she leaves the app straight after it', async () => {
@@ -74,7 +75,7 @@ test('no pass runs during a session, and one at its end', async () => {
   await a.clock.advance(1000).then(a.rested);
   const requests = [];
   a.network = (send, verb) => send(requests.push(verb));
-  a.app.user.get().training.start('standard');
+  a.app.user.get().training.start(setupOf('standard'));
   await a.clock.advance(303_000);
   expect(requests).toEqual([]);
   await a.clock.advance(2000).then(a.rested);

@@ -3,6 +3,7 @@ import { Platform } from 'react-native';
 import { BleManager } from 'react-native-ble-plx';
 import { perform } from '../../../testing/perform';
 import { testPhone } from '../../../testing/testPhone';
+import { setupOf } from '../../../testing/traces';
 import { createBleLink } from './bleLink';
 import { EFFORTS } from './standIn/efforts';
 import { StandInTrainer } from './standIn/standInTrainer';
@@ -54,7 +55,7 @@ describe.each(['the stand-in link', 'ble-plx'])('over %s', linkName => {
 
   async function train(routine, ms) {
     app = await phone.openConnected();
-    app.training.start(routine);
+    app.training.start(setupOf(routine));
     await clock.advance(ms);
   }
 
@@ -190,7 +191,7 @@ describe.each(['the stand-in link', 'ble-plx'])('over %s', linkName => {
     app = await phone.open();
     app.trainer.pair(trainer);
     await clock.advance(1000);
-    app.training.start('test');
+    app.training.start(setupOf('test'));
     await clock.advance(43_000);
     expect(stored()).toMatchObject({
       device: { serial: '', firmware: '', lastBattery: 86 },

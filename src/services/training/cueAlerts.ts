@@ -2,7 +2,11 @@ import { BUZZES } from '../../constants/buzzes';
 import { CUE_LABELS } from '../../constants/labels';
 import { coachingFor } from '../../domain/coaching';
 import { feedbackDetail, latestFeedback } from '../../domain/repFeedback';
-import { isHerOwnPause, promptOf } from '../../domain/trainingState';
+import {
+  areFastLiftsNext,
+  isHerOwnPause,
+  promptOf,
+} from '../../domain/trainingState';
 import type { Connection } from '../../types/trainer';
 import type { Alerts, TrainingState } from '../../types/training';
 import type { Observable, Unsubscribe } from '../../utils/observable';
@@ -35,7 +39,12 @@ export function alertOnCues(
     const cue = promptOf(state)?.cue;
     if (cue && cue !== promptOf(before)?.cue) {
       if (cue === 'lift' || cue === 'relax') alerts.buzz(BUZZES[cue]);
-      tell(CUE_LABELS[cue]);
+      if (cue === 'fastLift') alerts.buzz(BUZZES.lift);
+      tell(
+        cue === 'stayRelaxed' && areFastLiftsNext(state)
+          ? 'Fast lifts next'
+          : CUE_LABELS[cue],
+      );
     }
 
     const feedback = latestFeedback(state);

@@ -7,9 +7,14 @@ import {
 } from '../../domain/engine/sessionDraft';
 import { SessionEngine } from '../../domain/engine/sessionEngine';
 import { encodeSamples } from '../../domain/sampleBlob';
-import type { Routine, ScoredRep } from '../../types/records';
+import type { ScoredRep } from '../../types/records';
 import type { Cancel, Clock } from '../../types/system';
-import type { LiveSignal, Stage, TrainingState } from '../../types/training';
+import type {
+  LiveSignal,
+  SessionSetup,
+  Stage,
+  TrainingState,
+} from '../../types/training';
 import { errorMessage } from '../../utils/errors';
 import type { RecordService } from '../storage/recordService';
 
@@ -38,10 +43,10 @@ export class LiveSession {
   private abandoned = false;
   private closed = false;
 
-  constructor(parts: SessionParts, routine: Routine, deviceId: string) {
+  constructor(parts: SessionParts, setup: SessionSetup, deviceId: string) {
     this.parts = parts;
     this.origin = { id: uuid.v4(), deviceId, startedAt: parts.clock.now() };
-    this.engine = new SessionEngine(routine, parts.clock.uptime());
+    this.engine = new SessionEngine(setup, parts.clock.uptime());
     this.window = new LiveWindow(this.engine);
   }
 
@@ -119,10 +124,10 @@ export class LiveSession {
   }
 
   private show(): void {
-    const { status, routine, reps, lastHold } = this.engine;
+    const { status, setup, reps, lastHold } = this.engine;
     const { storageError, abandoned } = this;
     const stage = status.kind === 'ended' ? this.ending : status;
-    const state = { routine, stage, reps, lastHold, storageError, abandoned };
+    const state = { ...setup, stage, reps, lastHold, storageError, abandoned };
     if (this.closed || dequal(state, this.shown)) return;
     this.shown = state;
     this.parts.onState(state);

@@ -1,4 +1,5 @@
 import { aSession, someSamples, testPhone } from '../../../testing/testPhone';
+import { setupOf } from '../../../testing/traces';
 import { coachingFor } from '../../domain/coaching';
 import { latestFeedback } from '../../domain/repFeedback';
 import { WEARER_SCRIPTS } from '../trainer/standIn/wearerScripts';
@@ -15,7 +16,7 @@ beforeEach(async () => {
 });
 
 async function trainFor(ms) {
-  app.training.start('quick');
+  app.training.start(setupOf('quick'));
   await clock.advance(ms);
 }
 
@@ -177,7 +178,7 @@ test('a trial lift shows from wherever she settles, and stores nothing', async (
 });
 
 test('the phone buzzes when the session ends, and when it waits for Start anyway', async () => {
-  app.training.start('test');
+  app.training.start(setupOf('test'));
   for (let second = 0; second < 16; second++) {
     phone.trainer.extraLiftDeg += 2;
     await clock.advance(1000);
@@ -190,10 +191,26 @@ test('the phone buzzes when the session ends, and when it waits for Start anyway
   expect(phone.felt.slice(-2)).toEqual([3, 'Done']);
 });
 
+test('each fast lift buzzes once, and a pause repeats the set', async () => {
+  app.training.start(
+    setupOf('plan', { holds: 1, holdSec: 3, restSec: 4, fastLifts: 3 }),
+  );
+  await clock.advance(14_500);
+  expect(stage()).toMatchObject({ cue: 'fastLetGo', beat: 2 });
+  app.training.pause();
+  app.training.resume();
+  phone.felt.length = 0;
+  await clock.advance(17_000);
+  expect(phone.felt.filter(Number.isInteger)).toEqual([1, 1, 1, 3]);
+  expect(sessions()).toMatchObject([
+    { status: 'completed', fastSet: { lifts: 3, released: 3 } },
+  ]);
+});
+
 test('during a hold the gauge marks 70% of her peak so far', async () => {
   const levelAfter = ms =>
     clock.advance(ms).then(() => app.training.signal.get().holdLevelDeg);
-  app.training.start('quick');
+  app.training.start(setupOf('quick'));
   expect([await levelAfter(3200), await levelAfter(1300)]).toEqual([null, 5.6]);
   phone.trainer.extraLiftDeg = 2;
   expect([await levelAfter(1500), await levelAfter(2500)]).toEqual([7, null]);
@@ -220,7 +237,7 @@ test('a paused session lets the screen sleep after 2 min, and ends after 30', as
 });
 
 test('a test paused on Monday has ended by Thursday, though no timer ran while the phone slept', async () => {
-  app.training.start('test');
+  app.training.start(setupOf('test'));
   await clock.advance(10_000);
   phone.host.appState.set('background');
   const { now } = clock;
@@ -287,5 +304,7 @@ test('a flat battery blocks a new session, and not a running one', async () => {
   await clock.advance(153_000);
   expect(stage().kind).toBe('saved');
   app.training.dismiss();
-  expect(() => app.training.start('test')).toThrow('Charge the trainer');
+  expect(() => app.training.start(setupOf('test'))).toThrow(
+    'Charge the trainer',
+  );
 });

@@ -2,10 +2,13 @@ import { GAP_MS } from '../../constants/limits';
 import { batteryVerdict } from '../../domain/battery';
 import { NO_SIGNAL } from '../../domain/engine/liveWindow';
 import { Practice } from '../../domain/engine/practice';
-import type { Routine } from '../../types/records';
 import type { Stoppable } from '../../types/system';
 import type { Frame } from '../../types/trainer';
-import type { LiveSignal, TrainingState } from '../../types/training';
+import type {
+  LiveSignal,
+  SessionSetup,
+  TrainingState,
+} from '../../types/training';
 import { cancelSlot } from '../../utils/cancelSlot';
 import { type Observable, observable } from '../../utils/observable';
 import type { Host } from '../host';
@@ -21,7 +24,7 @@ export interface TrainingService extends Stoppable {
   /** Shows her lift in `signal`, unscored and unstored. Calling it again finds her rest afresh. */
   startPractice: () => void;
   stopPractice: () => void;
-  start: (routine: Routine) => void;
+  start: (setup: SessionSetup) => void;
   startAnyway: () => void;
   pause: () => void;
   /** Pauses, so that she can confirm. */
@@ -94,7 +97,7 @@ export function createTrainingService(
       practice = new Practice();
     },
     stopPractice,
-    start(routine) {
+    start(setup) {
       if (session) return;
       const { device } = records.snapshot.get();
       const connection = trainer.connection.get();
@@ -107,7 +110,7 @@ export function createTrainingService(
       stopPractice();
       session = new LiveSession(
         { clock, records, onState: state.set, onSignal: signal.set },
-        routine,
+        setup,
         device.id,
       );
       session.drive((engine, uptime) => engine.tick(uptime));
