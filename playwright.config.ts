@@ -9,6 +9,7 @@ export default defineConfig({
   expect: { timeout: 20_000 },
   use: {
     baseURL: process.env.STEADY_PREVIEW,
+    locale: 'en-GB',
     actionTimeout: 30_000,
     viewport: { width: 900, height: 892 },
     launchOptions: { executablePath: process.env.CHROMIUM },

@@ -117,3 +117,14 @@ test('Share View says beside adherence that nothing was measured, and gives a ho
     '5 of 5 s',
   );
 });
+
+test.describe('in America', () => {
+  test.use({ locale: 'en-US' });
+
+  test('dates and times are in her own form', async ({ she }) => {
+    await she.joins();
+    await she.opens('Settings');
+    await she.app.getByRole('switch', { name: 'Daily reminder' }).click();
+    await she.reads('Next reminder', 'Thu, Jan 9, 9:00 am');
+  });
+});

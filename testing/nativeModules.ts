@@ -43,6 +43,10 @@ jest.mock('expo-keep-awake', () => ({
   activateKeepAwakeAsync: jest.fn(async () => {}),
   deactivateKeepAwake: jest.fn(async () => {}),
 }));
+jest.mock('expo-localization', () => ({
+  getLocales: () => [{ regionCode: 'GB' }],
+  getCalendars: () => [{ uses24hourClock: true }],
+}));
 jest.mock('expo-speech', () => ({
   speak: jest.fn(),
   stop: jest.fn(async () => {}),

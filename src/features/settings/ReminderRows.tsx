@@ -15,6 +15,7 @@ import {
 } from '../../domain/reminderPlan';
 import { useAppSelector } from '../../hooks/useStore';
 import type { Plan } from '../../types/records';
+import { formatTime } from '../../utils/dateFormat';
 
 interface Props {
   settings: ReminderSettings;
@@ -60,13 +61,13 @@ export function ReminderRows({ settings, plan, onChange }: Props): ReactNode {
           <View style={styles.time}>
             <Row
               label={times.length > 1 ? `Time ${i + 1}` : 'Reminder time'}
-              value={time}
+              value={formatTime(time)}
               onPress={() => setPicking(i)}
             />
           </View>
           {times.length > 1 && (
             <Touchable
-              aria-label={`Remove ${time}`}
+              aria-label={`Remove ${formatTime(time)}`}
               onPress={() => setTimes(without(i))}
             >
               <Icon name="trash-2" />
