@@ -66,14 +66,14 @@ for (const viewport of [
     await she.waits(8);
     await doubleTaps('Pair another trainer', 'Looking for trainers');
     await she.taps('Back');
-    await doubleTaps('Not now', 'Next Self-Test');
+    await doubleTaps('Not now', 'This week');
     await she.sets('Switched on', true);
     await she.taps('Start Training');
     await doubleTaps('Ready', 'Rep 1 of 10');
     await she.waits(10);
     await doubleTaps('Pause', 'Carry on, or end this session?');
     await doubleTaps('Resume', 'Keep still');
-    await doubleTaps('Back', 'Carry on, or end this session?');
+    await she.taps('Pause');
     await she.sets('Switched on', false);
     await she.waits(8);
     await doubleTaps('Discard', 'Discard this session?');
@@ -92,7 +92,7 @@ for (const viewport of [
     await she.opens('History');
     await doubleTaps('Share', 'Progress summary');
     await doubleTaps('Done', 'Your progress');
-    await doubleTaps(/^Quick training/, 'Each rep');
+    await doubleTaps(/Quick · /, 'Each rep');
     await doubleTaps('Back', 'Your progress');
     await she.opens('Settings');
     for (const [name, question] of [

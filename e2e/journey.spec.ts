@@ -34,7 +34,7 @@ test('from signing up to deleting the account', async ({ she, browser }) => {
   await elsewhere.signsIn(` ${she.email.toUpperCase()} `);
   await elsewhere.sees(`Hello, ${NICKNAME}`);
   await expect(elsewhere.panel).toContainText(
-    /“Time for your session”, .*8:15:00/,
+    /“Time for your session”, .*20:15:00/,
   );
   await elsewhere.taps(/Last session/);
   await expect(elsewhere.field('Notes')).toHaveValue(`${NOTE}mid-wo`);
@@ -66,7 +66,7 @@ test('a new phone never mistakes an unreachable account for an empty one', async
 }) => {
   await she.joins();
   await she.completes('Self-Test');
-  await she.sees('Synced');
+  await she.hasSynced();
 
   const elsewhere = patientAt(await browser.newPage(), she.email);
   let blocked = '"profile"';
@@ -101,20 +101,20 @@ test('she opens the app and trains while every request hangs', async ({
   await she.sees('Saved locally');
 });
 
-test('Back asks before it ends a session, and a reload recovers the finished reps', async ({
+test('Pause asks before it ends a session, and a reload recovers the finished reps', async ({
   she,
   page,
 }) => {
   await she.joins();
   await she.starts();
   await she.waits(25);
-  await she.taps('Back');
+  await she.taps('Pause');
   await she.sees('Carry on, or end this session?');
   await she.taps('Resume');
   await she.waits(10);
   await she.sees('Rep 3 of 10', 'Correct lift');
   await page.reload();
-  await she.sees('saved with its 3 finished reps', 'Ended early');
+  await she.sees('saved with its 3 finished reps', '3 of 3 lifts went up');
 });
 
 test('a held key lifts the stand-in, and a lower test is told in neutral words', async ({
@@ -141,7 +141,7 @@ test('History groups by week and filters', async ({ she }) => {
   await she.opens('History');
   await she.sees('This week', 'Week of 30 Dec 2024', 'My plan');
   await she.chooses('Test');
-  await expect(she.button(/^Self-Test .*3 of 3/)).toHaveCount(12);
+  await expect(she.button(/Self-Test · 3 of 3/)).toHaveCount(12);
   await expect(she.button(/My plan/)).toHaveCount(0);
 });
 
@@ -155,8 +155,8 @@ test('a Self-Test that measured no lift is saved, says why, and is no result', a
   await she.completes('Self-Test');
   await she.sees('measured no clear lift');
   await she.taps('Back');
-  await she.reads('Next Self-Test', 'Due now');
+  await she.reads('Self-Test', 'Due now');
   await she.opens('History');
   await she.sees('A second test starts the trend');
-  await expect(she.button(/^Self-Test .*3 of 3/)).toHaveCount(2);
+  await expect(she.button(/Self-Test · 3 of 3/)).toHaveCount(2);
 });

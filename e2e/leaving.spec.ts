@@ -27,7 +27,7 @@ test('signing out warns of an unsent delete, and can remove her data', async ({
 }) => {
   await she.joins();
   await she.completes('Self-Test');
-  await she.sees('Synced');
+  await she.hasSynced();
   await she.sets('Airplane mode', true);
   await she.taps('Delete', 'Delete session');
   await she.opens('Settings');

@@ -41,7 +41,7 @@ test('on a small phone with safe areas and large text, the cue, gauge, verdict a
 
   let edge = top;
   for (const part of [
-    she.button('Back'),
+    she.text('Rep 3 of 10'),
     page.getByTestId('cue'),
     she.field('Lift gauge'),
     page.getByTestId('verdict'),
@@ -94,7 +94,7 @@ test('a 3° lift finishes with what went right, and is marked on her next gauge'
   await she.sees('10 of 10 lifts went up · typically 3°');
   await she.starts();
   await she.waits(4.5);
-  await she.sees('Usual 3°', 'Stay above');
+  await expect(she.page.getByTestId('usual-lift')).toBeVisible();
 });
 
 test('with reduced motion, the line moves only in steps', async ({
@@ -102,13 +102,47 @@ test('with reduced motion, the line moves only in steps', async ({
   page,
 }) => {
   const isGliding = () =>
-    page.getByTestId('live-line').evaluate(bar => {
-      const [from, to] = bar.getAnimations()[0].effect.getKeyframes();
-      return from.transform !== to.transform;
-    });
+    page
+      .getByTestId('live-lane')
+      .first()
+      .evaluate(bar => {
+        const [from, to] = bar.getAnimations()[0].effect.getKeyframes();
+        return from.transform !== to.transform;
+      });
   await she.joins();
   await she.starts();
   await expect.poll(isGliding).toBe(true);
   await page.emulateMedia({ reducedMotion: 'reduce' });
   await expect.poll(isGliding).toBe(false);
+});
+
+test('the fill turns to an outline when she sags, and the next hold reaches the gauge at Lift', async ({
+  she,
+  page,
+}) => {
+  const box = name => page.getByTestId(name).last().boundingBox();
+  await page.emulateMedia({ reducedMotion: 'reduce' });
+  await she.joins();
+  await she.taps('Start Training');
+  await she.withClockPaused(async () => {
+    await she.taps('Ready');
+    await she.waits(5);
+    const restY = (await box('gauge-sag')).y;
+    expect((await box('gauge-level')).y).toBeLessThan(restY - 100);
+    await page.keyboard.down('ArrowDown');
+    await she.waits(1.5);
+    await page
+      .locator('#phone')
+      .screenshot({ path: test.info().outputPath('sagging.png') });
+    expect((await box('gauge-level')).y).toBe(restY);
+    expect((await box('gauge-sag')).y).toBeLessThan(restY - 50);
+    await page.keyboard.up('ArrowDown');
+    await she.waits(11.6);
+    const [lane, holds] = [await box('live-lane'), await box('next-holds')];
+    // The lane's picture spans 19.5 s, and the hold lasts 5.
+    expect((holds.x + holds.width - lane.x) / lane.width).toBeCloseTo(
+      5 / 19.5,
+      1,
+    );
+  });
 });

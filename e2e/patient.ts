@@ -16,7 +16,12 @@ export function patientAt(page, email = newEmail()) {
   const app = page.locator('#phone, [aria-modal]');
   const panel = page.locator('#panel');
   const text = words => app.getByText(words).filter({ visible: true });
-  const button = name => app.getByRole('button', { name, exact: true });
+  // Home's row for the test also says when it is due.
+  const button = name =>
+    app.getByRole('button', {
+      name: name === 'Self-Test' ? /^Self-Test/ : name,
+      exact: true,
+    });
 
   const she = {
     page,
@@ -58,6 +63,12 @@ export function patientAt(page, email = newEmail()) {
         : panel.getByLabel(label).fill(String(value)),
     onServer: async collection =>
       serverDocuments(await uidOf(email), collection),
+
+    hasSynced: (count = 1) =>
+      expect
+        .poll(() => she.onServer('sessions'))
+        .toHaveLength(count)
+        .then(() => expect(text('Saved locally')).toHaveCount(0)),
 
     async signsUp() {
       await she.taps('Create account');

@@ -97,12 +97,12 @@ test('a test is compared only with tests in its own position, and keeps her last
   await she.joins();
   await she.completes('Self-Test');
   await she.sets('Strength', 4);
-  await she.taps('Done', /^Self-Test/);
+  await she.taps('Done', 'Self-Test');
   await she.chooses('Standing');
   await she.taps('Ready');
   await she.waits(43);
   await she.sees('your first test standing');
-  await she.taps('Done', /^Self-Test/);
+  await she.taps('Done', 'Self-Test');
   await expect(she.app.getByRole('radio', { checked: true })).toHaveText([
     'Standing',
   ]);

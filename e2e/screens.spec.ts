@@ -91,10 +91,10 @@ test('training is accessible on a small phone', async ({ she }) => {
 
 test('the tabs are accessible on a small phone', async ({ she, page }) => {
   await she.joins();
-  await she.taps('Learn the lift');
+  await she.taps(/^Learn the lift/);
   await inspect(she, 'learn', 'Correct lift', 'More materials on the website');
   await page.emulateMedia({ reducedMotion: 'reduce' });
-  await inspect(she, 'learn-still', '4. Release');
+  await inspect(she, 'learn-still', '3. Release');
   await she.opens('History');
   await inspect(she, 'history-empty', 'Your sessions will appear here');
   await she.sets('Airplane mode', true);

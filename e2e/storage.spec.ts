@@ -40,7 +40,7 @@ test('a session that does not fit waits behind "Not saved yet" until Retry store
   await she.taps('Retry');
   await she.sees('Each rep');
   await page.reload();
-  await she.reads('Reps', '3 of 3');
+  await she.sees('3 of 3 lifts went up');
 });
 
 test('a phone that gives no time zone shows the crash screen', async ({

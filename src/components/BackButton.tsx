@@ -22,8 +22,6 @@ export const BackButton = memo(
 const styles = StyleSheet.create({
   circle: {
     borderRadius: radius.round,
-    borderWidth: 1,
-    borderColor: colors.line,
-    backgroundColor: colors.card,
+    backgroundColor: colors.raised,
   },
 });

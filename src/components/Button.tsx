@@ -76,12 +76,10 @@ const styles = StyleSheet.create({
   boxed: {
     minHeight: sizes.button,
     borderRadius: radius.control,
-    borderWidth: 1,
-    borderColor: colors.firmLine,
-    backgroundColor: colors.raised,
+    backgroundColor: colors.line,
   },
-  primary: { backgroundColor: colors.text, borderColor: colors.text },
-  large: { minHeight: 68 },
+  primary: { backgroundColor: colors.text },
+  large: { minHeight: 60 },
   fill: { flex: 1 },
   label: { flexShrink: 1 },
 });

@@ -2,47 +2,35 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors } from '../theme/colors';
 import { radius } from '../theme/radius';
-import { sizes, spacing } from '../theme/spacing';
-import { Touchable } from './Touchable';
+import { spacing } from '../theme/spacing';
 import { AppText } from './AppText';
 
 interface Props {
   title?: string;
-  onPress?: () => void;
+  /** Rows bring their own padding. */
+  ofRows?: boolean;
   children: ReactNode;
 }
 
-export function Card({ title, onPress, children }: Props): ReactNode {
-  const content = (
-    <>
+export function Card({ title, ofRows, children }: Props): ReactNode {
+  return (
+    <View style={[styles.card, ofRows && styles.ofRows]}>
       {title && (
-        <AppText variant="kicker" color="softText" role="heading">
+        <AppText variant="tag" color="softText" role="heading">
           {title}
         </AppText>
       )}
       {children}
-    </>
-  );
-  return onPress ? (
-    <Touchable onPress={onPress} style={styles.card}>
-      {content}
-    </Touchable>
-  ) : (
-    <View style={styles.card}>{content}</View>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   card: {
-    flexDirection: 'column',
-    alignItems: 'stretch',
-    gap: spacing.sm + spacing.xs,
-    padding: sizes.gutter,
+    gap: spacing.sm,
+    padding: spacing.md,
     borderRadius: radius.card,
-    borderWidth: 1,
-    borderColor: colors.line,
     backgroundColor: colors.card,
   },
+  ofRows: { paddingVertical: spacing.sm },
 });
-
-export const cardStyle = styles.card;

@@ -39,13 +39,16 @@ export function Chips<T>({
 }
 
 const styles = StyleSheet.create({
-  group: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  group: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    borderRadius: radius.control,
+    backgroundColor: colors.raised,
+  },
   chip: {
     flexGrow: 1,
     paddingHorizontal: spacing.sm,
-    borderRadius: radius.round,
-    borderWidth: 1,
-    borderColor: colors.firmLine,
+    borderRadius: radius.control,
   },
-  chosen: { backgroundColor: colors.text, borderColor: colors.text },
+  chosen: { backgroundColor: colors.text },
 });

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { type PressableProps, StyleSheet, View } from 'react-native';
 import { spacing } from '../theme/spacing';
-import { Icon } from './Icon';
+import { Icon, type IconGlyph } from './Icon';
 import { Touchable } from './Touchable';
 import { AppText } from './AppText';
 
@@ -10,7 +10,10 @@ interface Props extends Pick<
   'role' | 'aria-checked' | 'aria-expanded' | 'onPress'
 > {
   label: string;
+  icon?: IconGlyph;
   hint?: string;
+  /** Draws her eye to the icon and the hint. */
+  isDue?: boolean;
   value?: string;
   /** In place of the arrow at the end of a row that can be pressed. */
   mark?: ReactNode;
@@ -18,20 +21,20 @@ interface Props extends Pick<
 
 export function Row({
   label,
+  icon,
   hint,
+  isDue,
   value,
   mark,
   ...control
 }: Props): ReactNode {
+  const color = isDue ? 'accent' : 'softText';
   const content = (
     <>
+      {icon && <Icon name={icon} color={color} size={22} />}
       <View style={styles.label}>
         <AppText variant="strong">{label}</AppText>
-        {hint && (
-          <AppText variant="small" color="softText">
-            {hint}
-          </AppText>
-        )}
+        {hint && <AppText color={color}>{hint}</AppText>}
       </View>
       {value !== undefined && (
         <AppText color="softText" style={styles.value}>
@@ -59,7 +62,7 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.sm,
+    gap: spacing.sm + spacing.xs,
     paddingVertical: spacing.xs,
   },
   label: { flex: 1 },

@@ -17,8 +17,6 @@ import { AppText } from './AppText';
 
 interface Props {
   title?: string;
-  /** Cuts a longer title short. */
-  titleLines?: number;
   kicker?: string;
   onBack?: () => void;
   /** Beside the title. */
@@ -33,7 +31,6 @@ interface Props {
 
 export function Screen({
   title,
-  titleLines,
   kicker,
   onBack,
   action,
@@ -64,11 +61,7 @@ export function Screen({
                 {kicker}
               </AppText>
             )}
-            <AppText
-              variant={onBack ? 'heading' : 'pageTitle'}
-              role="heading"
-              numberOfLines={titleLines}
-            >
+            <AppText variant={onBack ? 'heading' : 'pageTitle'} role="heading">
               {title}
             </AppText>
           </View>
@@ -99,7 +92,7 @@ const styles = StyleSheet.create({
   titles: { flex: 1 },
   content: {
     flexGrow: 1,
-    gap: spacing.md,
+    gap: spacing.sm + spacing.xs,
     paddingHorizontal: sizes.gutter,
     paddingVertical: spacing.sm,
   },

@@ -14,9 +14,7 @@ export function StatRow({
       {Object.entries(values).map(([name, value]) => (
         <View key={name} accessible style={styles.figure}>
           <AppText variant="heading">{value}</AppText>
-          <AppText variant="small" color="softText">
-            {name}
-          </AppText>
+          <AppText color="softText">{name}</AppText>
         </View>
       ))}
     </View>
@@ -24,6 +22,11 @@ export function StatRow({
 }
 
 const styles = StyleSheet.create({
-  figures: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  figure: { flexGrow: 1, flexShrink: 1 },
+  figures: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.md },
+  figure: {
+    minWidth: '33%',
+    flexGrow: 1,
+    flexShrink: 1,
+    paddingRight: spacing.xs,
+  },
 });

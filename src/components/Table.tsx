@@ -22,7 +22,6 @@ export function Table({ label, columns, rows }: Props): ReactNode {
           <AppText
             key={name}
             role="columnheader"
-            variant="small"
             color="softText"
             style={widths[i]}
           >

@@ -20,11 +20,7 @@ export function TextField({ label, hint, error, ...input }: Props): ReactNode {
         <AppText variant="tag" fill>
           {label}
         </AppText>
-        {hint && (
-          <AppText variant="small" color="softText">
-            {hint}
-          </AppText>
-        )}
+        {hint && <AppText color="softText">{hint}</AppText>}
       </HStack>
       <TextInput
         aria-label={label}
@@ -42,7 +38,7 @@ export function TextField({ label, hint, error, ...input }: Props): ReactNode {
         {...input}
       />
       {!!error && (
-        <AppText variant="small" color="bad" role="alert" aria-live="polite">
+        <AppText color="bad" role="alert" aria-live="polite">
           {error}
         </AppText>
       )}

@@ -3,13 +3,11 @@ import { Animated, useAnimatedValue, type ViewProps } from 'react-native';
 import type { Observable } from '../utils/observable';
 
 export interface TranslateViewProps extends ViewProps {
-  axis: 'X' | 'Y';
   offset: Observable<number>;
 }
 
-/** A view that the native animation driver moves, with no render and no layout. */
+/** A view that the native animation driver moves up and down, with no render and no layout. */
 export function TranslateView({
-  axis,
   offset,
   style,
   ...view
@@ -19,8 +17,6 @@ export function TranslateView({
     value.setValue(offset.get());
     return offset.subscribe(points => value.setValue(points));
   }, [offset, value]);
-  const transform = [
-    axis === 'X' ? { translateX: value } : { translateY: value },
-  ];
+  const transform = [{ translateY: value }];
   return <Animated.View style={[style, { transform }]} {...view} />;
 }

@@ -4,7 +4,6 @@ import type { TranslateViewProps } from './TranslateView';
 
 /** A browser has no native animation driver; its compositor does the same job. */
 export function TranslateView({
-  axis,
   offset,
   ...view
 }: TranslateViewProps): ReactNode {
@@ -12,11 +11,11 @@ export function TranslateView({
   useLayoutEffect(() => {
     const { style } = ref.current!;
     const move = (points: number): unknown =>
-      (style.transform = `translate${axis}(${points}px)`);
+      (style.transform = `translateY(${points}px)`);
     style.willChange = 'transform';
     style.contain = 'layout size';
     move(offset.get());
     return offset.subscribe(move);
-  }, [axis, offset]);
+  }, [offset]);
   return <View ref={ref} {...view} />;
 }

@@ -21,8 +21,8 @@ export const CUE_LABELS: Record<Cue, string> = {
 };
 
 export const ROUTINE_LABELS: Record<Routine, string> = {
-  quick: 'Quick training',
-  standard: 'Standard training',
+  quick: 'Quick',
+  standard: 'Standard',
   test: 'Self-Test',
   plan: 'My plan',
 };

@@ -16,7 +16,7 @@ export const GAP_MS = 500;
 /** Longer than this without a frame is a drop. */
 export const SILENCE_MS = 5000;
 export const CONNECT_ATTEMPTS = 3;
-export const LIVE_WINDOW_MS = 15_000;
+export const LIVE_WINDOW_MS = 10_000;
 /** Keeps the samples of a session left running far below a document's 1 MiB. */
 export const MAX_SESSION_MS = 3_600_000;
 

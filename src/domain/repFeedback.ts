@@ -1,29 +1,25 @@
 import type { RepOutcome, ScoredRep } from '../types/records';
 import type { TrainingState } from '../types/training';
 import { formatDegrees, formatSeconds } from '../utils/format';
-import { isLift } from './repOutcome';
+import { isLift, isPush } from './repOutcome';
 
 /** How a rep looks at a glance. */
-export type RepTone =
-  'correct' | 'small' | 'partial' | 'none' | 'down' | 'unmeasured';
+export type RepTone = 'correct' | 'lift' | 'none' | 'down' | 'unmeasured';
 
 const WORDING = {
-  correct: ['correct', 'Correct lift', null],
-  small: ['small', 'Right way', null],
-  faded: ['partial', 'Lift faded', 'Keep lifting until Relax.'],
-  dropped: ['partial', 'Stopped early', 'Hold on until Relax.'],
-  late: ['partial', 'Late lift', 'Lift fully at the cue.'],
-  uneven: ['partial', 'Uneven hold', 'Aim for one steady lift.'],
-  short: ['partial', 'Short hold', 'Hold on until Relax.'],
-  dipped: ['partial', 'Brief dip', 'A cough can do that.'],
-  slightPush: ['down', 'Slight push', 'That went down. Draw gently up and in.'],
-  bearingDown: ['down', 'Bearing down', 'Do not push. Draw gently up and in.'],
-  noLift: ['none', 'No lift', 'Draw up and in, as if holding back wind.'],
-  stillTense: ['none', 'No lift', 'Let go fully before you lift.'],
-} as const satisfies Record<
-  RepOutcome,
-  [RepTone, headline: string, tip: string | null]
->;
+  correct: ['Correct lift', null],
+  small: ['Right way', null],
+  faded: ['Lift faded', 'Keep lifting until Relax.'],
+  dropped: ['Stopped early', 'Hold on until Relax.'],
+  late: ['Late lift', 'Lift fully at the cue.'],
+  uneven: ['Uneven hold', 'Aim for one steady lift.'],
+  short: ['Short hold', 'Hold on until Relax.'],
+  dipped: ['Brief dip', 'A cough can do that.'],
+  slightPush: ['Slight push', 'That went down. Draw gently up and in.'],
+  bearingDown: ['Bearing down', 'Do not push. Draw gently up and in.'],
+  noLift: ['No lift', 'Draw up and in, as if holding back wind.'],
+  stillTense: ['No lift', 'Let go fully before you lift.'],
+} as const satisfies Record<RepOutcome, [headline: string, tip: string | null]>;
 
 export interface RepFeedback {
   outcome: RepOutcome | 'unmeasured';
@@ -42,13 +38,18 @@ const UNMEASURED: RepFeedback = {
   tip: 'That rep will repeat. It does not count against you.',
 };
 
+function toneOf(rep: ScoredRep): RepTone {
+  if (isLift(rep)) return rep.correct ? 'correct' : 'lift';
+  return isPush(rep) ? 'down' : 'none';
+}
+
 /** The words for a rep: on the live badge, in the rep table and aloud. */
 export function feedbackFor(rep: ScoredRep): RepFeedback {
   const { outcome } = rep;
-  const [tone, headline, tip] = WORDING[outcome];
+  const [headline, tip] = WORDING[outcome];
   return {
     outcome,
-    tone,
+    tone: toneOf(rep),
     headline,
     figures: isLift(rep)
       ? `${formatDegrees(rep.peakDeg)}, held ${formatSeconds(rep.holdSec)}.`

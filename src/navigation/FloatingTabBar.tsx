@@ -44,7 +44,11 @@ export function FloatingTabBar({
                 color={color}
                 size={22}
               />
-              <AppText variant="tag" color={color} maxFontSizeMultiplier={1.2}>
+              <AppText
+                variant="caption"
+                color={color}
+                maxFontSizeMultiplier={1.2}
+              >
                 {name}
               </AppText>
             </Touchable>
@@ -63,16 +67,14 @@ const styles = StyleSheet.create({
     right: 0,
     bottom: 0,
     paddingTop: spacing.xs,
-    paddingHorizontal: sizes.tabBarInset,
+    paddingHorizontal: sizes.gutter,
     backgroundColor: colors.page,
   },
   bar: {
     height: sizes.tabBar,
     flexDirection: 'row',
     borderRadius: radius.tabBar,
-    borderWidth: 1,
-    borderColor: colors.firmLine,
-    backgroundColor: colors.card,
+    backgroundColor: colors.raised,
   },
   tab: { flex: 1, flexDirection: 'column', gap: spacing.xs },
 });

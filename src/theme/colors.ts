@@ -16,9 +16,8 @@ export const colors = {
   info: '#91bdf8',
 
   deepBad: '#b3202f',
-  holdTint: '#57420c',
-  restTint: '#081a30',
   holdBand: 'rgba(240, 206, 120, 0.13)',
+  holdTrack: 'rgba(5, 6, 10, 0.18)',
 };
 
 export type ColorName = keyof typeof colors;

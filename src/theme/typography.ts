@@ -26,15 +26,16 @@ export const typography = StyleSheet.create({
     letterSpacing: -0.4,
   },
   heading: { fontFamily: HEAVY, fontSize: 21, lineHeight: 27 },
-  strong: { fontFamily: SEMIBOLD, fontSize: 16, lineHeight: 22 },
-  body: { fontFamily: REGULAR, fontSize: 15, lineHeight: 23 },
-  small: { fontFamily: REGULAR, fontSize: 13, lineHeight: 18 },
-  tag: { fontFamily: SEMIBOLD, fontSize: 13, lineHeight: 18 },
+  strong: { fontFamily: SEMIBOLD, fontSize: 17, lineHeight: 23 },
+  body: { fontFamily: REGULAR, fontSize: 15, lineHeight: 22 },
+  tag: { fontFamily: SEMIBOLD, fontSize: 15, lineHeight: 22 },
   kicker: {
     fontFamily: SEMIBOLD,
-    fontSize: 12,
-    lineHeight: 17,
-    letterSpacing: 1.5,
+    fontSize: 15,
+    lineHeight: 20,
+    letterSpacing: 0.8,
     textTransform: 'uppercase',
   },
+  /** For tab labels and chart axes alone. */
+  caption: { fontFamily: SEMIBOLD, fontSize: 13, lineHeight: 18 },
 });

@@ -78,16 +78,18 @@ export interface Span {
   toMs: number;
 }
 
+export type HoldTrouble = 'sagging' | 'pushing' | null;
+
 /** Changes with each frame. Times are on the samples' timeline. */
 export interface LiveSignal {
   /** Unsmoothed. Null after 0.5 s without a frame. */
   liftDeg: number | null;
-  /** During a hold, the level that she must stay above. Null until she has lifted. */
-  holdLevelDeg: number | null;
+  /** What is going wrong in this hold. She sags if she is under 70% of her peak so far. */
+  trouble: HoldTrouble;
   nowMs: number;
-  /** The last `LIVE_WINDOW_MS`, oldest first. A point never changes once added. */
+  /** The last `LIVE_WINDOW_MS`, smoothed, oldest first. A point never changes once added. */
   points: readonly LiftPoint[];
-  /** Holds that touch the window. The same array until one comes, goes or is cut. */
+  /** Holds and fast lifts, from the window's start to the next that is due. The same array until one comes, goes or is cut. */
   holds: readonly Span[];
 }
 

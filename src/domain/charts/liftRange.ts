@@ -4,7 +4,7 @@ import { inPosition } from '../plan/sessionPlan';
 import { typicalLiftOf } from '../progress/repStats';
 
 const RECENT_SESSIONS = 5;
-const FIRST_GUESS_DEG = 7;
+const FIRST_GUESS_DEG = 6;
 const REST_ZONE_DEG = 0.5;
 const HEADROOM = 1.2;
 
@@ -14,6 +14,12 @@ export type LiftRange = readonly [lowestDeg: number, highestDeg: number];
 export function rangeAround(peakDeg: number): LiftRange {
   const highest = Math.ceil(Math.max(peakDeg, TARGET_DEG) * HEADROOM);
   return [Math.min(BEARING_DOWN_DEG - 1, -highest / 3), highest];
+}
+
+/** Rest is a third of the way up, and her lift leaves room above it for its figure. */
+export function gaugeRange(peakDeg: number): LiftRange {
+  const highest = rangeAround(peakDeg)[1] * HEADROOM;
+  return [-highest / 2, highest];
 }
 
 /** Null until she has lifted. `sessions` are latest first. */

@@ -1,7 +1,7 @@
 import type { SessionPlan } from '../../types/records';
 import type { Cue, Prompt, Sample, Span } from '../../types/training';
 import { CuedRep } from './cuedRep';
-import { fastPrompt, type FastSchedule } from './fastSchedule';
+import { fastLiftSpans, fastPrompt, type FastSchedule } from './fastSchedule';
 import {
   BASELINE_MS,
   isLevelWithBlockBefore,
@@ -60,6 +60,26 @@ export class CueSchedule {
   /** When her rest is over. The cue comes later if she is not steady by then. */
   get nextCueMs(): number {
     return this.rep?.nextCueMs ?? this.firstCueMs;
+  }
+
+  /** The hold under way and the next, as far as their times are known. */
+  spans(next: 'hold' | 'fastLifts'): Span[] {
+    const { rep, plan, fastSet } = this;
+    if (fastSet) return fastLiftSpans(fastSet);
+    if (!rep) return [];
+    const holdFrom = (fromMs: number): Span => ({
+      fromMs,
+      toMs: fromMs + plan.holdSec * 1000,
+    });
+    if (!rep.hasBegun) return [holdFrom(rep.cueMs)];
+    const coming =
+      next === 'hold'
+        ? [holdFrom(rep.nextCueMs)]
+        : fastLiftSpans({ cueMs: rep.nextCueMs, count: plan.fastLifts });
+    return [
+      { fromMs: rep.cueMs, toMs: rep.relaxMs },
+      ...(this.settling ? [] : coming),
+    ];
   }
 
   /** A prompt changes on whole seconds: from Relax in a hold, else from the next cue. */

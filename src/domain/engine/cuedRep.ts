@@ -1,7 +1,7 @@
-import { MIN_LIFT_DEG } from '../../constants/limits';
+import { BEARING_DOWN_DEG, MIN_LIFT_DEG } from '../../constants/limits';
 import { MAX_ONSET_MS, MIN_REST_MS } from '../../constants/routines';
 import type { Fault, ScoredRep, SessionPlan } from '../../types/records';
-import type { Sample, Span } from '../../types/training';
+import type { HoldTrouble, Sample, Span } from '../../types/training';
 import { outcomeOf } from './outcome';
 import {
   levelSoFar,
@@ -70,6 +70,10 @@ export class CuedRep {
     return Math.max(this.cueMs, this.movedMs ?? this.cueMs + MAX_ONSET_MS);
   }
 
+  get hasBegun(): boolean {
+    return this.searchedMs >= this.onsetMs;
+  }
+
   get relaxMs(): number {
     return this.onsetMs + this.plannedMs;
   }
@@ -128,18 +132,22 @@ export class CuedRep {
     return Math.max(lift, Math.min(0, angleTenths - Math.min(...this.rivals)));
   }
 
-  /** The level that her peak so far obliges her to keep. */
-  holdLevelSoFar(): number | null {
-    const toMs = Math.min(this.relaxMs, smoothedUntilMs(this.samples));
-    return holdLevelTenths(
-      peakOf(
-        liftSteps(
-          this.samples,
-          { fromMs: this.cueMs, toMs },
-          this.baselineTenths,
-        ),
-      ),
+  troubleSoFar(): HoldTrouble {
+    const toMs = smoothedUntilMs(this.samples);
+    if (toMs <= this.cueMs || toMs >= this.relaxMs) return null;
+    const steps = liftSteps(
+      this.samples,
+      { fromMs: this.cueMs, toMs },
+      this.baselineTenths,
     );
+    const lately = this.gaugeTenths(
+      levelSoFar(this.samples, secondBefore(toMs)),
+    );
+    if (lately < BEARING_DOWN_DEG * 10) return 'pushing';
+    const level = holdLevelTenths(peakOf(steps));
+    return level !== null && steps[steps.length - 1].tenths < level
+      ? 'sagging'
+      : null;
   }
 
   /** The score as it stands at `nowMs`, from Relax on. Null if she must repeat the rep. */

@@ -1,26 +1,36 @@
+import { dequal } from 'dequal/lite';
 import { LIVE_WINDOW_MS } from '../../constants/limits';
-import type { LiftPoint, LiveSignal, Span } from '../../types/training';
+import type {
+  HoldTrouble,
+  LiftPoint,
+  LiveSignal,
+  Span,
+} from '../../types/training';
 import type { SessionEngine } from './sessionEngine';
 
 export const NO_SIGNAL: LiveSignal = {
   liftDeg: null,
-  holdLevelDeg: null,
+  trouble: null,
   nowMs: 0,
   points: [],
   holds: [],
 };
 
-const HOLD_LEVEL_EVERY_MS = 250;
+const CHECK_EVERY_MS = 250;
+/** The gauge shows each frame. The line is calmer: it has fewer points, and moves only this share of the way to each frame. */
+const POINT_EVERY_MS = 150;
+const CALMING = 0.35;
 
 /** Follows an engine and keeps its last few seconds, at a constant cost a frame. */
 export class LiveWindow {
   private readonly engine: SessionEngine;
   private samplesSeen = 0;
+  private latestDeg = 0;
+  private calmDeg = 0;
   private points: readonly LiftPoint[] = [];
   private holds: readonly Span[] = [];
-  private openBand: Span | null = null;
-  private holdLevelDeg: number | null = null;
-  private holdLevelMs = 0;
+  private trouble: HoldTrouble = null;
+  private checkedMs = 0;
   private shown = NO_SIGNAL;
 
   constructor(engine: SessionEngine) {
@@ -28,63 +38,53 @@ export class LiveWindow {
   }
 
   read(uptime: number): LiveSignal {
-    const { nowMs } = this.engine;
+    const { nowMs, status } = this.engine;
     this.followSamples(nowMs - LIVE_WINDOW_MS);
-    this.followHolds(nowMs - LIVE_WINDOW_MS);
-    this.followHoldLevel();
-    const latestDeg = this.points[this.points.length - 1]?.liftDeg ?? 0;
-    const { points, holds, holdLevelDeg, shown } = this;
-    const liftDeg = this.engine.hasSignal(uptime) ? latestDeg : null;
+    if (nowMs >= this.checkedMs + CHECK_EVERY_MS || status.kind !== 'running') {
+      this.followHolds(nowMs);
+    }
+    const { points, holds, trouble, shown } = this;
+    const liftDeg = this.engine.hasSignal(uptime) ? this.latestDeg : null;
     // Frames move the line. The clock moves it only while there are none.
     const moved =
       points !== shown.points || (liftDeg === null && nowMs !== shown.nowMs);
     if (moved || liftDeg !== shown.liftDeg || holds !== shown.holds) {
-      this.shown = { liftDeg, holdLevelDeg, nowMs, points, holds };
+      this.shown = { liftDeg, trouble, nowMs, points, holds };
     }
     return this.shown;
   }
 
   private followSamples(oldestMs: number): void {
     const { samples } = this.engine;
-    if (samples.length === this.samplesSeen) return;
-    const added = samples
-      .slice(this.samplesSeen)
-      .map(({ tMs, angleTenths }) => ({
-        tMs,
-        liftDeg: this.engine.gaugeTenths(angleTenths) / 10,
-      }));
-    this.samplesSeen = samples.length;
-    const points = this.points.concat(added);
-    while (points[0]?.tMs < oldestMs) points.shift();
-    this.points = points;
-  }
-
-  private followHoldLevel(): void {
-    const { openRep, nowMs } = this.engine;
-    if (!openRep || nowMs >= openRep.relaxMs) this.holdLevelDeg = null;
-    else if (nowMs >= this.holdLevelMs + HOLD_LEVEL_EVERY_MS) {
-      const tenths = openRep.holdLevelSoFar();
-      this.holdLevelDeg = tenths === null ? null : tenths / 10;
-      this.holdLevelMs = nowMs;
+    for (; this.samplesSeen < samples.length; this.samplesSeen++) {
+      const { tMs, angleTenths } = samples[this.samplesSeen];
+      this.latestDeg = this.engine.gaugeTenths(angleTenths) / 10;
+      this.calmDeg += CALMING * (this.latestDeg - this.calmDeg);
+      if (
+        tMs <
+        (this.points[this.points.length - 1]?.tMs ?? -Infinity) + POINT_EVERY_MS
+      ) {
+        continue;
+      }
+      this.points = [
+        ...this.points.filter(point => point.tMs >= oldestMs),
+        { tMs, liftDeg: this.calmDeg },
+      ];
     }
   }
 
-  private followHolds(oldestMs: number): void {
-    const { openRep, nowMs } = this.engine;
-    const drawn = this.openBand;
-    if (openRep?.cueMs === drawn?.fromMs && openRep?.relaxMs === drawn?.toMs) {
-      return;
-    }
-    const earlier = this.holds.filter(
-      hold => hold !== drawn && hold.toMs >= oldestMs,
-    );
-    this.openBand = openRep && {
-      fromMs: openRep.cueMs,
-      toMs: openRep.relaxMs,
-    };
-    if (this.openBand) this.holds = [...earlier, this.openBand];
-    else if (drawn && drawn.toMs > nowMs) {
-      this.holds = [...earlier, { ...drawn, toMs: nowMs }];
-    }
+  private followHolds(nowMs: number): void {
+    const { spans, openRep } = this.engine;
+    const firstMs = spans[0]?.fromMs ?? Infinity;
+    const earlier = this.holds
+      .filter(
+        ({ fromMs, toMs }) =>
+          fromMs < nowMs && toMs <= firstMs && toMs >= nowMs - LIVE_WINDOW_MS,
+      )
+      .map(({ fromMs, toMs }) => ({ fromMs, toMs: Math.min(toMs, nowMs) }));
+    const holds = [...earlier, ...spans];
+    if (!dequal(holds, this.holds)) this.holds = holds;
+    this.trouble = openRep?.troubleSoFar() ?? null;
+    this.checkedMs = nowMs;
   }
 }

@@ -293,7 +293,7 @@ test('a session that never settles ends after an hour', () => {
   expect(engine.status).toEqual({ kind: 'ended' });
 });
 
-test('the live window holds 15 s however long the session, and cuts a paused hold', () => {
+test('the live window holds 10 s however long the session, and cuts a paused hold', () => {
   const { engine, until } = begin(goodLifts(20, { routine: 'standard' }));
   const live = new LiveWindow(engine);
   for (let ms = 0; ms <= 290_000; ms += 50) {
@@ -301,11 +301,9 @@ test('the live window holds 15 s however long the session, and cuts a paused hol
     live.read(ms);
   }
   expect(live.read(290_000).liftDeg).toBe(8);
+  expect(live.read(290_000).holds.map(hold => hold.fromMs)).toEqual([288_000]);
   engine.pause('asked', 290_000);
   const { points, holds } = live.read(290_000);
-  expect(points).toHaveLength(301);
-  expect(holds).toEqual([
-    { fromMs: 273_000, toMs: 278_000 },
-    { fromMs: 288_000, toMs: 290_000 },
-  ]);
+  expect(points).toHaveLength(67);
+  expect(holds).toEqual([{ fromMs: 288_000, toMs: 290_000 }]);
 });

@@ -7,6 +7,7 @@ import type {
   Prompt,
   Sample,
   SessionSetup,
+  Span,
 } from '../../types/training';
 import { FRAME_INTERVAL_MS } from '../protocol';
 import { isHerOwnPause } from '../trainingState';
@@ -58,6 +59,15 @@ export class SessionEngine {
   get openRep(): CuedRep | null {
     const { rep } = this.schedule;
     return rep === this.closedRep ? null : rep;
+  }
+
+  get spans(): Span[] {
+    const holdsCued = this.reps.length + (this.openRep ? 1 : 0);
+    return this.halted
+      ? []
+      : this.schedule.spans(
+          holdsCued < this.setup.plan.holds ? 'hold' : 'fastLifts',
+        );
   }
 
   get lastHold(): HoldOutcome {

@@ -85,3 +85,8 @@ export function planProgress(days: readonly TrainingDay[]): PlanProgress {
   }
   return progress;
 }
+
+/** Without a plan, one session makes a day. */
+export function isDayDone({ prescribed, completed }: TrainingDay): boolean {
+  return completed >= Math.max(1, prescribed);
+}

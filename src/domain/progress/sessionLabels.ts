@@ -12,7 +12,7 @@ export function peakFigure({
 }: SessionOverview): [name: string, value: string] {
   return type === 'test'
     ? ['Peak', formatDegrees(maxPeakDeg)]
-    : ['Avg peak', formatDegrees(avgPeakDeg)];
+    : ['Avg', formatDegrees(avgPeakDeg)];
 }
 
 export function sessionCaveat(session: SessionOverview): string | null {
@@ -56,4 +56,13 @@ export function positionLabel(
   session: Pick<SessionOverview, 'position'>,
 ): string {
   return POSITION_LABELS[positionOf(session)].toLowerCase();
+}
+
+export function countLabel(sessions: readonly SessionOverview[]): string {
+  const tests = sessions.filter(session => session.type === 'test').length;
+  const training = pluralize(sessions.length - tests, 'session');
+  if (tests === 0) return training;
+  return tests === sessions.length
+    ? pluralize(tests, 'test')
+    : `${training} · ${pluralize(tests, 'test')}`;
 }

@@ -14,6 +14,7 @@ import { totalOf, typicalLiftOf, typicalOver } from './repStats';
 export interface WeekReport {
   /** Monday, unless the period starts later. */
   firstDay: string;
+  sessions: SessionOverview[];
   /** Those of its days that fall in the period. */
   days: TrainingDay[];
   /** The days with a completed session or test. */
@@ -51,6 +52,7 @@ export function reportOnWeek(
   const training = inPosition(allTraining, position);
   return {
     firstDay,
+    sessions,
     days: trainingDays(
       sessions,
       course,

@@ -1,9 +1,9 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg from 'react-native-svg';
-import { Card } from '../../components/Card';
 import { MeasuredView } from '../../components/MeasuredView';
 import { AppText } from '../../components/AppText';
+import { BEARING_DOWN_DEG, TARGET_DEG } from '../../constants/limits';
 import { labelsThatFit } from '../../domain/charts/labelLayout';
 import { holdSpan, liftPath, liftPoints } from '../../domain/charts/liftCurve';
 import { rangeAround } from '../../domain/charts/liftRange';
@@ -19,11 +19,11 @@ import {
   HoldBands,
   LABEL_HEIGHT,
   LABEL_WIDTH,
-  LiftGuides,
+  Guides,
 } from './chartParts';
-import { LIFT_MARKS } from './liftMarks';
 
-const REP_LABEL_GAP = 18;
+const REP_LABEL_GAP = 20;
+const GUIDES = [TARGET_DEG, 0, BEARING_DOWN_DEG];
 
 type Props = { session: SessionOverview; reps: ScoredRep[]; samples: Sample[] };
 
@@ -61,12 +61,8 @@ function Plot({
           {i + 1}
         </ChartLabel>
       ))}
-      <LiftGuides y={y} width={width} />
-      <DegreeLabels
-        values={[range[1], ...LIFT_MARKS.map(([deg]) => deg)]}
-        y={y}
-        size={size}
-      />
+      <Guides values={GUIDES} y={y} width={width} />
+      <DegreeLabels values={[range[1], ...GUIDES]} y={y} size={size} />
       <ChartLine
         path={liftPath(
           liftPoints(samples, fastSet ? [...reps, fastSet] : reps),
@@ -81,15 +77,15 @@ function Plot({
 
 export const SessionCurve = memo((props: Props): ReactNode => {
   return (
-    <Card title="Lift over time">
+    <>
       <MeasuredView label="Curve of the whole session" style={styles.plot}>
         {size => <Plot {...props} size={size} />}
       </MeasuredView>
-      <AppText variant="small" color="softText">
-        Shaded bands are the holds, numbered by rep.
+      <AppText color="softText">
+        Shaded bands are the holds.
         {props.session.fastSet && ' The narrow ones are the fast lifts.'}
       </AppText>
-    </Card>
+    </>
   );
 });
 

@@ -1,15 +1,17 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import Svg, { Circle, Line } from 'react-native-svg';
+import Svg, { Circle } from 'react-native-svg';
 import { HStack } from '../../components/HStack';
 import { MeasuredView } from '../../components/MeasuredView';
 import { AppText } from '../../components/AppText';
-import { useFormatDay } from '../../hooks/useFormatDay';
+import { useAppSelector } from '../../hooks/useStore';
+import { selectToday } from '../../store/selectors';
 import { colors } from '../../theme/colors';
 import type { SessionOverview } from '../../types/records';
+import { formatShortDay } from '../../utils/dateFormat';
 import { formatDegrees } from '../../utils/format';
 import { scale, type Size } from '../../utils/scale';
-import { ChartLine, DegreeLabels, LABEL_WIDTH } from './chartParts';
+import { ChartLine, DegreeLabels, Guides, LABEL_WIDTH } from './chartParts';
 
 const MARGIN = 8;
 /** More dots than this would hide the line. */
@@ -35,15 +37,7 @@ function Plot({
   const spots = tests.map(test => [x(test.startedAt), y(test.maxPeakDeg)]);
   return (
     <Svg {...size}>
-      {levels.map(deg => (
-        <Line
-          key={deg}
-          x2={right}
-          y1={y(deg)}
-          y2={y(deg)}
-          stroke={colors.line}
-        />
-      ))}
+      <Guides values={levels} y={y} width={right} />
       <DegreeLabels values={levels} y={y} size={size} />
       <ChartLine path={`M${spots.join('L')}`} />
       {spots
@@ -67,7 +61,7 @@ export function TestChart({
 }: {
   tests: readonly SessionOverview[];
 }): ReactNode {
-  const formatDay = useFormatDay();
+  const today = useAppSelector(selectToday);
   const [latest, first] = [tests[0], tests[tests.length - 1]];
   return (
     <>
@@ -78,11 +72,11 @@ export function TestChart({
         {size => <Plot tests={tests} size={size} />}
       </MeasuredView>
       <HStack style={styles.dates}>
-        <AppText variant="small" color="softText" fill>
-          {formatDay(first.localDate)}
+        <AppText color="softText" fill>
+          {formatShortDay(first.localDate, today)}
         </AppText>
-        <AppText variant="small" color="softText">
-          {formatDay(latest.localDate)}
+        <AppText color="softText">
+          {formatShortDay(latest.localDate, today)}
         </AppText>
       </HStack>
     </>

@@ -1,16 +1,15 @@
 import type { ComponentProps, ReactNode } from 'react';
-import { Line, Path, Text } from 'react-native-svg';
+import { Path, Text } from 'react-native-svg';
 import { spreadLabels } from '../../domain/charts/labelLayout';
 import { colors } from '../../theme/colors';
 import { typography } from '../../theme/typography';
 import type { Span } from '../../types/training';
 import { formatDegrees } from '../../utils/format';
 import type { Scale, Size } from '../../utils/scale';
-import { LIFT_MARKS } from './liftMarks';
 
 /** The room that `DegreeLabels` needs at a chart's right edge. */
 export const LABEL_WIDTH = 34;
-export const LABEL_HEIGHT = 16;
+export const LABEL_HEIGHT = 18;
 
 export function ChartLine({
   path,
@@ -46,23 +45,21 @@ export function HoldBands({
   return <Path d={bands.join('')} fill={colors.holdBand} />;
 }
 
-export function LiftGuides({
+export function Guides({
+  values,
   y,
   width,
 }: {
+  values: number[];
   y: Scale;
   width: number;
 }): ReactNode {
-  return LIFT_MARKS.map(([deg, , color]) => (
-    <Line
-      key={deg}
-      x2={width}
-      y1={y(deg)}
-      y2={y(deg)}
-      stroke={colors[color]}
-      strokeOpacity={0.3}
+  return (
+    <Path
+      d={values.map(value => `M0 ${y(value)}H${width}`).join('')}
+      stroke={colors.line}
     />
-  ));
+  );
 }
 
 export function DegreeLabels({
@@ -91,8 +88,8 @@ export function ChartLabel(props: ComponentProps<typeof Text>): ReactNode {
   return (
     <Text
       fill={colors.softText}
-      fontFamily={typography.small.fontFamily}
-      fontSize={12}
+      fontFamily={typography.body.fontFamily}
+      fontSize={typography.caption.fontSize}
       {...props}
     />
   );

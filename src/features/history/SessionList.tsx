@@ -1,4 +1,4 @@
-import { type ReactNode, useMemo, useState } from 'react';
+import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
 import {
   FlatList,
   type StyleProp,
@@ -8,17 +8,24 @@ import {
 } from 'react-native';
 import { Chips } from '../../components/Chips';
 import { AppText } from '../../components/AppText';
-import { mondayOf } from '../../domain/progress/calendar';
-import { inCalendarOrder } from '../../domain/progress/periods';
+import { Divider } from '../../components/Divider';
+import { HStack } from '../../components/HStack';
+import { daysAfter, mondayOf } from '../../domain/progress/calendar';
+import {
+  inCalendarOrder,
+  sessionsBetween,
+} from '../../domain/progress/periods';
+import { countLabel } from '../../domain/progress/sessionLabels';
 import { useAppSelector } from '../../hooks/useStore';
 import {
   selectSessions,
   selectTests,
   selectToday,
 } from '../../store/selectors';
+import { radius } from '../../theme/radius';
 import { spacing } from '../../theme/spacing';
 import type { SessionOverview, SessionType } from '../../types/records';
-import { formatDay } from '../../utils/dateFormat';
+import { formatShortDay } from '../../utils/dateFormat';
 import { TestTrend } from '../charts/TestTrend';
 import { DeleteSessionSheet } from './DeleteSessionSheet';
 import { RestoreNotice } from './RestoreNotice';
@@ -49,23 +56,38 @@ export function SessionList({ contentStyle, onOpen }: Props): ReactNode {
     [sessions, type],
   );
 
-  // Worked out for the rows on screen alone, so that a long history opens as fast as a short one.
-  function weekHeading(index: number): ReactNode {
-    const monday = mondayOf(shown[index].localDate);
-    if (index > 0 && mondayOf(shown[index - 1].localDate) === monday) {
-      return null;
-    }
+  // Weeks are worked out for the rows on screen alone, so that a long history opens as fast as a short one.
+  function row(session: SessionOverview, index: number): ReactElement {
+    const monday = mondayOf(session.localDate);
+    const sunday = daysAfter(monday, 6);
+    const isFirst = index === 0 || shown[index - 1].localDate > sunday;
+    const isLast =
+      index === shown.length - 1 || shown[index + 1].localDate < monday;
     return (
-      <AppText
-        variant="kicker"
-        color="softText"
-        role="heading"
-        style={styles.week}
-      >
-        {monday === mondayOf(today)
-          ? 'This week'
-          : `Week of ${formatDay(monday, today)}`}
-      </AppText>
+      <>
+        {isFirst && (
+          <HStack style={styles.week}>
+            <AppText variant="strong" role="heading" fill>
+              {monday === mondayOf(today)
+                ? 'This week'
+                : `Week of ${formatShortDay(monday, today)}`}
+            </AppText>
+            <AppText color="softText">
+              {countLabel(sessionsBetween(shown, monday, sunday))}
+            </AppText>
+          </HStack>
+        )}
+        <View
+          style={[styles.row, isFirst && styles.first, isLast && styles.last]}
+        >
+          {!isFirst && <Divider />}
+          <SessionRow
+            session={session}
+            onOpen={onOpen}
+            onDelete={setDeleting}
+          />
+        </View>
+      </>
     );
   }
 
@@ -73,7 +95,7 @@ export function SessionList({ contentStyle, onOpen }: Props): ReactNode {
     <>
       <FlatList
         data={shown}
-        initialNumToRender={2}
+        initialNumToRender={4}
         // A tap has to wait for the batch that is being built.
         maxToRenderPerBatch={3}
         windowSize={5}
@@ -95,12 +117,7 @@ export function SessionList({ contentStyle, onOpen }: Props): ReactNode {
             No sessions of this kind yet. Start one from Home.
           </AppText>
         }
-        renderItem={({ item, index }) => (
-          <View style={styles.item}>
-            {weekHeading(index)}
-            <SessionRow session={item} onOpen={onOpen} onDelete={setDeleting} />
-          </View>
-        )}
+        renderItem={({ item, index }) => row(item, index)}
       />
       {deleting !== null && (
         <DeleteSessionSheet
@@ -115,7 +132,15 @@ export function SessionList({ contentStyle, onOpen }: Props): ReactNode {
 const styles = StyleSheet.create({
   // A virtual list cannot allow for a gap between rows that it has not drawn.
   list: { gap: 0 },
-  top: { gap: spacing.md },
-  item: { paddingTop: spacing.sm },
+  top: { gap: spacing.sm + spacing.xs },
+  row: { overflow: 'hidden' },
+  first: {
+    borderTopLeftRadius: radius.card,
+    borderTopRightRadius: radius.card,
+  },
+  last: {
+    borderBottomLeftRadius: radius.card,
+    borderBottomRightRadius: radius.card,
+  },
   week: { paddingTop: spacing.md, paddingBottom: spacing.sm },
 });

@@ -15,13 +15,17 @@ import { selectIsRestoring, selectSessions } from '../../store/selectors';
 import type { ScoredRep, SessionOverview } from '../../types/records';
 import { formatDegrees } from '../../utils/format';
 import { CHANGE_COLORS } from '../charts/changeColor';
+import { SessionFlags } from './SessionFlags';
 
 export function SessionReviewCard({
   session,
   reps,
+  children,
 }: {
   session: SessionOverview;
   reps: ScoredRep[] | null;
+  /** Her curve. */
+  children: ReactNode;
 }): ReactNode {
   const history = useAppSelector(selectSessions);
   // Her first week may not have arrived yet.
@@ -31,6 +35,7 @@ export function SessionReviewCard({
   const { typicalLiftDeg } = session.stats;
   return (
     <Card>
+      <SessionFlags session={session} />
       <AppText variant="pageTitle">{liftsLabel(session)}</AppText>
       {typicalLiftDeg !== null && (
         <AppText
@@ -43,11 +48,8 @@ export function SessionReviewCard({
         </AppText>
       )}
       {fastResult && <AppText variant="strong">{fastResult}</AppText>}
-      {reps && (
-        <AppText variant="strong" color="softText">
-          {mainTip(reps)}
-        </AppText>
-      )}
+      {children}
+      {reps && <AppText color="softText">{mainTip(reps)}</AppText>}
     </Card>
   );
 }

@@ -1,15 +1,13 @@
 import { memo, type ReactNode, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/Swipeable';
-import { cardStyle } from '../../components/Card';
 import { Touchable } from '../../components/Touchable';
 import { AppText } from '../../components/AppText';
 import { colors } from '../../theme/colors';
-import { radius } from '../../theme/radius';
 import { spacing } from '../../theme/spacing';
 import type { SessionOverview } from '../../types/records';
-import { SessionSummary } from './SessionSummary';
-import { SessionTitle } from './SessionTitle';
+import { SessionFlags } from './SessionFlags';
+import { SessionLines } from './SessionLines';
 
 const SCREEN_READER_ACTIONS = [{ name: 'delete', label: 'Delete' }];
 
@@ -45,13 +43,13 @@ export const SessionRow = memo(
         }}
       >
         <Touchable
-          style={cardStyle}
+          style={styles.row}
           onPress={() => dragged.current || onOpen(session.id)}
           accessibilityActions={SCREEN_READER_ACTIONS}
           onAccessibilityAction={() => onDelete(session)}
         >
-          <SessionTitle session={session} />
-          <SessionSummary session={session} />
+          <SessionLines session={session} />
+          <SessionFlags session={session} />
         </Touchable>
       </Swipeable>
     );
@@ -59,11 +57,16 @@ export const SessionRow = memo(
 );
 
 const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'column',
+    alignItems: 'stretch',
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm + spacing.xs,
+    backgroundColor: colors.card,
+  },
   mark: {
     justifyContent: 'center',
-    marginLeft: spacing.sm,
     paddingHorizontal: spacing.lg,
-    borderRadius: radius.card,
     backgroundColor: colors.bad,
   },
 });

@@ -56,7 +56,7 @@ export function TestComparison({ test }: { test: SessionOverview }): ReactNode {
         {formatSignedDegrees(changeDeg)}
       </AppText>
       <AppText>{MEANINGS[verdict]}</AppText>
-      <AppText variant="small" color="softText">
+      <AppText color="softText">
         {formatDay(previous.localDate)}: peak{' '}
         {formatDegrees(previous.maxPeakDeg)}, best hold{' '}
         {formatSeconds(previous.bestHoldSec)}

@@ -1,8 +1,10 @@
 import { type ReactNode, useEffect, useState } from 'react';
-import { Easing, StyleSheet } from 'react-native';
+import { Easing, StyleSheet, View } from 'react-native';
+import { Divider } from '../../components/Divider';
 import { HStack } from '../../components/HStack';
 import { AppText } from '../../components/AppText';
 import { useReducedMotion } from '../../hooks/useReducedMotion';
+import { spacing } from '../../theme/spacing';
 import { FloorPicture } from './FloorPicture';
 
 const PHASE_MS = 1600;
@@ -14,32 +16,37 @@ const PHASES = [
   { name: 'Release', wrongName: 'Release', from: 1, to: 0 },
 ];
 
+function Frame({
+  title,
+  caption,
+  effort,
+}: {
+  title: string;
+  caption: string;
+  effort: number;
+}): ReactNode {
+  return (
+    <>
+      <HStack>
+        <AppText variant="strong" fill>
+          {title}
+        </AppText>
+        <AppText variant="strong" color={effort < 0 ? 'bad' : 'good'}>
+          {caption}
+        </AppText>
+      </HStack>
+      <FloorPicture effort={effort} />
+    </>
+  );
+}
+
 function Stills(): ReactNode {
   return (
     <>
-      <AppText variant="strong" color="good">
-        Correct lift
-      </AppText>
-      <HStack style={styles.wrapped}>
-        {PHASES.map(({ name, from, to }, i) => (
-          <FloorPicture
-            key={name}
-            direction="up"
-            effort={to && (from + to) / 2}
-            caption={`${i + 1}. ${name}`}
-          />
-        ))}
-      </HStack>
-      <AppText variant="strong" color="bad">
-        Bearing down
-      </AppText>
-      <HStack>
-        <FloorPicture
-          direction="down"
-          effort={1}
-          caption="Avoid pushing down"
-        />
-      </HStack>
+      <Frame title="Correct lift" caption="1. Rest" effort={0} />
+      <Frame title="Correct lift" caption="2. Lift and hold" effort={1} />
+      <Frame title="Correct lift" caption="3. Release" effort={0} />
+      <Frame title="Bearing down" caption="Avoid this" effort={-1} />
     </>
   );
 }
@@ -59,30 +66,26 @@ function Animation({ playing }: { playing: boolean }): ReactNode {
     (to - from) * Easing.inOut(Easing.quad)((elapsedMs % PHASE_MS) / PHASE_MS);
   return (
     <>
-      <HStack>
-        <AppText variant="strong" color="good" centered fill>
-          Correct lift
-        </AppText>
-        <AppText variant="strong" color="bad" centered fill>
-          Bearing down
-        </AppText>
-      </HStack>
-      <HStack
-        accessible
-        role="img"
-        aria-label="In a correct lift the muscles rise, hold and release. Bearing down pushes them lower."
-      >
-        <FloorPicture direction="up" effort={effort} caption={name} />
-        <FloorPicture direction="down" effort={effort} caption={wrongName} />
-      </HStack>
+      <Frame title="Correct lift" caption={name} effort={effort} />
+      <Divider />
+      <Frame title="Wrong: bearing down" caption={wrongName} effort={-effort} />
     </>
   );
 }
 
 export function LiftIllustration({ playing }: { playing: boolean }): ReactNode {
-  return useReducedMotion() ? <Stills /> : <Animation playing={playing} />;
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label="The pelvis from the side. In a correct lift the pelvic floor rises, tilts the trainer, and the gauge goes up. Bearing down pushes them all lower."
+      style={styles.frames}
+    >
+      {useReducedMotion() ? <Stills /> : <Animation playing={playing} />}
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({
-  wrapped: { flexWrap: 'wrap' },
+  frames: { gap: spacing.sm },
 });

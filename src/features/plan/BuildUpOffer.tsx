@@ -28,7 +28,7 @@ export function BuildUpOffer(): ReactNode {
     <Notice
       tone="info"
       icon="trending-up"
-      message={`You have kept most of your ${plan.holdSec} s holds on ${GOOD_DAYS} days or more. Your plan builds up to ${plan.buildToSec} s.`}
+      message={`You have kept most of your ${plan.holdSec} s holds on ${GOOD_DAYS} days or more. Your plan builds up to ${plan.buildToSec} seconds.`}
     >
       <AsyncButton
         label={`Make them ${holdSec} s`}

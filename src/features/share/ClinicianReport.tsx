@@ -83,7 +83,7 @@ export function ClinicianReport({ weeks }: { weeks: number }): ReactNode {
             'Ended early': String(report.endedEarlyCount),
           }}
         />
-        <AppText variant="small" color="softText">
+        <AppText color="softText">
           Adherence counts days with a completed session.
           {report.withoutLiftCount > 0 &&
             ` No lift was measured in ${report.withoutLiftCount} of the ${pluralize(report.completedCount, 'completed session')}.`}
@@ -91,7 +91,7 @@ export function ClinicianReport({ weeks }: { weeks: number }): ReactNode {
       </Card>
       {latest.length > 0 && <WeeklyTable weeks={byWeek} />}
       <Card title="Latest sessions">
-        <AppText variant="small" color="softText">
+        <AppText color="softText">
           {correctMeaning()} Angles are the probe’s tilt from its resting
           position, not a measure of muscle strength.
         </AppText>

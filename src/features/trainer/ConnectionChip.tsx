@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
-import { HStack } from '../../components/HStack';
-import { Pill } from '../../components/Pill';
+import { Tag } from '../../components/Tag';
 import { batteryVerdict } from '../../domain/battery';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectBattery, selectDevice } from '../../store/selectors';
@@ -25,9 +24,9 @@ const LABELS: Record<
 };
 
 const BATTERY_MARKS = {
-  fine: { icon: 'bluetooth', color: 'good', text: 'battery' },
-  warn: { icon: 'battery', color: 'accent', text: 'battery low,' },
-  block: { icon: 'battery-charging', color: 'bad', text: 'battery too low,' },
+  fine: { icon: 'bluetooth', color: 'good', text: '' },
+  warn: { icon: 'battery', color: 'accent', text: 'battery low, ' },
+  block: { icon: 'battery-charging', color: 'bad', text: 'battery too low, ' },
 } as const;
 
 function selectLabel(state: RootState): string {
@@ -40,17 +39,7 @@ function selectLabel(state: RootState): string {
 export function ConnectionChip(): ReactNode {
   const label = useAppSelector(selectLabel);
   const battery = useAppSelector(selectBattery);
-  if (battery === null) {
-    return (
-      <HStack>
-        <Pill icon="bluetooth" label={label} />
-      </HStack>
-    );
-  }
+  if (battery === null) return <Tag icon="bluetooth" label={label} />;
   const { text, ...mark } = BATTERY_MARKS[batteryVerdict(battery)];
-  return (
-    <HStack>
-      <Pill {...mark} label={`${label} · ${text} ${battery}%`} />
-    </HStack>
-  );
+  return <Tag {...mark} label={`${label} · ${text}${battery}%`} />;
 }

@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
 import { AppText } from '../../components/AppText';
-import { Card } from '../../components/Card';
+import { FoldingCard } from '../../components/FoldingCard';
 import { Notice } from '../../components/Notice';
 import { Row } from '../../components/Row';
 import { ToggleRow } from '../../components/ToggleRow';
 import { useAsyncAction } from '../../components/useAsyncAction';
 import { BUZZES } from '../../constants/buzzes';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import { selectSessions } from '../../store/selectors';
 import { setSpokenCues, tryBuzz } from '../../store/userThunks';
 
 const MEANINGS = [
@@ -18,9 +19,12 @@ const MEANINGS = [
 export function CueSettingsCard(): ReactNode {
   const dispatch = useAppDispatch();
   const spokenCues = useAppSelector(state => state.phoneSettings.spokenCues);
+  const isFirstSession = useAppSelector(
+    state => selectSessions(state).length === 0,
+  );
   const { error, run } = useAsyncAction();
   return (
-    <Card title="Follow without looking">
+    <FoldingCard title="Buzzes and spoken cues" startsOpen={isFirstSession}>
       {MEANINGS.map(([times, label, meaning]) => (
         <Row
           key={label}
@@ -34,7 +38,7 @@ export function CueSettingsCard(): ReactNode {
           onPress={() => dispatch(tryBuzz(times))}
         />
       ))}
-      <AppText variant="small" color="softText">
+      <AppText color="softText">
         Felt nothing? Turn on vibration in your phone’s settings. Silent mode,
         Do Not Disturb and battery saving can mute it.
       </AppText>
@@ -45,6 +49,6 @@ export function CueSettingsCard(): ReactNode {
         onChange={on => run(() => dispatch(setSpokenCues(on)))}
       />
       <Notice message={error} />
-    </Card>
+    </FoldingCard>
   );
 }

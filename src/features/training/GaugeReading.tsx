@@ -3,8 +3,6 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { TARGET_DEG } from '../../constants/limits';
 import { shownLiftDeg } from '../../domain/charts/liftRange';
-import { colors } from '../../theme/colors';
-import { radius } from '../../theme/radius';
 import type { LiveSignal } from '../../types/training';
 import { formatDegrees } from '../../utils/format';
 import { useLiveSignal } from './useLiveSignal';
@@ -19,12 +17,11 @@ function readingOf({ liftDeg }: LiveSignal): string | null {
 }
 
 export function GaugeReading(): ReactNode {
-  const reading = useLiveSignal(readingOf, signal => signal.liftDeg === null);
+  const reading = useLiveSignal(readingOf);
   return (
     <AppText
       variant={reading === null ? 'strong' : 'large'}
       maxFontSizeMultiplier={1}
-      centered
       style={styles.reading}
     >
       {reading ?? 'No signal'}
@@ -35,12 +32,7 @@ export function GaugeReading(): ReactNode {
 const styles = StyleSheet.create({
   reading: {
     position: 'absolute',
-    right: 0,
-    bottom: 0,
-    width: 104,
-    paddingVertical: 2,
-    borderTopLeftRadius: radius.control,
-    backgroundColor: colors.page,
+    width: 110,
     fontVariant: ['tabular-nums'],
   },
 });

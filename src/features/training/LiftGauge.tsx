@@ -1,118 +1,86 @@
-import { memo, type ReactNode } from 'react';
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
-import Svg, { Line, Path } from 'react-native-svg';
-import { AppText } from '../../components/AppText';
-import { MeasuredView } from '../../components/MeasuredView';
-import { BEARING_DOWN_DEG } from '../../constants/limits';
-import { spreadLabels } from '../../domain/charts/labelLayout';
-import { rangeAround } from '../../domain/charts/liftRange';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Line } from 'react-native-svg';
+import { TranslateView } from '../../components/TranslateView';
+import { TARGET_DEG } from '../../constants/limits';
+import { shownLiftDeg } from '../../domain/charts/liftRange';
 import { colors } from '../../theme/colors';
 import { radius } from '../../theme/radius';
-import { spacing } from '../../theme/spacing';
-import { typography } from '../../theme/typography';
-import { formatDegrees } from '../../utils/format';
-import { scale, type Size } from '../../utils/scale';
-import { LIFT_MARKS, type LiftMark } from '../charts/liftMarks';
-import { GaugeFill } from './GaugeFill';
-import { GaugeReading } from './GaugeReading';
-import { HoldLevelMark } from './HoldLevelMark';
+import type { LiveSignal } from '../../types/training';
+import type { Scale } from '../../utils/scale';
+import { useLiveValue } from './useLiveSignal';
 
-const LABELS_WIDTH = 84;
-const LABEL_HEIGHT = typography.tag.lineHeight;
+const MARK_HEIGHT = 6;
 
-const HATCH_GAP = 14;
-
-interface Props {
-  /** The lift that the gauge is sized for. */
-  peakDeg: number;
-  usualDeg: number | null;
-}
-
-function hatching(top: number, { width, height }: Size): string {
-  const depth = height - top;
-  return Array.from(
-    { length: Math.ceil((width + depth) / HATCH_GAP) },
-    (_, i) => `M${i * HATCH_GAP} ${top}l${-depth} ${depth}`,
-  ).join('');
-}
-
-function marksFor(usualDeg: number | null): LiftMark[] {
-  if (usualDeg === null) return LIFT_MARKS;
-  const usual: LiftMark = [
-    usualDeg,
-    `Usual ${formatDegrees(usualDeg)}`,
-    'accent',
-  ];
-  return [...LIFT_MARKS, usual].sort(([a], [b]) => b - a);
-}
-
-function Dial({ peakDeg, usualDeg, size }: Props & { size: Size }): ReactNode {
-  const track = {
-    width: size.width - LABELS_WIDTH - spacing.md,
-    height: size.height,
-  };
-  const y = scale(rangeAround(peakDeg), [size.height, 0]);
-  const marks = marksFor(usualDeg);
-  const labelTops = spreadLabels(
-    marks.map(([deg]) => y(deg) - LABEL_HEIGHT / 2),
-    LABEL_HEIGHT,
-    size.height - LABEL_HEIGHT,
+/** Three blocks wait behind the Rest mark: a lift and a sagging lift slide up, and a push slides down. */
+export function LiftGauge({ y }: { y: Scale }): ReactNode {
+  const topOf =
+    (sagging: boolean) =>
+    ({ liftDeg, trouble }: LiveSignal): number =>
+      y(
+        sagging === (trouble === 'sagging')
+          ? Math.max(0, shownLiftDeg(liftDeg))
+          : 0,
+      );
+  const lift = useLiveValue(topOf(false));
+  const sag = useLiveValue(topOf(true));
+  const push = useLiveValue(
+    ({ liftDeg }) => y(Math.min(0, shownLiftDeg(liftDeg))) - y(0),
   );
   return (
-    <>
-      {marks.map(([, label, color], i) => (
-        <AppText
-          key={label}
-          variant="tag"
-          color={color}
-          maxFontSizeMultiplier={1}
-          style={[styles.label, { top: labelTops[i] }]}
-        >
-          {label}
-        </AppText>
-      ))}
-      <View style={styles.track}>
-        <Svg {...track}>
-          <Path
-            d={hatching(y(BEARING_DOWN_DEG), track)}
-            stroke={colors.bad}
-            strokeOpacity={0.55}
-          />
-          {marks.map(([deg, label, color]) => (
-            <Line
-              key={label}
-              x2={track.width}
-              y1={y(deg)}
-              y2={y(deg)}
-              stroke={colors[color]}
-              strokeWidth={deg === 0 ? 6 : 3}
-              strokeDasharray={color === 'accent' ? '10 6' : undefined}
-            />
-          ))}
-        </Svg>
-        <View style={styles.fill}>
-          <GaugeFill y={y} />
-        </View>
-
-        <GaugeReading />
-        <HoldLevelMark y={y} />
+    <View style={styles.track}>
+      <View style={[styles.clip, { height: y(0) }]}>
+        <TranslateView testID="gauge-level" offset={lift} style={styles.lift} />
+        <TranslateView
+          testID="gauge-sag"
+          offset={sag}
+          style={[StyleSheet.absoluteFill, styles.sag]}
+        />
       </View>
-    </>
+      <View style={[styles.clip, styles.below]}>
+        <TranslateView testID="gauge-push" offset={push} style={styles.push} />
+      </View>
+      <View style={[styles.mark, styles.rest, { top: y(0) }]} />
+      <View style={[styles.mark, { top: y(TARGET_DEG) }]}>
+        <Svg
+          width="100%"
+          height={MARK_HEIGHT}
+          strokeDasharray="7 7"
+          strokeWidth={3}
+        >
+          {/* Dark dashes show on the fill, and light ones off it. */}
+          <Line
+            x2="100%"
+            y1="50%"
+            y2="50%"
+            stroke={colors.line}
+            strokeDashoffset={7}
+          />
+          <Line x2="100%" y1="50%" y2="50%" stroke={colors.accent} />
+        </Svg>
+      </View>
+    </View>
   );
 }
 
-export const LiftGauge = memo(
-  ({ style, ...dial }: Props & { style: StyleProp<ViewStyle> }): ReactNode => (
-    <MeasuredView label="Lift gauge" style={[styles.gauge, style]}>
-      {size => <Dial {...dial} size={size} />}
-    </MeasuredView>
-  ),
-);
-
 const styles = StyleSheet.create({
-  gauge: { borderRadius: radius.card, backgroundColor: colors.page },
-  label: { position: 'absolute', left: spacing.sm },
-  track: { flex: 1, marginLeft: LABELS_WIDTH, marginRight: spacing.md },
-  // The marks stick out beside the fill, so that it never hides them.
-  fill: { position: 'absolute', top: 0, bottom: 0, left: 10, right: 10 },
+  track: {
+    flex: 1,
+    overflow: 'hidden',
+    borderRadius: radius.tabBar,
+    backgroundColor: colors.line,
+  },
+  clip: { overflow: 'hidden' },
+  below: { flex: 1 },
+  lift: { height: '100%', backgroundColor: colors.good },
+  sag: { borderWidth: 6, borderColor: colors.accent },
+  push: { height: '100%', top: '-100%', backgroundColor: colors.bad },
+  mark: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    height: MARK_HEIGHT,
+    marginTop: -MARK_HEIGHT / 2,
+  },
+  rest: { backgroundColor: colors.text },
 });

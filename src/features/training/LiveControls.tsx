@@ -55,7 +55,7 @@ export const LiveControls = memo(
             <Button
               fill
               variant="secondary"
-              icon="square"
+              icon="x"
               label="End"
               onPress={() => dispatch(askToEndSession())}
             />

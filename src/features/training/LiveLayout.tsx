@@ -1,34 +1,29 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { BackButton } from '../../components/BackButton';
-import { HStack } from '../../components/HStack';
 import { gaugePeakDeg } from '../../domain/charts/liftRange';
-import { isHolding, promptOf } from '../../domain/trainingState';
+import { promptOf } from '../../domain/trainingState';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectUsualLift } from '../../store/selectors';
 import { colors } from '../../theme/colors';
 import { spacing } from '../../theme/spacing';
 import type { TrainingState } from '../../types/training';
 import { CueBanner } from './CueBanner';
-import { LiftGauge } from './LiftGauge';
+import { LiftStage } from './LiftStage';
 import { LiveControls } from './LiveControls';
-import { LiveLine } from './LiveLine';
 import { RepBadge } from './RepBadge';
 import { RepCounter } from './RepCounter';
-import { TimeBar } from './TimeBar';
 
 /** With less height than this, the cue is smaller and the gaps are tighter. */
 const COMPACT_HEIGHT = 640;
 
-interface Props {
-  training: TrainingState;
-  onBack: () => void;
-}
-
 /** Everything fits without scrolling: the gauge takes whatever height is left. */
-export function LiveLayout({ training, onBack }: Props): ReactNode {
-  const { stage, routine, plan, position, reps, lastHold } = training;
+export function LiveLayout({
+  training,
+}: {
+  training: TrainingState;
+}): ReactNode {
+  const { routine, plan, position, reps, lastHold } = training;
   const insets = useSafeAreaInsets();
   const compact =
     useWindowDimensions().height - insets.top - insets.bottom < COMPACT_HEIGHT;
@@ -40,7 +35,6 @@ export function LiveLayout({ training, onBack }: Props): ReactNode {
     <View
       style={[
         styles.screen,
-        isHolding(prompt) && styles.holding,
         {
           gap,
           paddingTop: insets.top + gap,
@@ -48,23 +42,18 @@ export function LiveLayout({ training, onBack }: Props): ReactNode {
         },
       ]}
     >
-      <HStack>
-        <BackButton onPress={onBack} />
-        <RepCounter
-          plan={plan}
-          beat={prompt?.beat}
-          reps={reps}
-          lastHold={lastHold}
-        />
-      </HStack>
-      <View>
-        <CueBanner stage={stage} compact={compact} />
-        <TimeBar prompt={prompt} plan={plan} />
-      </View>
-      <LiftGauge peakDeg={peakDeg} usualDeg={usualDeg} style={styles.gauge} />
-      {!prompt?.canStartAnyway && (
-        <LiveLine peakDeg={peakDeg} running={prompt !== null} />
-      )}
+      <RepCounter
+        plan={plan}
+        beat={prompt?.beat}
+        reps={reps}
+        lastHold={lastHold}
+      />
+      <CueBanner training={training} compact={compact} />
+      <LiftStage
+        peakDeg={peakDeg}
+        usualDeg={usualDeg}
+        running={prompt !== null}
+      />
       <RepBadge training={training} />
       <LiveControls
         storageError={prompt && training.storageError}
@@ -84,8 +73,6 @@ const styles = StyleSheet.create({
   screen: {
     flex: 1,
     paddingHorizontal: spacing.md,
-    backgroundColor: colors.restTint,
+    backgroundColor: colors.page,
   },
-  holding: { backgroundColor: colors.holdTint },
-  gauge: { flexGrow: 8 },
 });

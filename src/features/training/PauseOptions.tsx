@@ -74,7 +74,7 @@ export function PauseOptions({
           onPress={onDiscard}
         />
       )}
-      <AppText variant="small" color="softText" centered>
+      <AppText color="softText" centered>
         {repsDone > 0
           ? `${pluralize(repsDone, 'rep')} finished and kept so far.`
           : 'No rep is finished yet, so there is nothing to save.'}

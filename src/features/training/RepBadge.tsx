@@ -8,27 +8,32 @@ import {
   latestFeedback,
   type RepFeedback,
 } from '../../domain/repFeedback';
-import { promptOf } from '../../domain/trainingState';
-import { type ColorName, colors } from '../../theme/colors';
+import { areFastLiftsNext, promptOf } from '../../domain/trainingState';
+import { colors } from '../../theme/colors';
 import { radius } from '../../theme/radius';
 import { spacing } from '../../theme/spacing';
 import type { TrainingState } from '../../types/training';
 import { TONE_MARKS } from './toneMarks';
+import { useLiveSignal } from './useLiveSignal';
 
 const UNSTEADY =
   'The trainer keeps moving, so your rest is unclear. If you start anyway, this rep may be misread.';
 
-const Advice = memo(({ text }: { text: string }): ReactNode => (
-  <View testID="verdict" style={styles.badge}>
-    <AppText
-      variant={text === UNSTEADY ? 'strong' : 'heading'}
-      maxFontSizeMultiplier={1}
-      centered
-    >
-      {text}
-    </AppText>
-  </View>
-));
+const Advice = memo(({ text }: { text: string }): ReactNode => {
+  const pushing = useLiveSignal(signal => signal.trouble === 'pushing');
+  return (
+    <View testID="verdict" style={styles.badge}>
+      <AppText
+        variant={text === UNSTEADY ? 'tag' : 'heading'}
+        color={pushing ? 'bad' : 'softText'}
+        maxFontSizeMultiplier={1}
+        centered
+      >
+        {pushing ? 'Draw gently up and in' : text}
+      </AppText>
+    </View>
+  );
+});
 
 const Verdict = memo(
   ({
@@ -38,10 +43,7 @@ const Verdict = memo(
   }: Pick<RepFeedback, 'tone' | 'headline'> & {
     detail: string;
   }): ReactNode => {
-    const { icon, color } = TONE_MARKS[tone];
-    // Light on dark, so that a push differs from a lift by more than its hue.
-    const [fill, textColor]: ColorName[] =
-      tone === 'down' ? ['deepBad', 'text'] : [color, 'page'];
+    const { icon, fill, onFill } = TONE_MARKS[tone];
     return (
       <View
         testID="verdict"
@@ -49,17 +51,21 @@ const Verdict = memo(
         style={[styles.badge, { backgroundColor: colors[fill] }]}
       >
         <View style={styles.headline}>
-          <Icon name={icon} color={textColor} size={28} />
+          <Icon name={icon} color={onFill} size={28} />
           <AppText
-            variant="large"
-            color={textColor}
+            variant="pageTitle"
+            color={onFill}
             maxFontSizeMultiplier={1}
             fill
           >
             {headline}
           </AppText>
         </View>
-        <AppText variant="strong" color={textColor} maxFontSizeMultiplier={1.3}>
+        <AppText
+          variant="strong"
+          color={tone === 'correct' ? onFill : 'text'}
+          maxFontSizeMultiplier={1.2}
+        >
           {detail}
         </AppText>
       </View>
@@ -73,6 +79,9 @@ export function RepBadge({ training }: { training: TrainingState }): ReactNode {
   if (prompt?.canStartAnyway) return <Advice text={UNSTEADY} />;
   if (prompt?.cue === 'keepStill') {
     return <Advice text="Put the phone down and let go." />;
+  }
+  if (prompt?.cue === 'stayRelaxed' && areFastLiftsNext(training)) {
+    return <Advice text="Fast lifts next: lift at each buzz, then let go." />;
   }
   const feedback = latestFeedback(training);
   if (!feedback) return <Advice text="Keep breathing" />;
@@ -90,9 +99,9 @@ const styles = StyleSheet.create({
   badge: {
     minHeight: 96,
     justifyContent: 'center',
-    paddingHorizontal: spacing.sm + spacing.xs,
+    paddingHorizontal: spacing.md,
     paddingVertical: spacing.xs,
     borderRadius: radius.card,
   },
-  headline: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  headline: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
 });

@@ -1,13 +1,43 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
 import { AppText } from '../../components/AppText';
-import { feedbackFor } from '../../domain/repFeedback';
+import { HStack } from '../../components/HStack';
+import { Icon } from '../../components/Icon';
+import { feedbackFor, type RepTone } from '../../domain/repFeedback';
 import { colors } from '../../theme/colors';
+import { radius } from '../../theme/radius';
+import { spacing } from '../../theme/spacing';
 import type { TrainingState } from '../../types/training';
+import { pluralize } from '../../utils/format';
 import { TONE_MARKS } from './toneMarks';
 
-const SEGMENT_PITCH = 14;
+const UNMARKED = {
+  past: 'faintText',
+  current: 'text',
+  coming: 'line',
+} as const;
+
+const Segment = memo(
+  ({
+    tone,
+    when,
+  }: {
+    tone?: RepTone;
+    when: keyof typeof UNMARKED;
+  }): ReactNode => {
+    const mark = tone && TONE_MARKS[tone];
+    return (
+      <View
+        style={[
+          styles.segment,
+          { backgroundColor: colors[mark?.fill ?? UNMARKED[when]] },
+        ]}
+      >
+        {mark && <Icon name={mark.icon} color={mark.onFill} size={14} />}
+      </View>
+    );
+  },
+);
 
 type Props = Pick<TrainingState, 'plan' | 'reps' | 'lastHold'> & {
   beat?: number;
@@ -15,46 +45,49 @@ type Props = Pick<TrainingState, 'plan' | 'reps' | 'lastHold'> & {
 
 export const RepCounter = memo(
   ({ plan, beat, reps, lastHold }: Props): ReactNode => {
-    const planned = plan.holds;
+    const total = beat ? plan.fastLifts : plan.holds;
     // A rep's rest belongs to it, so the count moves on at the next lift.
     const current =
-      lastHold === 'scored' ? reps.length : Math.min(planned, reps.length + 1);
-    const marks = Array.from({ length: planned }, (_, i) =>
-      i < reps.length
-        ? TONE_MARKS[feedbackFor(reps[i]).tone]
-        : ({
-            ...TONE_MARKS.unmeasured,
-            color: i < current ? 'text' : 'faintText',
-          } as const),
-    );
+      beat ?? Math.min(total, reps.length + (lastHold === 'scored' ? 0 : 1));
     return (
       <View style={styles.counter}>
-        <AppText variant="heading" maxFontSizeMultiplier={1.2}>
-          {beat
-            ? `Fast lift ${beat} of ${plan.fastLifts}`
-            : `Rep ${current} of ${planned}`}
-        </AppText>
-        <Svg
-          aria-hidden
-          width="100%"
-          height={16}
-          viewBox={`0 0 ${planned * SEGMENT_PITCH} 10`}
-          preserveAspectRatio="xMinYMid meet"
-        >
-          {marks.map(({ segment, color }, i) => (
-            <Path
+        <HStack>
+          <AppText
+            variant="heading"
+            maxFontSizeMultiplier={1}
+            fill
+          >{`${beat ? 'Fast lift' : 'Rep'} ${current} of ${total}`}</AppText>
+          {!beat && plan.fastLifts > 0 && (
+            <AppText color="softText" maxFontSizeMultiplier={1}>
+              then {pluralize(plan.fastLifts, 'fast lift')}
+            </AppText>
+          )}
+        </HStack>
+        <View aria-hidden style={styles.segments}>
+          {Array.from({ length: total }, (_, i) => (
+            <Segment
               key={i}
-              d={segment}
-              fill={colors[color]}
-              transform={`translate(${i * SEGMENT_PITCH} 0)`}
+              tone={beat || !reps[i] ? undefined : feedbackFor(reps[i]).tone}
+              when={
+                i + 1 === current ? 'current' : i < current ? 'past' : 'coming'
+              }
             />
           ))}
-        </Svg>
+        </View>
       </View>
     );
   },
 );
 
 const styles = StyleSheet.create({
-  counter: { flex: 1, gap: 2 },
+  counter: { gap: spacing.xs },
+  segments: { flexDirection: 'row', gap: 3 },
+  segment: {
+    flex: 1,
+    minWidth: 0,
+    height: 20,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.round,
+  },
 });

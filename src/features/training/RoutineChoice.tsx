@@ -3,7 +3,8 @@ import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Chips } from '../../components/Chips';
 import { HStack } from '../../components/HStack';
-import { durationLabel, exercisesLabel } from '../../domain/plan/planLabels';
+import { exercisesLabel } from '../../domain/plan/planLabels';
+import { planMinutes } from '../../domain/plan/sessionPlan';
 import type { SessionChoice } from '../../domain/plan/usualChoice';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectPlan } from '../../store/selectors';
@@ -46,7 +47,7 @@ export function RoutineChoice({
       />
       <HStack>
         <AppText color="softText" fill>
-          {`${exercisesLabel(setup.plan)}${isTest ? ', each as strong as you can' : ''}. ${durationLabel(setup.plan)}.`}
+          {`${exercisesLabel(setup.plan)}${isTest ? ', each as strong as you can' : ''} · ${planMinutes(setup.plan)} min`}
         </AppText>
         {!isTest && (
           <Button

@@ -24,18 +24,15 @@ export function useLiveValue<T>(
   };
 }
 
-/** What `pick` finds, read twice a second, and at once if what `urgent` finds changes. */
-export function useLiveSignal<T>(
-  pick: (signal: LiveSignal) => T,
-  urgent: (signal: LiveSignal) => unknown,
-): T {
+/** What `pick` finds, read twice a second, and at once when the signal comes or goes. */
+export function useLiveSignal<T>(pick: (signal: LiveSignal) => T): T {
   const source = useContext(LiveSignalContext);
   const shown = useRef(source.get());
   return useSyncExternalStore(source.subscribe, () => {
     const latest = source.get();
     if (
       beatOf(latest) !== beatOf(shown.current) ||
-      urgent(latest) !== urgent(shown.current)
+      (latest.liftDeg === null) !== (shown.current.liftDeg === null)
     ) {
       shown.current = latest;
     }

@@ -1,12 +1,14 @@
 import { useIsFocused } from '@react-navigation/native';
 import { type ReactNode } from 'react';
 import { Button } from '../../components/Button';
+import { HStack } from '../../components/HStack';
+import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
-import { AsyncButton } from '../../components/AsyncButton';
+import { useAsyncAction } from '../../components/useAsyncAction';
 import { CueSettingsCard } from '../../features/training/CueSettingsCard';
 import { RoutineChoice } from '../../features/training/RoutineChoice';
 import { TrainerGate } from '../../features/training/TrainerGate';
-import { TryLiftCard } from '../../features/training/TryLiftCard';
+import { TryLift } from '../../features/training/TryLift';
 import { useSessionSetup } from '../../features/training/useSessionSetup';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { selectCanStart } from '../../store/selectors';
@@ -24,6 +26,8 @@ export function GetReadyScreen({
   // Otherwise the reconnect sheet could rise over the pairing screen.
   const focused = useIsFocused();
 
+  const { error, run } = useAsyncAction();
+
   function start(): void {
     dispatch(startSession(setup));
     navigation.replace('Live');
@@ -37,13 +41,16 @@ export function GetReadyScreen({
       dock={
         canStart && (
           <>
-            <Button
-              variant="link"
-              icon="rotate-ccw"
-              label="Set gauge to Rest"
-              onPress={() => dispatch(startPractice())}
-            />
-            <AsyncButton large label="Ready" onPress={start} />
+            <Notice message={error} />
+            <HStack>
+              <Button
+                fill
+                variant="secondary"
+                label="Set gauge to Rest"
+                onPress={() => dispatch(startPractice())}
+              />
+              <Button fill large label="Ready" onPress={() => run(start)} />
+            </HStack>
           </>
         )
       }
@@ -58,7 +65,7 @@ export function GetReadyScreen({
           onChoose={choose}
           onEditPlan={() => navigation.navigate('MyPlan')}
         />
-        <TryLiftCard position={setup.position} />
+        <TryLift position={setup.position} />
         <CueSettingsCard />
       </TrainerGate>
     </Screen>

@@ -33,7 +33,7 @@ export function LiveScreen({ navigation }: AppScreenProps<'Live'>): ReactNode {
   if (gone) return null;
   return (
     <>
-      <LiveLayout training={training} onBack={navigation.goBack} />
+      <LiveLayout training={training} />
       <StoppedSheet training={training} />
     </>
   );

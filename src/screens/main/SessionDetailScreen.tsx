@@ -1,34 +1,25 @@
 import { type ReactNode, useState } from 'react';
-import { AppText } from '../../components/AppText';
 import { BelowTheFold } from '../../components/BelowTheFold';
 import { HStack } from '../../components/HStack';
 import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
 import { Notice } from '../../components/Notice';
 import { StatusMessage } from '../../components/StatusMessage';
-import { StatRow } from '../../components/StatRow';
 import { Screen } from '../../components/Screen';
-import { ABANDONED_MESSAGE, correctMeaning } from '../../constants/labels';
-import { planOf } from '../../domain/plan/sessionPlan';
-import { figureNotes } from '../../domain/progress/sessionReview';
+import { ABANDONED_MESSAGE, ROUTINE_LABELS } from '../../constants/labels';
+import { positionLabel } from '../../domain/progress/sessionLabels';
 import { SessionCurve } from '../../features/charts/SessionCurve';
 import { DeleteSessionSheet } from '../../features/history/DeleteSessionSheet';
 import { NoteField } from '../../features/history/NoteField';
 import { RepTable } from '../../features/history/RepTable';
+import { SessionFigures } from '../../features/history/SessionFigures';
 import { SessionReviewCard } from '../../features/history/SessionReviewCard';
-import { SessionSummary } from '../../features/history/SessionSummary';
-import { SessionTitle } from '../../features/history/SessionTitle';
 import { TestComparison } from '../../features/history/TestComparison';
 import { useSessionContent } from '../../features/history/useSessionContent';
 import { BuildUpOffer } from '../../features/plan/BuildUpOffer';
 import { useAppSelector } from '../../hooks/useStore';
-import { selectSessions } from '../../store/selectors';
+import { selectSessions, selectToday } from '../../store/selectors';
 import type { AppScreenProps } from '../../types/routes';
-import {
-  formatDegrees,
-  formatDuration,
-  formatSeconds,
-} from '../../utils/format';
+import { formatSessionTime } from '../../utils/dateFormat';
 
 export function SessionDetailScreen({
   navigation,
@@ -38,6 +29,7 @@ export function SessionDetailScreen({
   const session = useAppSelector(state =>
     selectSessions(state).find(candidate => candidate.id === id),
   );
+  const today = useAppSelector(selectToday);
   const content = useSessionContent(session);
   const [deleting, setDeleting] = useState(false);
 
@@ -58,7 +50,8 @@ export function SessionDetailScreen({
   const { reps, samples } = content;
   return (
     <Screen
-      title="Session"
+      kicker={formatSessionTime(session, today)}
+      title={`${ROUTINE_LABELS[session.routine]}, ${positionLabel(session)}`}
       onBack={navigation.goBack}
       dock={
         justFinished && (
@@ -72,36 +65,19 @@ export function SessionDetailScreen({
           message={`${ABANDONED_MESSAGE} Its finished reps are saved.`}
         />
       )}
-      <SessionReviewCard session={session} reps={reps} />
-      {justFinished && session.routine === 'plan' && <BuildUpOffer />}
       {session.type === 'test' && <TestComparison test={session} />}
-      <Card>
-        <SessionTitle session={session} />
-        <SessionSummary session={session} />
-        <AppText variant="small" color="softText">
-          {[
-            correctMeaning(planOf(session)),
-            ...(reps ? figureNotes(session, reps) : []),
-          ].join(' ')}
-        </AppText>
-      </Card>
-      <Card>
-        <StatRow
-          values={{
-            'Peak lift': formatDegrees(session.maxPeakDeg),
-            'Best hold': formatSeconds(session.bestHoldSec),
-            Duration: formatDuration(session.durationSec),
-          }}
-        />
-      </Card>
-      {reps && samples ? (
-        <SessionCurve reps={reps} samples={samples} session={session} />
-      ) : (
-        <Notice
-          tone="accent"
-          message="This session’s curve could not be read. Its results are safe."
-        />
-      )}
+      <SessionReviewCard session={session} reps={reps}>
+        {reps && samples ? (
+          <SessionCurve reps={reps} samples={samples} session={session} />
+        ) : (
+          <Notice
+            tone="accent"
+            message="This session’s curve could not be read."
+          />
+        )}
+      </SessionReviewCard>
+      {justFinished && session.routine === 'plan' && <BuildUpOffer />}
+      <SessionFigures session={session} reps={reps} />
       {reps && <RepTable reps={reps} />}
       <BelowTheFold>
         <NoteField session={session} />

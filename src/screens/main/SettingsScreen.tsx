@@ -17,7 +17,7 @@ export function SettingsScreen(): ReactNode {
   const plan = useAppSelector(selectPlan);
   return (
     <Screen inTabs kicker="Steady" title="Settings">
-      <Card>
+      <Card ofRows>
         <PlanRow plan={plan} onPress={() => navigate('MyPlan')} />
       </Card>
       <TrainerCard onPair={() => navigate('PairTrainer')} />

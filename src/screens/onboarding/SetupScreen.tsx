@@ -51,7 +51,7 @@ export function SetupScreen({
         value={nickname}
         onChangeText={setNickname}
       />
-      <Card>
+      <Card ofRows>
         <PlanRow
           plan={plan}
           onPress={() => navigation.navigate('FirstPlan', { plan })}
@@ -63,7 +63,7 @@ export function SetupScreen({
           plan={plan}
           onChange={changes => setReminders({ ...reminders, ...changes })}
         />
-        <AppText variant="small" color="softText">
+        <AppText color="softText">
           It will say only “
           {reminderText(DEFAULT_PREFERENCES.discreetNotifications)}”.
         </AppText>

@@ -1,13 +1,12 @@
 import { type ReactNode, useEffect } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
-import { Card } from '../../components/Card';
 import { gaugePeakDeg } from '../../domain/charts/liftRange';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { selectUsualLift } from '../../store/selectors';
 import { startPractice, stopPractice } from '../../store/userThunks';
 import type { Position } from '../../types/records';
-import { LiftGauge } from './LiftGauge';
+import { LiftStage } from './LiftStage';
 
 const POSTURES: Record<Position, string> = {
   lying: 'lie with your knees bent',
@@ -15,7 +14,7 @@ const POSTURES: Record<Position, string> = {
   standing: 'stand with your feet apart',
 };
 
-export function TryLiftCard({ position }: { position: Position }): ReactNode {
+export function TryLift({ position }: { position: Position }): ReactNode {
   const dispatch = useAppDispatch();
   const usualDeg = useAppSelector(state => selectUsualLift(state, position));
 
@@ -25,20 +24,22 @@ export function TryLiftCard({ position }: { position: Position }): ReactNode {
   }, [dispatch]);
 
   return (
-    <Card title="Try a lift">
-      <LiftGauge
-        peakDeg={gaugePeakDeg(usualDeg, [])}
-        usualDeg={usualDeg}
-        style={styles.gauge}
-      />
-      <AppText variant="strong">
-        Insert the trainer as its leaflet shows, and {POSTURES[position]}. Lift
-        up and in: the gauge should rise. This is not scored.
+    <>
+      <View style={styles.stage}>
+        <LiftStage
+          peakDeg={gaugePeakDeg(usualDeg, [])}
+          usualDeg={usualDeg}
+          running={false}
+        />
+      </View>
+      <AppText>
+        Insert the trainer, {POSTURES[position]}, and try a lift. It is not
+        scored.
       </AppText>
-    </Card>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  gauge: { height: 190 },
+  stage: { flexGrow: 1, minHeight: 110 },
 });
