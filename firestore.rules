@@ -237,6 +237,17 @@ service cloud.firestore {
         && isText(s.get('replacedNote', ''), 2000);
     }
 
+    // A tombstone has no createdAt, so a delete is final.
+    function isCheckIn(c) {
+      return mayEdit(c, ['leaks', 'pads', 'discomfort'].concat(resource == null ? ['deleted', 'createdAt', 'localDate'] : []))
+        && c.deleted == false
+        && isTime(c.createdAt)
+        && isDay(c.localDate)
+        && (c.leaks == null || isCount(c.leaks, 99))
+        && (c.pads == null || isCount(c.pads, 10))
+        && (c.discomfort == null || c.discomfort is bool);
+    }
+
     function isTombstone(t) {
       return mayWrite(t) && t.keys().hasOnly(withCommon(['deleted']));
     }
@@ -249,6 +260,12 @@ service cloud.firestore {
     match /devices/{id} {
       allow read: if isOwner();
       allow create, update: if request.resource.data.id == id && isDevice(request.resource.data);
+    }
+
+    match /checkIns/{id} {
+      allow read: if isOwner();
+      allow create, update: if request.resource.data.id == id
+        && (request.resource.data.deleted == true ? isTombstone(request.resource.data) : isCheckIn(request.resource.data));
     }
 
     match /sessions/{id} {

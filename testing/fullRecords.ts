@@ -35,6 +35,15 @@ export const fullRecords = {
     pairedAt: AT,
     state: 'paired',
   },
+  'checkIns/x': {
+    ...owned,
+    deleted: false,
+    createdAt: AT,
+    localDate: '2025-01-06',
+    leaks: 12,
+    pads: null,
+    discomfort: false,
+  },
   'sessions/x': {
     ...draft,
     ...owned,

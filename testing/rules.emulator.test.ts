@@ -61,12 +61,27 @@ const device = {
   pairedAt: at(0),
   state: 'paired',
 };
-const [SESSION, PROFILE, DEVICE] = [
+const checkIn = {
+  ...common,
+  deleted: false,
+  createdAt: at(0),
+  localDate: '2025-01-06',
+  leaks: null,
+  pads: null,
+  discomfort: null,
+};
+const [SESSION, PROFILE, DEVICE, CHECK_IN] = [
   'sessions/x',
   'profile/main',
   'devices/x',
+  'checkIns/x',
 ].map(path => `users/her/${path}`);
-const valid = { [SESSION]: session, [PROFILE]: profile, [DEVICE]: device };
+const valid = {
+  [SESSION]: session,
+  [PROFILE]: profile,
+  [DEVICE]: device,
+  [CHECK_IN]: checkIn,
+};
 const [rep] = session.reps;
 
 let environment, her, stranger, nobody;
@@ -243,6 +258,14 @@ test.each([
   [PROFILE, 'reminderTimes', Array(7).fill('08:00'), Array(6).fill('08:00')],
   [SESSION, 'routine', 'plan', 'standard'],
   [PROFILE, 'discreetNotifications', 'no', false],
+  [CHECK_IN, 'leaks', -1, 0],
+  [CHECK_IN, 'leaks', 100, 99],
+  [CHECK_IN, 'leaks', 1.5, 1],
+  [CHECK_IN, 'pads', -1, 0],
+  [CHECK_IN, 'pads', 11, 10],
+  [CHECK_IN, 'discomfort', 'yes', true],
+  [CHECK_IN, 'createdAt', hoursAhead(25), hoursAhead(23)],
+  [CHECK_IN, 'localDate', '2023-02-29', '2024-02-29'],
   [DEVICE, 'lastBattery', 101, 100],
   [DEVICE, 'state', 'lost', 'forgotten'],
 ])('%s checks its %s', (path, field, wrong, right) =>
@@ -301,17 +324,20 @@ describe('a plan', () => {
   );
 });
 
-test('a session is marked as deleted, never removed, and that is final whatever the times', async () => {
-  await write(SESSION, session);
-  await expectOnlySecond(
-    () => deleteDoc(doc(her, SESSION)),
-    () => write(SESSION, { ...deleted, updatedAt: at(1) }),
-  );
-  await expectOnlySecond(
-    () => write(SESSION, { ...session, updatedAt: at(1001) }),
-    () => write(SESSION, deleted),
-  );
-});
+test.each([SESSION, CHECK_IN])(
+  '%s is marked as deleted, never removed, and that is final whatever the times',
+  async path => {
+    await write(path, valid[path]);
+    await expectOnlySecond(
+      () => deleteDoc(doc(her, path)),
+      () => write(path, { ...deleted, updatedAt: at(1) }),
+    );
+    await expectOnlySecond(
+      () => write(path, { ...valid[path], updatedAt: at(1001) }),
+      () => write(path, deleted),
+    );
+  },
+);
 
 test.each([
   [DEVICE, { state: 'forgotten' }],

@@ -39,3 +39,5 @@ export const PLAN_RANGES = {
   sessionsPerDay: [1, 6],
   weeks: [1, 52],
 } as const;
+
+export const CHECK_IN_RANGES = { leaks: [0, 99], pads: [0, 10] } as const;

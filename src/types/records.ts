@@ -2,6 +2,7 @@
 import { isExists } from 'date-fns/isExists';
 import * as v from 'valibot';
 import {
+  CHECK_IN_RANGES,
   NICKNAME_MAX_LENGTH,
   NOTE_MAX_LENGTH,
   PLAN_RANGES,
@@ -31,8 +32,10 @@ const owned = {
   syncState: v.picklist(['local', 'synced', 'failed']),
 };
 
-function planField(name: keyof typeof PLAN_RANGES): v.GenericSchema<number> {
-  const [least, most] = PLAN_RANGES[name];
+function wholeNumber([least, most]: readonly [
+  number,
+  number,
+]): v.GenericSchema<number> {
   const message = `must be a whole number from ${least} to ${most}`;
   return v.pipe(
     v.number(message),
@@ -45,10 +48,10 @@ function planField(name: keyof typeof PLAN_RANGES): v.GenericSchema<number> {
 /** What one session is made of. */
 export const sessionPlanSchema = v.object(
   {
-    holds: planField('holds'),
-    holdSec: planField('holdSec'),
-    restSec: planField('restSec'),
-    fastLifts: planField('fastLifts'),
+    holds: wholeNumber(PLAN_RANGES.holds),
+    holdSec: wholeNumber(PLAN_RANGES.holdSec),
+    restSec: wholeNumber(PLAN_RANGES.restSec),
+    fastLifts: wholeNumber(PLAN_RANGES.fastLifts),
   },
   'a plan needs holds, holdSec, restSec and fastLifts',
 );
@@ -57,11 +60,11 @@ const positionSchema = v.picklist(['lying', 'sitting', 'standing']);
 
 const planSchema = v.object({
   ...sessionPlanSchema.entries,
-  sessionsPerDay: planField('sessionsPerDay'),
+  sessionsPerDay: wholeNumber(PLAN_RANGES.sessionsPerDay),
   position: positionSchema,
   /** The longest that she will be offered to make her hold. */
-  buildToSec: v.nullable(planField('holdSec')),
-  weeks: planField('weeks'),
+  buildToSec: v.nullable(wholeNumber(PLAN_RANGES.holdSec)),
+  weeks: wholeNumber(PLAN_RANGES.weeks),
 });
 
 const courseSchema = v.object({
@@ -208,6 +211,21 @@ export const sessionSchema = v.object({
   reps: v.array(repSchema),
 });
 
+/** An answer that she left out is null. */
+export const checkInAnswersSchema = v.object({
+  leaks: v.nullable(wholeNumber(CHECK_IN_RANGES.leaks)),
+  pads: v.nullable(wholeNumber(CHECK_IN_RANGES.pads)),
+  discomfort: v.nullable(v.boolean()),
+});
+
+export const checkInSchema = v.object({
+  ...owned,
+  ...checkInAnswersSchema.entries,
+  deleted: v.literal(false),
+  createdAt: timeSchema,
+  localDate: daySchema,
+});
+
 /** What is left of a deleted record, so that her other phone deletes it too. */
 export const tombstoneSchema = v.object({
   ...owned,
@@ -225,6 +243,8 @@ export type Profile = v.InferOutput<typeof profileSchema>;
 export type Device = v.InferOutput<typeof deviceSchema>;
 export type Rep = v.InferOutput<typeof repSchema>;
 export type Session = v.InferOutput<typeof sessionSchema>;
+export type CheckInAnswers = v.InferOutput<typeof checkInAnswersSchema>;
+export type CheckIn = v.InferOutput<typeof checkInSchema>;
 export type Tombstone = v.InferOutput<typeof tombstoneSchema>;
 
 /** What lists and charts need from a session's reps. It is worked out on the phone, and never sent. */
@@ -265,6 +285,7 @@ export type SessionDraft = Omit<Unstamped<Session>, 'notes' | 'deleted'>;
 export interface Records {
   profile: Profile;
   devices: Device;
+  checkIns: CheckIn;
   sessions: Session;
 }
 

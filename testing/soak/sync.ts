@@ -131,7 +131,25 @@ async function soakAccount(seed) {
     if (isOnServer && key) stored.set(key, 'AAAA');
     return phone.relaunch();
   });
+  const checkInsOn = phone => phone.records.snapshot.get().checkIns;
+  const livingCheckIns = new Set();
+  async function checkIn(phone, step) {
+    const { id } = oneOf([{}, ...checkInsOn(phone)]);
+    if (id && oneOf([true, false, false])) {
+      livingCheckIns.delete(id);
+      return phone.records.deleteCheckIns([id]);
+    }
+    await phone.records.saveCheckIn(
+      { leaks: step, pads: null, discomfort: null },
+      id,
+    );
+    const saved =
+      checkInsOn(phone).find(({ leaks }) => leaks === step)?.id ?? id;
+    if (saved !== id) livingCheckIns.add(saved);
+    written.add(saved, phone, step);
+  }
   const moves = [
+    checkIn,
     save,
     note,
     note,
@@ -204,6 +222,13 @@ async function soakAccount(seed) {
     const [profile] = await serverDocuments(uid, 'profile');
     for (const phone of phones) {
       const snapshot = phone.records.snapshot.get();
+      assert.deepEqual(
+        new Set(snapshot.checkIns.map(({ id }) => id)),
+        livingCheckIns,
+        'a check-in was lost, or a deleted one returned',
+      );
+      assert.deepEqual(new Set(snapshot.checkIns), new Set(checkInsOn(a)));
+      for (const { id, leaks } of snapshot.checkIns) written.check(id, leaks);
       for (const { id, notes, replacedNote = '' } of snapshot.sessions) {
         for (const text of written.of(id)) {
           assert.ok(

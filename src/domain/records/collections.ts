@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import {
+  checkInSchema,
   type Collection,
   deviceSchema,
   type Overviews,
@@ -14,7 +15,7 @@ import {
 } from '../../types/records';
 import { wallClock } from '../../utils/timeZone';
 import { repStats } from '../progress/repStats';
-import { mergeDevices, mergeProfiles, mergeSessions } from './merge';
+import { laterCopy, mergeDevices, mergeProfiles, mergeSessions } from './merge';
 
 interface CollectionRules<Whole, Overview> {
   schema: v.GenericSchema<unknown, Whole> & { entries: v.ObjectEntries };
@@ -53,12 +54,21 @@ export const COLLECTIONS: { [C in Collection]: RulesFor<C> } = {
     // iOS gives each phone its own id for the same trainer.
     ownFields: ({ bleId }) => ({ bleId }),
   },
+  checkIns: {
+    schema: checkInSchema,
+    canBeDeleted: true,
+    merge: laterCopy,
+    editableFields: ['leaks', 'pads', 'discomfort', 'updatedAt'],
+    passOrder: 3,
+    overview: checkIn => checkIn,
+    dateFields: ({ createdAt }) => ({ localDate: wallClock(createdAt).day }),
+  },
   sessions: {
     schema: sessionSchema,
     canBeDeleted: true,
     merge: mergeSessions,
     editableFields: ['notes', 'replacedNote', 'updatedAt'],
-    passOrder: 3,
+    passOrder: 4,
     overview: ({ reps, ...session }) => ({
       ...session,
       stats: repStats({ ...session, reps }),

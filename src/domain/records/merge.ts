@@ -11,6 +11,13 @@ export function editTime(
   return Math.max(now, (previous?.updatedAt ?? 0) + 1);
 }
 
+export function laterCopy<T extends { updatedAt: number }>(
+  ours: T,
+  theirs: T,
+): T {
+  return ours.updatedAt > theirs.updatedAt ? ours : theirs;
+}
+
 export function mergeProfiles(ours: Profile, theirs: Profile): Profile {
   const later = laterSettings(ours, theirs);
   if (Object.keys(later).length === 0) return theirs;
@@ -23,11 +30,9 @@ export function mergeProfiles(ours: Profile, theirs: Profile): Profile {
 
 /** A Forget stands, whatever the times say. */
 export function mergeDevices(ours: Device, theirs: Device): Device {
-  const isLater =
-    ours.state === 'forgotten' || ours.updatedAt > theirs.updatedAt;
-  return isLater && theirs.state === 'paired'
-    ? { ...ours, updatedAt: editTime(ours.updatedAt, theirs) }
-    : theirs;
+  if (theirs.state === 'forgotten') return theirs;
+  if (ours.state === 'paired') return laterCopy(ours, theirs);
+  return { ...ours, updatedAt: editTime(ours.updatedAt, theirs) };
 }
 
 /** The later note stays. If it was written without sight of the other, that text is kept beside it. */

@@ -7,6 +7,7 @@ import {
 } from '../../domain/records/collections';
 import { pairedByPriority } from '../../domain/records/merge';
 import type {
+  CheckIn,
   Collection,
   Device,
   ListedEntry,
@@ -24,6 +25,7 @@ export interface RecordSnapshot {
   device: Device | null;
   /** Latest `startedAt` first, without recordings and deleted sessions. */
   sessions: readonly SessionOverview[];
+  checkIns: readonly CheckIn[];
   /** Records of any kind that wait to be sent, deletes included. */
   unsentCount: number;
   /** The date of each session that exists on this phone alone, oldest first. */
@@ -64,8 +66,9 @@ export class RecordIndex {
   };
   /** Null until the first snapshot sorts them. */
   private sessions: SessionOverview[] | null = null;
-  /** The copy that snapshots share, until a session changes. */
+  /** The copies that snapshots share, until one of their records changes. */
   private published: readonly SessionOverview[] | null = null;
+  private checkIns: readonly CheckIn[] | null = null;
 
   get<C extends Collection>(path: RecordPath<C>): ListedEntry<C> | undefined {
     return this.entries[collectionOf(path)].get(path);
@@ -103,6 +106,7 @@ export class RecordIndex {
       sessions?.splice(placeFor(after.record, sessions), 0, after.record);
     }
     if (before || after) this.published = null;
+    if (isIn('checkIns', path)) this.checkIns = null;
     this.unsent.delete(path);
     if (!entry) {
       this.entries[collectionOf(path)].delete(path);
@@ -128,6 +132,7 @@ export class RecordIndex {
       profile: this.all('profile')[0] ?? null,
       device: this.pairedDevices()[0] ?? null,
       sessions: (this.published ??= this.sessions.slice()),
+      checkIns: (this.checkIns ??= this.all('checkIns')),
       unsentCount: this.unsent.size,
       phoneOnlyDays: [...this.unsent]
         .filter(([, entry]) => !entry.onServer)

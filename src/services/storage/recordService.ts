@@ -2,11 +2,15 @@ import uuid from 'react-native-uuid';
 import * as v from 'valibot';
 import { DEFAULT_PREFERENCES } from '../../constants/preferences';
 import { finalStatus } from '../../domain/engine/sessionDraft';
+import { dayOf } from '../../domain/progress/calendar';
 import { isTombstone, PROFILE_PATH } from '../../domain/records/collections';
 import { editTime } from '../../domain/records/merge';
 import { changeSettings } from '../../domain/records/settingStamps';
 import { decodeSamples } from '../../domain/sampleBlob';
 import {
+  type CheckInAnswers,
+  checkInAnswersSchema,
+  type Collection,
   noteSchema,
   type Preferences,
   preferencesSchema,
@@ -47,6 +51,9 @@ export interface RecordService {
   editNote: (id: string, notes: string) => Promise<void>;
   dismissReplacedNote: (id: string) => Promise<void>;
   deleteSession: (id: string) => Promise<void>;
+  /** Makes a new one, unless `id` names one that she has. */
+  saveCheckIn: (answers: CheckInAnswers, id?: string) => Promise<void>;
+  deleteCheckIns: (ids: string[]) => Promise<void>;
   /** Each is null if it cannot be read. Sync then fetches the server's copy. */
   loadReps: (id: string) => Promise<Rep[] | null>;
   loadSamples: (id: string) => Promise<Sample[] | null>;
@@ -113,6 +120,11 @@ export function createRecordService(
     const entry = await table.read<'sessions'>(`sessions/${id}`);
     return !entry || isTombstone(entry.record) ? null : entry.record;
   }
+
+  const deleteRecords = (name: Collection, ids: string[]): Promise<void> =>
+    table.change(() =>
+      Promise.all(ids.map(id => edit(`${name}/${id}`, { id, deleted: true }))),
+    );
 
   const forgetPaired = (keep = 0): Promise<Change[]> =>
     Promise.all(
@@ -218,13 +230,28 @@ export function createRecordService(
         edit(path, { ...session, replacedNote: '' }, session.updatedAt),
       ),
 
-    deleteSession: id =>
-      table.change(async () => [
-        {
-          ...(await edit(`sessions/${id}`, { id, deleted: true })),
-          samples: new Uint8Array(),
-        },
-      ]),
+    deleteSession: id => deleteRecords('sessions', [id]),
+
+    saveCheckIn: (answers, id) =>
+      table.change(async () => {
+        const createdAt = clock.now();
+        const checkIn = index
+          .all('checkIns')
+          .find(other => other.id === id) ?? {
+          id: uuid.v4(),
+          deleted: false,
+          createdAt,
+          localDate: dayOf(createdAt),
+        };
+        return [
+          await edit(`checkIns/${checkIn.id}`, {
+            ...checkIn,
+            ...v.parse(checkInAnswersSchema, answers),
+          }),
+        ];
+      }),
+
+    deleteCheckIns: ids => deleteRecords('checkIns', ids),
 
     async loadReps(id) {
       try {

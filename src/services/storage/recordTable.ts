@@ -1,4 +1,5 @@
 import { fromUint8Array, isValid, toUint8Array } from 'js-base64';
+import { isTombstone } from '../../domain/records/collections';
 import type {
   Collection,
   Entry,
@@ -107,7 +108,8 @@ export class RecordTable {
       const key = samplesKey(path);
       if (entry) texts[path] = JSON.stringify(entry);
       else purged.push(path, ...(key ? [key] : []));
-      if (entry && key && samples) texts[key] = fromUint8Array(samples);
+      if (key && samples) texts[key] = fromUint8Array(samples);
+      if (key && entry && isTombstone(entry.record)) texts[key] = '';
     }
     if (Object.keys(texts).length > 0) await database.storage.setMany(texts);
     if (purged.length > 0) await database.storage.removeMany(purged);

@@ -3,6 +3,7 @@ import { newEmail, serverDocuments } from '../../../testing/emulatorAdmin';
 import { fullRecords } from '../../../testing/fullRecords';
 import { someSamples } from '../../../testing/testPhone';
 import {
+  checkInSchema,
   deviceSchema,
   profileSchema,
   repSchema,
@@ -14,6 +15,7 @@ test.each([
   ['profile', profileSchema, fullRecords['profile/main']],
   ['device', deviceSchema, fullRecords['devices/x']],
   ['session', sessionSchema, fullRecords['sessions/x']],
+  ['check-in', checkInSchema, fullRecords['checkIns/x']],
   ['rep', repSchema, fullRecords['sessions/x'].reps[0]],
 ])('the full %s has every field of its schema', (_, schema, record) => {
   expect(Object.keys(record).sort()).toEqual(

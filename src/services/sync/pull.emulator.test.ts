@@ -56,7 +56,7 @@ test('a write that shows up late is caught by the overlap; after it, a sync read
   await b.syncNow();
   pages.length = 0;
   await b.syncNow();
-  expect(pages.map(page => page.copies)).toEqual([[], [], []]);
+  expect(pages.map(page => page.copies)).toEqual([[], [], [], []]);
 });
 
 test("a later release's document is counted, and never overwritten", async () => {

@@ -1,0 +1,23 @@
+import type { CheckIn } from '../../types/records';
+import { mondayOf } from './calendar';
+
+/** One for each week, latest first. If two phones each made one in a week, the later stands for it. */
+export function weeklyCheckIns(all: readonly CheckIn[]): CheckIn[] {
+  const earliestFirst = [...all].sort((a, b) => a.createdAt - b.createdAt);
+  return [
+    ...new Map(
+      earliestFirst.map(checkIn => [mondayOf(checkIn.localDate), checkIn]),
+    ).values(),
+  ].reverse();
+}
+
+/** Deleting a week's check-in must not bring back one that it stood for. */
+export function idsInWeekOf(
+  { localDate }: CheckIn,
+  all: readonly CheckIn[],
+): string[] {
+  const monday = mondayOf(localDate);
+  return all
+    .filter(other => mondayOf(other.localDate) === monday)
+    .map(other => other.id);
+}
