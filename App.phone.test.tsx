@@ -9,6 +9,8 @@ import {
   render,
   screen,
 } from '@testing-library/react-native/pure';
+import { files } from 'expo-file-system/legacy';
+import { shareAsync } from 'expo-sharing';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import {
   Animated,
@@ -66,6 +68,7 @@ async function elementsMadeDuring(ms) {
   return count;
 }
 
+const PDF = 'file:///cache/Print/Summary.pdf';
 const email = newEmail();
 let network;
 
@@ -93,11 +96,18 @@ beforeAll(() => {
 
   checkMultiple.mockResolvedValueOnce({ bluetooth: 'denied' });
 
+  files.set(PDF, 'from the last launch');
+
   const registered = jest.spyOn(AppRegistry, 'registerComponent');
   require('./index');
   const Root = registered.mock.lastCall[1]();
   render(<Root />);
 }, 240_000);
+
+test('launch removes a PDF that was left behind', async () => {
+  await find('Create account');
+  expect(files.size).toBe(0);
+});
 
 test('Welcome links to the pages that the publisher has named', async () => {
   await tap('Privacy policy');
@@ -208,6 +218,16 @@ test('her session is scored and synced, and takes a note above the keyboard', as
   ).toBe(Platform.OS === 'ios');
 });
 
+test('Save as PDF hands a neutrally named file to the share sheet', async () => {
+  await tap('Share', 'Save as PDF', 'Make the PDF');
+  expect([shareAsync.mock.lastCall[0], ...files]).toEqual([
+    PDF,
+    [PDF, expect.stringContaining('Self-Test peak')],
+  ]);
+  fireEvent.press(screen.getByLabelText('Back'));
+  await tap('Done');
+});
+
 test('a screen reader can delete a session', async () => {
   fireEvent.press(screen.getByLabelText('Back'));
   await tap('Learn', 'Settings', 'History');
@@ -222,7 +242,11 @@ test('a screen reader can delete a session', async () => {
 test('Delete account works, and every request went to a production address', async () => {
   await tap('Settings', 'Delete account', 'Delete everything');
   await find(/have been deleted/);
-  expect([network.unknown, await uidOf(email)]).toEqual([[], undefined]);
+  expect([network.unknown, await uidOf(email), files.size]).toEqual([
+    [],
+    undefined,
+    0,
+  ]);
   for (const call of [
     'accounts:signUp',
     'v1/token',

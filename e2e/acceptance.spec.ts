@@ -161,7 +161,7 @@ test('acceptance 8: tests of 6° and 9° show +3° and a rising chart', async ({
   await she.reads('Self-Test', 'In 7 days');
   await she.opens('History');
   const dots = she.app
-    .getByRole('img', { name: 'Trend of 2 tests, from 6° to 9°' })
+    .getByRole('img', { name: '2 results, from 6° to 9°' })
     .locator('circle');
   const [latest, first] = [
     await dots.nth(0).boundingBox(),
@@ -216,18 +216,18 @@ test('acceptance 10: Share View counts 5 sessions and adherence, and edits nothi
   await she.field('Notes').fill('private');
   await she.taps('Share');
   await she.reads('Sessions completed', '5');
-  await she.reads('Ended early', '0');
-  await she.sees('4 of 84 days, 5%');
+  await she.reads('Adherence over all 12 weeks', '5%');
+  await she.sees('4 of 84 days', 'None ended early');
   await expect(she.text('Self-Test · 3 of 3 reps')).toHaveCount(5);
-  await expect(she.app.getByRole('button')).toHaveText(['Done']);
+  await expect(she.app.getByRole('button')).toHaveText(['Save as PDF', 'Done']);
   await expect(
     she.app
       .getByRole('textbox')
-      .or(she.text('private'))
+      .or(she.text(/private|leak|check-in/i))
       .or(she.app.getByRole('tab')),
   ).toHaveCount(0);
   await she.chooses('26 weeks');
-  await she.sees('5 of 182 days, 3%', '5 of 85 days, 6%');
+  await she.sees('5 of 182 days', /^3%$/, '5 of 85 days', /^6%$/);
   await she.taps('Done');
   await she.sees('Each rep');
   await expect(she.field('Notes')).toHaveCount(0);

@@ -52,7 +52,7 @@ test('from signing up to deleting the account', async ({ she, browser }) => {
   await she.opens('Settings');
   await she.taps('Sync now');
   await she.sees('on the server and on this phone');
-  for (const collection of ['profile', 'devices', 'sessions']) {
+  for (const collection of ['profile', 'devices', 'checkIns', 'sessions']) {
     expect(await serverDocuments(uid, collection)).toEqual([]);
   }
   expect(await uidOf(she.email)).toBeUndefined();

@@ -41,7 +41,7 @@ test('a week of eight 3 s holds, three times a day, ends with 21 of 21 and the o
     'share',
     '21 of 21',
     '8 holds of 4 s, lying down, 3 times a day.',
-    '7 of 7 days, 100%',
+    '7 of 7 days',
   );
 });
 

@@ -18,7 +18,7 @@ test('Share View opens with her first test and her latest, even if the first is 
   await she.taps('Share');
   await she.sees('3° to 7°', '+4°, higher', 'for 80% of the hold.');
   await expect(she.text('A second test')).toHaveCount(0);
-  await expect(she.text(/^0 of 7 days/)).toHaveCount(11);
+  await expect(she.text('Days 0 of 7')).toHaveCount(11);
 });
 
 test('Home counts a test and a part apart, History marks a note, and the delete sheet names its session', async ({
@@ -108,7 +108,7 @@ test('Share View says beside adherence that nothing was measured, and gives a ho
   await she.completes();
   await she.taps('Share');
   await she.sees(
-    '2 of 2 days, 100%',
+    /^100%$/,
     'No lift was measured in 1 of the 2 completed sessions',
     '5 of 5 s',
   );

@@ -64,3 +64,24 @@ jest.mock('react-native-keychain', () => {
     resetGenericPassword: async ({ service }) => items.delete(service),
   };
 });
+jest.mock('expo-file-system/legacy', () => {
+  const files = new Map();
+  return {
+    files,
+    cacheDirectory: 'file:///cache/',
+    moveAsync: async ({ from, to }) =>
+      files.set(to, files.get(from)).delete(from),
+    deleteAsync: async folder =>
+      [...files.keys()]
+        .filter(uri => uri.startsWith(folder))
+        .forEach(uri => files.delete(uri)),
+  };
+});
+jest.mock('expo-print', () => ({
+  printToFileAsync: async ({ html }) => {
+    const uri = 'file:///cache/Print/4F2A.pdf';
+    require('expo-file-system/legacy').files.set(uri, html);
+    return { uri };
+  },
+}));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));

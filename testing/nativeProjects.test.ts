@@ -27,7 +27,7 @@ test('autolinking finds every library that has native code', () => {
     expect([...linked, ...byExpo]).toEqual(
       expect.arrayContaining(['expo-keep-awake', 'expo-speech', ...native]),
     );
-    expect(byExpo).not.toContain('expo-file-system');
+    expect(byExpo).not.toContain('expo-asset');
   }
 });
 
@@ -42,6 +42,9 @@ test('the app asks for the fewest permissions, in discreet words', () => {
     'BLUETOOTH_SCAN',
     'BLUETOOTH_CONNECT',
   ]);
+  expect(
+    manifest.match(/_EXTERNAL_STORAGE" tools:node="remove"/g),
+  ).toHaveLength(2);
   expect(manifest).toMatch(/BLUETOOTH_SCAN"[^>]*neverForLocation/);
   expect(plist.match(/NS\w+UsageDescription/g)).toEqual([
     'NSBluetoothAlwaysUsageDescription',

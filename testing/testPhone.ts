@@ -100,6 +100,7 @@ export function testPhone({ clock = simulatedClock(), seed = 1 } = {}) {
       speak: text => phone.heard.push(text),
       announce: words => phone.felt.push(words),
     },
+    pdf: { removeFiles: async () => {} },
     keepAwake: awake => (phone.awake = awake),
     onPrompt: prompt => trainer.follow(prompt),
   };

@@ -91,7 +91,7 @@ export function Panel({
       </fieldset>
       <fieldset>
         <legend>Account</legend>
-        {[3, 12].map(weeks => (
+        {[3, 12, 26].map(weeks => (
           <button
             key={weeks}
             disabled={!records || busy}

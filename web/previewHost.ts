@@ -5,6 +5,7 @@ import { systemClock } from '../src/services/system/systemClock';
 import type { Permission } from '../src/services/trainer/trainerLink';
 import type { ReminderPlan } from '../src/types/reminders';
 import { observable } from '../src/utils/observable';
+import { previewPdf } from './previewPdf';
 import { openPreviewStorage } from './previewStorage';
 import { followPrompt, previewLink } from './previewTrainer';
 import { flip, switched, switches } from './switches';
@@ -72,5 +73,6 @@ export const previewHost: Host = {
       speechSynthesis.speak(new SpeechSynthesisUtterance(text));
     },
   },
+  pdf: previewPdf,
   onPrompt: followPrompt,
 };

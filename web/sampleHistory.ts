@@ -79,6 +79,16 @@ export async function loadSampleHistory(
         startedAt,
       };
       if (day % 7 === 0 && turn === 0) {
+        const leaks = Math.round(14 * 0.985 ** day) + (day % 3);
+        await records.saveCheckIn(
+          {
+            leaks: day === 35 ? null : leaks,
+            pads: Math.ceil(leaks / 6),
+            discomfort: day === 7,
+          },
+          undefined,
+          startedAt,
+        );
         await records.saveSession(
           ...rehearse({
             ...session,

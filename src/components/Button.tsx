@@ -80,6 +80,6 @@ const styles = StyleSheet.create({
   },
   primary: { backgroundColor: colors.text },
   large: { minHeight: 60 },
-  fill: { flex: 1 },
+  fill: { flex: 1, alignSelf: 'stretch' },
   label: { flexShrink: 1 },
 });

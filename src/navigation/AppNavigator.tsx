@@ -11,10 +11,13 @@ import { DeletingScreen } from '../screens/auth/DeletingScreen';
 import { LandingScreen } from '../screens/auth/LandingScreen';
 import { OpeningScreen } from '../screens/auth/OpeningScreen';
 import { SignInScreen } from '../screens/auth/SignInScreen';
+import { CheckInScreen } from '../screens/main/CheckInScreen';
 import { GetReadyScreen } from '../screens/main/GetReadyScreen';
 import { LiveScreen } from '../screens/main/LiveScreen';
 import { MyPlanScreen } from '../screens/main/MyPlanScreen';
 import { PairTrainerScreen } from '../screens/main/PairTrainerScreen';
+import { PastCheckInsScreen } from '../screens/main/PastCheckInsScreen';
+import { SavePdfScreen } from '../screens/main/SavePdfScreen';
 import { SessionDetailScreen } from '../screens/main/SessionDetailScreen';
 import { ShareScreen } from '../screens/main/ShareScreen';
 import { FirstPairingScreen } from '../screens/onboarding/FirstPairingScreen';
@@ -60,6 +63,9 @@ const SCREENS: Record<Exclude<Flow, 'loading'>, ReactNode> = {
       <Stack.Screen name="PairTrainer" component={PairTrainerScreen} />
       <Stack.Screen name="MyPlan" component={MyPlanScreen} />
       <Stack.Screen name="GetReady" component={GetReadyScreen} />
+      <Stack.Screen name="CheckIn" component={CheckInScreen} />
+      <Stack.Screen name="PastCheckIns" component={PastCheckInsScreen} />
+      <Stack.Screen name="SavePdf" component={SavePdfScreen} />
       <Stack.Screen name="Live" component={LiveScreen} />
       <Stack.Screen name="SessionDetail" component={SessionDetailScreen} />
       <Stack.Screen

@@ -73,11 +73,18 @@ export function createAppServices(
     eraseLocal,
   });
 
+  const removePdfs = (): Promise<void> =>
+    host.pdf
+      .removeFiles()
+      .catch(error => host.reporter.report('storage.pdf', error));
+  removePdfs();
+
   async function closeUser(): Promise<void> {
     const closing = user.get();
     closing?.stop();
     user.set(null);
     openUid = null;
+    if (closing) await removePdfs();
     await closing?.reminders
       .cancelAll()
       .catch(error => host.reporter.report('reminders.cancel', error));

@@ -4,6 +4,7 @@ import type {
   Clock,
   FailureReporter,
   KeyValueStorage,
+  PdfMaker,
 } from '../types/system';
 import type { Alerts, Prompt } from '../types/training';
 import type { Observable } from '../utils/observable';
@@ -20,6 +21,7 @@ export interface Host {
   permissions: BluetoothPermissions;
   notifier: Notifier;
   alerts: Alerts;
+  pdf: PdfMaker;
   keepAwake?: (awake: boolean) => void;
   /** For the stand-in trainer, whose wearer has to see the cues. */
   onPrompt?: (prompt: Prompt | null) => void;

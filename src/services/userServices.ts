@@ -1,5 +1,5 @@
 import { isUnderWay, promptOf } from '../domain/trainingState';
-import type { KeyValueStorage, Stoppable } from '../types/system';
+import type { KeyValueStorage, PdfMaker, Stoppable } from '../types/system';
 import type { Alerts } from '../types/training';
 import { type Observable, observable } from '../utils/observable';
 import type { Host } from './host';
@@ -38,6 +38,7 @@ export interface UserServices extends Stoppable {
   records: RecordService;
   phoneSettings: StoredValue<PhoneSettings>;
   alerts: Alerts;
+  pdf: PdfMaker;
   sync: SyncService;
   trainer: TrainerManager;
   training: TrainingService;
@@ -93,6 +94,7 @@ export async function openUserServices(
     records,
     phoneSettings,
     alerts: host.alerts,
+    pdf: host.pdf,
     sync,
     trainer,
     training,

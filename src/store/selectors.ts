@@ -2,10 +2,17 @@ import { createSelector } from '@reduxjs/toolkit';
 import { activeUid } from '../domain/activeUser';
 import { batteryVerdict } from '../domain/battery';
 import { usualLiftDeg } from '../domain/charts/liftRange';
-import { daysBetween, mondayOf } from '../domain/progress/calendar';
-import { testResults, daysUntilTest } from '../domain/progress/selfTests';
+import {
+  daysBetween,
+  daysUntilDue,
+  mondayOf,
+} from '../domain/progress/calendar';
+import { weeklyCheckIns } from '../domain/progress/checkIns';
+import { testResults } from '../domain/progress/selfTests';
+import { trendsOf } from '../domain/progress/trends';
 import { reportOnWeek } from '../domain/progress/weeks';
 import type {
+  CheckIn,
   Course,
   Device,
   Plan,
@@ -15,7 +22,7 @@ import type {
 } from '../types/records';
 import type { RootState } from './slices';
 
-const NO_SESSIONS: readonly SessionOverview[] = [];
+const NONE: readonly never[] = [];
 
 export const selectToday = (state: RootState): string => state.today;
 export const selectProfile = (state: RootState): Profile | null =>
@@ -23,7 +30,9 @@ export const selectProfile = (state: RootState): Profile | null =>
 export const selectDevice = (state: RootState): Device | null =>
   state.records?.device ?? null;
 export const selectSessions = (state: RootState): readonly SessionOverview[] =>
-  state.records?.sessions ?? NO_SESSIONS;
+  state.records?.sessions ?? NONE;
+export const selectAllCheckIns = (state: RootState): readonly CheckIn[] =>
+  state.records?.checkIns ?? NONE;
 export const selectEmail = ({ account }: RootState): string =>
   account.kind === 'signedIn' ? account.email : '';
 
@@ -82,7 +91,18 @@ export const selectThisWeek = createSelector(
 export const selectDaysUntilTest = createSelector(
   selectTests,
   selectToday,
-  daysUntilTest,
+  daysUntilDue,
+);
+export const selectCheckIns = createSelector(selectAllCheckIns, weeklyCheckIns);
+export const selectTrends = createSelector(
+  selectCheckIns,
+  selectTests,
+  trendsOf,
+);
+export const selectDaysUntilCheckIn = createSelector(
+  selectCheckIns,
+  selectToday,
+  daysUntilDue,
 );
 
 export type Flow =

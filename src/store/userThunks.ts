@@ -1,8 +1,14 @@
 import { withPlan } from '../domain/plan/course';
+import { idsInWeekOf } from '../domain/progress/checkIns';
 import { scoredReps } from '../domain/repOutcome';
 import { NOTHING_RECOVERED } from '../services/storage/recovery';
 import type { UserServices } from '../services/userServices';
-import type { Plan, Preferences, SessionOverview } from '../types/records';
+import type {
+  CheckIn,
+  Plan,
+  Preferences,
+  SessionOverview,
+} from '../types/records';
 import type { AppThunk } from './appStore';
 import { selectCourse } from './selectors';
 import { firstPairing, mirrors } from './slices';
@@ -33,6 +39,14 @@ export const dismissReplacedNote = command(
   user => user.records.dismissReplacedNote,
 );
 export const deleteSession = command(user => user.records.deleteSession);
+export const saveCheckIn = command(user => user.records.saveCheckIn);
+export const deleteCheckIn = command(
+  ({ records }) =>
+    (checkIn: CheckIn) =>
+      records.deleteCheckIns(
+        idsInWeekOf(checkIn, records.snapshot.get().checkIns),
+      ),
+);
 export const forgetDevice = command(user => user.records.forgetDevice);
 export const loadSessionContent = command(
   ({ records }) =>
@@ -44,6 +58,7 @@ export const loadSessionContent = command(
       return { reps: reps && scoredReps({ ...session, reps }), samples };
     },
 );
+export const sharePdf = command(user => user.pdf.share);
 export const syncNow = command(user => user.sync.syncNow);
 export const openNotificationSettings = command(
   user => user.reminders.openSettings,
@@ -62,6 +77,7 @@ export const setSpokenCues = command(user => async (spokenCues: boolean) => {
   // So that she can set the volume before she lies down.
   if (spokenCues) user.alerts.speak('Spoken cues are on');
 });
+export const savePhoneSettings = command(user => user.phoneSettings.update);
 export const tryBuzz = command(user => user.alerts.buzz);
 export const startPractice = command(user => user.training.startPractice);
 export const stopPractice = tidyUp(user => user.training.stopPractice());

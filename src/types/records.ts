@@ -252,6 +252,7 @@ export interface RepStats {
   liftCount: number;
   /** Lifts that she kept for the time, at any height. */
   heldCount: number;
+  notLetGoCount: number;
   pushCount: number;
   /** Of the lifts. Null if there was none. */
   typicalLiftDeg: number | null;

@@ -24,7 +24,10 @@ export type AppStackParamList = {
   GetReady: { type: SessionType };
   Live: undefined;
   SessionDetail: { id: string; justFinished?: boolean; abandoned?: boolean };
+  CheckIn: { id?: string };
+  PastCheckIns: undefined;
   Share: undefined;
+  SavePdf: { weeks: number };
 };
 
 export type AppScreenProps<Name extends keyof AppStackParamList> =

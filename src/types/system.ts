@@ -19,6 +19,12 @@ export interface Clock {
   after: (ms: number, run: () => void) => Cancel;
 }
 
+export interface PdfMaker {
+  /** Prints a page, and hands it to the system's share sheet. */
+  share: (html: string) => Promise<void>;
+  removeFiles: () => Promise<void>;
+}
+
 export interface Stoppable {
   /** Releases every listener, timer and connection. */
   stop: () => void;

@@ -35,6 +35,10 @@ export function formatShortDay(day: string, today: string): string {
   return formatDate(day, yearPart(day, today));
 }
 
+export function formatFullDay(day: string): string {
+  return formatDate(day, { year: 'numeric' });
+}
+
 /** Times are HH:mm. */
 export function formatTime(time: string): string {
   return uses24HourClock()

@@ -48,7 +48,7 @@ test('weeks, adherence and the due date turn at her midnight, across both clock 
         return [
           steady.reportOnWeek(tests, null, steady.mondayOf(today), today)
             .completedCount,
-          steady.daysUntilTest(tests, today),
+          steady.daysUntilDue(tests, today),
           report.adherence.days,
           report.sinceFirstSession.days,
         ];

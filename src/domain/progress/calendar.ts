@@ -29,3 +29,16 @@ export function weekOf(day: string): string[] {
   const monday = startOfISOWeek(parseISO(day));
   return Array.from({ length: 7 }, (_, i) => asDay(addDays(monday, i)));
 }
+
+/** 0 when something weekly is due. `done` are the earlier ones, latest first. */
+export function daysUntilDue(
+  done: readonly { localDate: string }[],
+  today: string,
+): number {
+  // A flight west can put one on tomorrow's date; only a wrong clock puts it later.
+  const last = done.find(({ localDate }) => daysBetween(today, localDate) <= 1);
+  const daysSince = last
+    ? Math.max(0, daysBetween(last.localDate, today))
+    : Infinity;
+  return Math.max(0, 7 - daysSince);
+}

@@ -1,4 +1,5 @@
-import type { CheckIn } from '../../types/records';
+import type { CheckIn, CheckInAnswers } from '../../types/records';
+import { pluralize } from '../../utils/format';
 import { mondayOf } from './calendar';
 
 /** One for each week, latest first. If two phones each made one in a week, the later stands for it. */
@@ -20,4 +21,19 @@ export function idsInWeekOf(
   return all
     .filter(other => mondayOf(other.localDate) === monday)
     .map(other => other.id);
+}
+
+/** Only what she answered. */
+export function answersLabel({
+  leaks,
+  pads,
+  discomfort,
+}: CheckInAnswers): string {
+  return [
+    leaks !== null && pluralize(leaks, 'leak'),
+    pads !== null && `${pluralize(pads, 'pad')} a day`,
+    discomfort !== null && `${discomfort ? '' : 'no '}pain or heaviness`,
+  ]
+    .filter(Boolean)
+    .join(', ');
 }

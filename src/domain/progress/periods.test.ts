@@ -1,5 +1,6 @@
+import { daysUntilDue } from './calendar';
 import { inCalendarOrder, reportOn } from './periods';
-import { testResults, daysUntilTest } from './selfTests';
+import { testResults } from './selfTests';
 
 const TODAY = '2027-01-06';
 const on = (localDate, fields) => ({
@@ -46,7 +47,7 @@ test("after a flight west, a session dated tomorrow is today's", () => {
     completedCount: 2,
     sinceFirstSession: { days: 1, percent: 100 },
   });
-  expect(daysUntilTest(sessions.slice(1), TODAY)).toBe(7);
+  expect(daysUntilDue(sessions.slice(1), TODAY)).toBe(7);
   expect(inCalendarOrder(sessions).map(session => session.startedAt)).toEqual([
     1, 2,
   ]);
@@ -60,5 +61,5 @@ test('a test that ended early, measured no lift or came from a wrong clock does 
     on(TODAY, { maxPeakDeg: 0.9 }),
     on('2027-01-01'),
   ];
-  expect(daysUntilTest(testResults(sessions), TODAY)).toBe(2);
+  expect(daysUntilDue(testResults(sessions), TODAY)).toBe(2);
 });

@@ -10,10 +10,11 @@ test('the version names the formula that the cached overviews were made by', () 
     OVERVIEW_VERSION,
     repStats({ routine: 'quick', reps: [...reps, pushed, coughed] }),
   ]).toEqual([
-    3,
+    4,
     {
       liftCount: 3,
       heldCount: 2,
+      notLetGoCount: 1,
       pushCount: 1,
       typicalLiftDeg: 3,
       typicalHoldSec: 5,

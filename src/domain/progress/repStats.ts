@@ -1,6 +1,13 @@
 import type { RepStats, Session, SessionOverview } from '../../types/records';
 import { planOf } from '../plan/sessionPlan';
-import { countedDeg, isLift, isPush, scoredReps, wasHeld } from '../repOutcome';
+import {
+  countedDeg,
+  isLift,
+  isPush,
+  scoredReps,
+  wasHeld,
+  wasNotLetGo,
+} from '../repOutcome';
 
 /** The median: halfway between the middle two of an even number. Null if there is no value. */
 export function typical(values: readonly number[]): number | null {
@@ -12,7 +19,7 @@ export function typical(values: readonly number[]): number | null {
 }
 
 /** Raise it when `repStats` changes, so that each phone works its overviews out again. */
-export const OVERVIEW_VERSION = 3;
+export const OVERVIEW_VERSION = 4;
 
 export function repStats(session: Session): RepStats {
   const reps = scoredReps(session);
@@ -20,6 +27,7 @@ export function repStats(session: Session): RepStats {
   return {
     liftCount: lifts.length,
     heldCount: lifts.filter(rep => wasHeld(rep, planOf(session))).length,
+    notLetGoCount: reps.filter(wasNotLetGo).length,
     pushCount: reps.filter(isPush).length,
     typicalLiftDeg: typical(lifts.map(countedDeg)),
     typicalHoldSec: typical(lifts.map(rep => rep.holdSec)),

@@ -1,10 +1,7 @@
 import { MIN_LIFT_DEG } from '../../constants/limits';
 import type { SessionOverview } from '../../types/records';
 import { inPosition, positionOf } from '../plan/sessionPlan';
-import { daysBetween } from './calendar';
 import { type LiftChange, liftChange, RESULTS_IN_A_MEAN } from './liftChange';
-
-const TEST_INTERVAL_DAYS = 7;
 
 /** A test that ended early, or measured no lift, is no result. */
 export function isTestResult({
@@ -21,19 +18,6 @@ export function testResults(
   sessions: readonly SessionOverview[],
 ): SessionOverview[] {
   return sessions.filter(isTestResult);
-}
-
-/** 0 when a test is due. `tests` are her results, latest first. */
-export function daysUntilTest(
-  tests: readonly SessionOverview[],
-  today: string,
-): number {
-  // A flight west can put a test on tomorrow's date; only a wrong clock puts it later.
-  const last = tests.find(test => daysBetween(today, test.localDate) <= 1);
-  const daysSince = last
-    ? Math.max(0, daysBetween(last.localDate, today))
-    : Infinity;
-  return Math.max(0, TEST_INTERVAL_DAYS - daysSince);
 }
 
 export interface TestProgress extends LiftChange {

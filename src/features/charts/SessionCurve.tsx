@@ -15,7 +15,7 @@ import { scale, type Size } from '../../utils/scale';
 import {
   ChartLabel,
   ChartLine,
-  DegreeLabels,
+  LevelLabels,
   HoldBands,
   LABEL_HEIGHT,
   LABEL_WIDTH,
@@ -62,7 +62,7 @@ function Plot({
         </ChartLabel>
       ))}
       <Guides values={GUIDES} y={y} width={width} />
-      <DegreeLabels values={[range[1], ...GUIDES]} y={y} size={size} />
+      <LevelLabels values={[range[1], ...GUIDES]} y={y} size={size} />
       <ChartLine
         path={liftPath(
           liftPoints(samples, fastSet ? [...reps, fastSet] : reps),

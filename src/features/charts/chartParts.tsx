@@ -7,7 +7,7 @@ import type { Span } from '../../types/training';
 import { formatDegrees } from '../../utils/format';
 import type { Scale, Size } from '../../utils/scale';
 
-/** The room that `DegreeLabels` needs at a chart's right edge. */
+/** The room that `LevelLabels` needs at a chart's right edge. */
 export const LABEL_WIDTH = 34;
 export const LABEL_HEIGHT = 18;
 
@@ -62,24 +62,26 @@ export function Guides({
   );
 }
 
-export function DegreeLabels({
+export function LevelLabels({
   values,
+  format = formatDegrees,
   y,
   size,
 }: {
   /** Highest first. */
   values: number[];
+  format?: (value: number) => string;
   y: Scale;
   size: Size;
 }): ReactNode {
   const baselines = spreadLabels(
-    values.map(deg => y(deg) + 4),
+    values.map(value => y(value) + 4),
     LABEL_HEIGHT,
     size.height,
   );
-  return values.map((deg, i) => (
-    <ChartLabel key={deg} x={size.width} y={baselines[i]} textAnchor="end">
-      {formatDegrees(deg)}
+  return values.map((value, i) => (
+    <ChartLabel key={value} x={size.width} y={baselines[i]} textAnchor="end">
+      {format(value)}
     </ChartLabel>
   ));
 }

@@ -6,10 +6,12 @@ import {
   View,
   type ViewStyle,
 } from 'react-native';
+import { Card } from '../../components/Card';
 import { Chips } from '../../components/Chips';
 import { AppText } from '../../components/AppText';
 import { Divider } from '../../components/Divider';
 import { HStack } from '../../components/HStack';
+import { Row } from '../../components/Row';
 import { daysAfter, mondayOf } from '../../domain/progress/calendar';
 import {
   inCalendarOrder,
@@ -18,18 +20,18 @@ import {
 import { countLabel } from '../../domain/progress/sessionLabels';
 import { useAppSelector } from '../../hooks/useStore';
 import {
+  selectAllCheckIns,
   selectSessions,
-  selectTests,
   selectToday,
 } from '../../store/selectors';
 import { radius } from '../../theme/radius';
 import { spacing } from '../../theme/spacing';
 import type { SessionOverview, SessionType } from '../../types/records';
 import { formatShortDay } from '../../utils/dateFormat';
-import { TestTrend } from '../charts/TestTrend';
 import { DeleteSessionSheet } from './DeleteSessionSheet';
 import { RestoreNotice } from './RestoreNotice';
 import { SessionRow } from './SessionRow';
+import { TrendCards } from './TrendCards';
 
 const FILTERS = [
   [null, 'All'],
@@ -40,11 +42,16 @@ const FILTERS = [
 interface Props {
   contentStyle: StyleProp<ViewStyle>;
   onOpen: (id: string) => void;
+  onOpenCheckIns: () => void;
 }
 
-export function SessionList({ contentStyle, onOpen }: Props): ReactNode {
+export function SessionList({
+  contentStyle,
+  onOpen,
+  onOpenCheckIns,
+}: Props): ReactNode {
   const sessions = useAppSelector(selectSessions);
-  const tests = useAppSelector(selectTests);
+  const hasCheckIns = useAppSelector(selectAllCheckIns).length > 0;
   const today = useAppSelector(selectToday);
   const [type, setType] = useState<SessionType | null>(null);
   const [deleting, setDeleting] = useState<SessionOverview | null>(null);
@@ -103,7 +110,12 @@ export function SessionList({ contentStyle, onOpen }: Props): ReactNode {
         ListHeaderComponent={
           <View style={styles.top}>
             <RestoreNotice />
-            <TestTrend tests={tests} />
+            <TrendCards />
+            {hasCheckIns && (
+              <Card ofRows>
+                <Row label="Check-ins" onPress={onOpenCheckIns} />
+              </Card>
+            )}
             <Chips
               label="Show"
               options={FILTERS}
@@ -114,7 +126,10 @@ export function SessionList({ contentStyle, onOpen }: Props): ReactNode {
         }
         ListEmptyComponent={
           <AppText color="softText" centered style={styles.week}>
-            No sessions of this kind yet. Start one from Home.
+            {type
+              ? 'No sessions of this kind yet.'
+              : 'Your sessions will appear here.'}{' '}
+            Start one from Home.
           </AppText>
         }
         renderItem={({ item, index }) => row(item, index)}

@@ -6,6 +6,8 @@ import { Row } from '../../components/Row';
 import { sessionGist } from '../../domain/progress/sessionLabels';
 import { useAppSelector } from '../../hooks/useStore';
 import {
+  selectCheckIns,
+  selectDaysUntilCheckIn,
   selectDaysUntilTest,
   selectIsRestoring,
   selectSessions,
@@ -23,6 +25,11 @@ export function NextSteps(): ReactNode {
   const last = useAppSelector(state => selectSessions(state)[0]);
   const restoring = useAppSelector(selectIsRestoring);
   const daysUntilTest = useAppSelector(selectDaysUntilTest);
+  const offersCheckIn = useAppSelector(
+    state => state.phoneSettings.offersCheckIn,
+  );
+  const [lastCheckIn] = useAppSelector(selectCheckIns);
+  const daysUntilCheckIn = useAppSelector(selectDaysUntilCheckIn);
   return (
     <Card ofRows>
       {last ? (
@@ -48,6 +55,23 @@ export function NextSteps(): ReactNode {
         isDue={daysUntilTest === 0}
         onPress={() => navigate('GetReady', { type: 'test' })}
       />
+      {offersCheckIn && (
+        <>
+          <Divider />
+          <Row
+            icon="edit-3"
+            label="Weekly check-in"
+            hint={dueLabel(daysUntilCheckIn)}
+            isDue={daysUntilCheckIn === 0}
+            onPress={() =>
+              navigate(
+                'CheckIn',
+                daysUntilCheckIn ? { id: lastCheckIn.id } : {},
+              )
+            }
+          />
+        </>
+      )}
     </Card>
   );
 }

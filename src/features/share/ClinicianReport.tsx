@@ -1,100 +1,83 @@
-import { type ReactNode, useMemo } from 'react';
+import { Fragment, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { BelowTheFold } from '../../components/BelowTheFold';
 import { Card } from '../../components/Card';
-import { StatRow } from '../../components/StatRow';
-import { correctMeaning } from '../../constants/labels';
-import { planProgress } from '../../domain/plan/course';
+import { Divider } from '../../components/Divider';
+import { LinePair } from '../../components/LinePair';
+import { timeAxisOf } from '../../domain/charts/trendPlot';
+import type { Figure } from '../../domain/progress/trends';
+import { Finding } from '../charts/Finding';
+import { TrendChart } from '../charts/TrendChart';
 import {
-  planSentence,
-  progressLabel,
-  weekLabel,
-} from '../../domain/plan/planLabels';
-import { type Adherence, reportOn } from '../../domain/progress/periods';
-import { testResults } from '../../domain/progress/selfTests';
-import { firstReportedDay, reportOnWeeks } from '../../domain/progress/weeks';
-import { useAppSelector } from '../../hooks/useStore';
-import {
-  selectCourse,
-  selectSessions,
-  selectToday,
-} from '../../store/selectors';
-import { formatDay } from '../../utils/dateFormat';
-import { pluralize } from '../../utils/format';
-import { TestTrend } from '../charts/TestTrend';
+  type ClinicianSummary,
+  MEANINGS,
+  type WeekRow,
+} from './clinicianSummary';
 import { ReportedSession } from './ReportedSession';
-import { WeeklyTable } from './WeeklyTable';
 
-const SESSIONS_LISTED = 10;
+function Findings({ figures }: { figures: Figure[] }): ReactNode {
+  return figures.map((figure, i) => (
+    <Fragment key={figure.title}>
+      {i > 0 && <Divider />}
+      <Finding {...figure} />
+    </Fragment>
+  ));
+}
 
-const formatAdherence = ({ daysTrained, days, percent }: Adherence): string =>
-  `${daysTrained} of ${pluralize(days, 'day')}, ${percent}%`;
-
-export function ClinicianReport({ weeks }: { weeks: number }): ReactNode {
-  const sessions = useAppSelector(selectSessions);
-  const today = useAppSelector(selectToday);
-  const report = useMemo(
-    () => reportOn(sessions, weeks, today),
-    [sessions, weeks, today],
-  );
-  const course = useAppSelector(selectCourse);
-  const byWeek = reportOnWeeks(
-    report.sessions,
-    course,
-    firstReportedDay(report, course),
-    today,
-  );
-  const progress = planProgress(byWeek.flatMap(week => week.days));
-  const latest = report.sessions.slice(0, SESSIONS_LISTED);
+function ReportedWeek({
+  week,
+  days,
+  sessions,
+  lift,
+  hold,
+  pushes,
+}: WeekRow): ReactNode {
   return (
     <>
-      <TestTrend tests={testResults(sessions)} />
-      {progress.prescribed > 0 && (
-        <Card title={weekLabel(course, today) ?? 'Plan'}>
-          <StatRow
-            values={{
-              'Prescribed sessions done': progressLabel(progress),
-              'Done in part': String(progress.inPart),
-            }}
-          />
-          {course?.plan && <AppText>{planSentence(course.plan)}</AppText>}
+      <Divider />
+      <View testID="week" accessible>
+        <LinePair strong left={week} right={`Days ${days}`} />
+        <LinePair left={sessions} right={`Pushes ${pushes}`} />
+        <LinePair left={`Lift ${lift}`} right={`Hold ${hold}`} />
+      </View>
+    </>
+  );
+}
+
+export function ClinicianReport({
+  dates,
+  answers,
+  figures,
+  charts,
+  weeks,
+  latest,
+}: ClinicianSummary): ReactNode {
+  return (
+    <>
+      {answers.length > 0 && (
+        <Card>
+          <Findings figures={answers} />
         </Card>
       )}
-      <Card title={`${formatDay(report.firstDay, today)} to today`}>
-        {report.sinceFirstSession && (
-          <StatRow
-            values={{
-              'Adherence since the first session': formatAdherence(
-                report.sinceFirstSession,
-              ),
-            }}
-          />
-        )}
-        <StatRow
-          values={{
-            [`Adherence over all ${weeks} weeks`]: formatAdherence(
-              report.adherence,
-            ),
-          }}
-        />
-        <StatRow
-          values={{
-            'Sessions completed': String(report.completedCount),
-            'Ended early': String(report.endedEarlyCount),
-          }}
-        />
-        <AppText color="softText">
-          Adherence counts days with a completed session.
-          {report.withoutLiftCount > 0 &&
-            ` No lift was measured in ${report.withoutLiftCount} of the ${pluralize(report.completedCount, 'completed session')}.`}
-        </AppText>
+      {charts.map(trend => (
+        <Card key={trend.title} title={trend.title}>
+          <TrendChart trend={trend} axis={timeAxisOf(charts)} />
+        </Card>
+      ))}
+      <Card title={dates}>
+        <Findings figures={figures} />
       </Card>
-      {latest.length > 0 && <WeeklyTable weeks={byWeek} />}
+      <BelowTheFold>
+        {weeks.length > 0 && (
+          <Card title="Week by week">
+            {weeks.map(row => (
+              <ReportedWeek key={row.week} {...row} />
+            ))}
+          </Card>
+        )}
+      </BelowTheFold>
       <Card title="Latest sessions">
-        <AppText color="softText">
-          {correctMeaning()} Angles are the probe’s tilt from its resting
-          position, not a measure of muscle strength.
-        </AppText>
         <BelowTheFold>
           {latest.map(session => (
             <ReportedSession key={session.id} session={session} />
@@ -103,6 +86,9 @@ export function ClinicianReport({ weeks }: { weeks: number }): ReactNode {
         {latest.length === 0 && (
           <AppText color="softText">No sessions in this period.</AppText>
         )}
+      </Card>
+      <Card title="What the figures mean">
+        <AppText color="softText">{MEANINGS.join('\n\n')}</AppText>
       </Card>
     </>
   );

@@ -6,13 +6,20 @@ import { Screen } from '../../components/Screen';
 import { RestoreNotice } from '../../features/history/RestoreNotice';
 import { SessionList } from '../../features/history/SessionList';
 import { useAppSelector } from '../../hooks/useStore';
-import { selectIsRestoring, selectSessions } from '../../store/selectors';
+import {
+  selectAllCheckIns,
+  selectIsRestoring,
+  selectSessions,
+} from '../../store/selectors';
 
 const HEADING = { kicker: 'Your progress', title: 'History' };
 
 export function HistoryScreen(): ReactNode {
   const { navigate } = useNavigation();
-  const empty = useAppSelector(state => selectSessions(state).length === 0);
+  const empty = useAppSelector(
+    state =>
+      selectSessions(state).length + selectAllCheckIns(state).length === 0,
+  );
   const restoring = useAppSelector(selectIsRestoring);
   const open = useCallback(
     (id: string) => navigate('SessionDetail', { id }),
@@ -48,7 +55,11 @@ export function HistoryScreen(): ReactNode {
       }
     >
       {contentStyle => (
-        <SessionList contentStyle={contentStyle} onOpen={open} />
+        <SessionList
+          contentStyle={contentStyle}
+          onOpen={open}
+          onOpenCheckIns={() => navigate('PastCheckIns')}
+        />
       )}
     </Screen>
   );

@@ -1,10 +1,12 @@
 import { type ReactNode, useEffect, useState } from 'react';
 import { Button } from '../../components/Button';
 import { Chips } from '../../components/Chips';
+import { HStack } from '../../components/HStack';
 import { Screen } from '../../components/Screen';
 import { RestoreNotice } from '../../features/history/RestoreNotice';
 import { ClinicianReport } from '../../features/share/ClinicianReport';
-import { useAppDispatch } from '../../hooks/useStore';
+import { selectSummary } from '../../features/share/clinicianSummary';
+import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { notesHidden } from '../../store/slices';
 import type { AppScreenProps } from '../../types/routes';
 
@@ -14,6 +16,7 @@ export function ShareScreen({
   navigation,
 }: AppScreenProps<'Share'>): ReactNode {
   const [weeks, setWeeks] = useState(12);
+  const summary = useAppSelector(state => selectSummary(state, weeks));
   const dispatch = useAppDispatch();
   useEffect(() => {
     dispatch(notesHidden.actions.hide());
@@ -22,7 +25,17 @@ export function ShareScreen({
     <Screen
       kicker="Read only"
       title="Progress summary"
-      dock={<Button large label="Done" onPress={navigation.goBack} />}
+      dock={
+        <HStack>
+          <Button
+            fill
+            variant="secondary"
+            label="Save as PDF"
+            onPress={() => navigation.navigate('SavePdf', { weeks })}
+          />
+          <Button fill large label="Done" onPress={navigation.goBack} />
+        </HStack>
+      }
     >
       <Chips
         label="Date range"
@@ -31,7 +44,7 @@ export function ShareScreen({
         onChoose={setWeeks}
       />
       <RestoreNotice />
-      <ClinicianReport weeks={weeks} />
+      <ClinicianReport {...summary} />
     </Screen>
   );
 }

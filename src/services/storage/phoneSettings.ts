@@ -4,6 +4,7 @@ import type { UserDatabase } from './userDatabase';
 
 const settingsSchema = v.object({
   spokenCues: v.optional(v.boolean(), false),
+  offersCheckIn: v.optional(v.boolean(), true),
   /** Format 2 kept her time here while the reminder was off. */
   lastReminderTime: v.optional(v.pipe(v.string(), v.isoTime()), '09:00'),
   /** The Device that this phone has connected to before. */

@@ -52,7 +52,11 @@ export interface RecordService {
   dismissReplacedNote: (id: string) => Promise<void>;
   deleteSession: (id: string) => Promise<void>;
   /** Makes a new one, unless `id` names one that she has. */
-  saveCheckIn: (answers: CheckInAnswers, id?: string) => Promise<void>;
+  saveCheckIn: (
+    answers: CheckInAnswers,
+    id?: string,
+    createdAt?: number,
+  ) => Promise<void>;
   deleteCheckIns: (ids: string[]) => Promise<void>;
   /** Each is null if it cannot be read. Sync then fetches the server's copy. */
   loadReps: (id: string) => Promise<Rep[] | null>;
@@ -232,9 +236,8 @@ export function createRecordService(
 
     deleteSession: id => deleteRecords('sessions', [id]),
 
-    saveCheckIn: (answers, id) =>
+    saveCheckIn: (answers, id, createdAt = clock.now()) =>
       table.change(async () => {
-        const createdAt = clock.now();
         const checkIn = index
           .all('checkIns')
           .find(other => other.id === id) ?? {

@@ -9,6 +9,7 @@ import { phoneTrainer } from '../trainer/phoneTrainer';
 import { createPhoneAlerts } from '../training/phoneAlerts';
 import { watchAppState } from './appState';
 import { createFailureReporter } from './failureReporter';
+import { phonePdf } from './phonePdf';
 import { systemClock } from './systemClock';
 
 function watchNetwork(): Observable<boolean> {
@@ -33,6 +34,7 @@ export function createPhoneHost(): Host {
     permissions: phonePermissions,
     notifier: phoneNotifier,
     alerts: createPhoneAlerts(systemClock, reporter),
+    pdf: phonePdf,
     keepAwake: awake =>
       (awake ? activateKeepAwakeAsync() : deactivateKeepAwake()).catch(error =>
         reporter.report('training.keepAwake', error),
