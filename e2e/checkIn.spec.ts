@@ -28,7 +28,7 @@ test('she checks in each week, Home shows no answer, and she can edit, delete an
   await inspect(
     she,
     'history',
-    '12 then, 5 now',
+    'From 12 to 5',
     'Your sessions will appear here',
   );
   await she.taps('Check-ins', /5 leaks$/);

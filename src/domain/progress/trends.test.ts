@@ -31,7 +31,7 @@ test('a missing answer or week is a gap in the line, and never a zero', () => {
     trends[0].headline,
     trends[0].points.map(point => point.value),
     path.match(/[ML]/g).join(''),
-  ]).toEqual(['12 then, 0 now', [12, 9, 5, 0], 'MLMM']);
+  ]).toEqual(['From 12 to 0', [12, 9, 5, 0], 'MLMM']);
 });
 
 test('with no count of leaks there is no trend of them', () => {

@@ -46,7 +46,7 @@ function leakTrend(checkIns: readonly CheckIn[]): Trend[] {
       headline:
         first === latest
           ? `${first.value}`
-          : `${first.value} then, ${latest.value} now`,
+          : `From ${first.value} to ${latest.value}`,
       detail:
         first === latest
           ? 'A second check-in starts the trend.'

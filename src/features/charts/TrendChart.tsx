@@ -71,5 +71,5 @@ export function TrendChart(props: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  plot: { height: 104 },
+  plot: { height: 92 },
 });

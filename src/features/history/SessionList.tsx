@@ -6,12 +6,10 @@ import {
   View,
   type ViewStyle,
 } from 'react-native';
-import { Card } from '../../components/Card';
 import { Chips } from '../../components/Chips';
 import { AppText } from '../../components/AppText';
 import { Divider } from '../../components/Divider';
 import { HStack } from '../../components/HStack';
-import { Row } from '../../components/Row';
 import { daysAfter, mondayOf } from '../../domain/progress/calendar';
 import {
   inCalendarOrder,
@@ -19,11 +17,7 @@ import {
 } from '../../domain/progress/periods';
 import { countLabel } from '../../domain/progress/sessionLabels';
 import { useAppSelector } from '../../hooks/useStore';
-import {
-  selectAllCheckIns,
-  selectSessions,
-  selectToday,
-} from '../../store/selectors';
+import { selectSessions, selectToday } from '../../store/selectors';
 import { radius } from '../../theme/radius';
 import { spacing } from '../../theme/spacing';
 import type { SessionOverview, SessionType } from '../../types/records';
@@ -31,7 +25,7 @@ import { formatShortDay } from '../../utils/dateFormat';
 import { DeleteSessionSheet } from './DeleteSessionSheet';
 import { RestoreNotice } from './RestoreNotice';
 import { SessionRow } from './SessionRow';
-import { TrendCards } from './TrendCards';
+import { TrendsCard } from './TrendsCard';
 
 const FILTERS = [
   [null, 'All'],
@@ -51,7 +45,6 @@ export function SessionList({
   onOpenCheckIns,
 }: Props): ReactNode {
   const sessions = useAppSelector(selectSessions);
-  const hasCheckIns = useAppSelector(selectAllCheckIns).length > 0;
   const today = useAppSelector(selectToday);
   const [type, setType] = useState<SessionType | null>(null);
   const [deleting, setDeleting] = useState<SessionOverview | null>(null);
@@ -110,12 +103,7 @@ export function SessionList({
         ListHeaderComponent={
           <View style={styles.top}>
             <RestoreNotice />
-            <TrendCards />
-            {hasCheckIns && (
-              <Card ofRows>
-                <Row label="Check-ins" onPress={onOpenCheckIns} />
-              </Card>
-            )}
+            <TrendsCard onOpenCheckIns={onOpenCheckIns} />
             <Chips
               label="Show"
               options={FILTERS}
