@@ -102,13 +102,10 @@ test('with reduced motion, the line moves only in steps', async ({
   page,
 }) => {
   const isGliding = () =>
-    page
-      .getByTestId('live-lane')
-      .first()
-      .evaluate(bar => {
-        const [from, to] = bar.getAnimations()[0].effect.getKeyframes();
-        return from.transform !== to.transform;
-      });
+    page.getByTestId('live-line').evaluate(bar => {
+      const [from, to] = bar.getAnimations()[0].effect.getKeyframes();
+      return from.transform !== to.transform;
+    });
   await she.joins();
   await she.starts();
   await expect.poll(isGliding).toBe(true);
@@ -138,11 +135,10 @@ test('the fill turns to an outline when she sags, and the next hold reaches the 
     expect((await box('gauge-sag')).y).toBeLessThan(restY - 50);
     await page.keyboard.up('ArrowDown');
     await she.waits(11.6);
-    const [lane, holds] = [await box('live-lane'), await box('next-holds')];
-    // The lane's picture spans 19.5 s, and the hold lasts 5.
-    expect((holds.x + holds.width - lane.x) / lane.width).toBeCloseTo(
-      5 / 19.5,
-      1,
-    );
+    const [gauge, holds] = [await box('gauge-level'), await box('next-holds')];
+    const stage = await she.field('Lift gauge').boundingBox();
+    const pastGauge = ({ x, width }) => x + width - (gauge.x + gauge.width);
+    // The right side shows 9.5 s, and the hold lasts 5.
+    expect(pastGauge(holds) / pastGauge(stage)).toBeCloseTo(5 / 9.5, 1);
   });
 });

@@ -17,6 +17,8 @@ export const GAP_MS = 500;
 export const SILENCE_MS = 5000;
 export const CONNECT_ATTEMPTS = 3;
 export const LIVE_WINDOW_MS = 10_000;
+/** Moving a picture is cheap and follows every frame. Repainting one is not. */
+export const REPAINT_MS = 500;
 /** Keeps the samples of a session left running far below a document's 1 MiB. */
 export const MAX_SESSION_MS = 3_600_000;
 

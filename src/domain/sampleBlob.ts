@@ -39,7 +39,9 @@ export function encodeSamples(
   // Times are one long run and angles are noise, so other matches only cost bits.
   const deflated = zlib.deflateSync(
     ZlibBuffer.from(bytes),
-    compress ? { strategy: zlib.Z_RLE } : { level: 0 },
+    compress
+      ? { strategy: zlib.Z_RLE }
+      : { level: 0, memLevel: 1, windowBits: 9 },
   );
   const blob = new Uint8Array(deflated.length + 1);
   blob[0] = BLOB_VERSION;

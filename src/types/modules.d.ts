@@ -2,7 +2,12 @@ declare module 'react-zlib-js' {
   const zlib: {
     deflateSync(
       bytes: Uint8Array,
-      options?: { strategy?: number; level?: number },
+      options?: {
+        strategy?: number;
+        level?: number;
+        memLevel?: number;
+        windowBits?: number;
+      },
     ): Uint8Array;
     inflateSync(
       bytes: Uint8Array,

@@ -2,7 +2,7 @@ import { level, sessionOf, traceOf, withStats } from '../../../testing/traces';
 import { formatDegrees, formatSeconds } from '../../utils/format';
 import { spreadLabels } from './labelLayout';
 import { liftPath, liftPoints } from './liftCurve';
-import { gaugePeakDeg, rangeAround, usualLiftDeg } from './liftRange';
+import { gaugePeakDeg, rangeAround, steadied, usualLiftDeg } from './liftRange';
 
 const points = pairs => pairs.map(([tMs, liftDeg]) => ({ tMs, liftDeg }));
 const same = value => value;
@@ -86,4 +86,15 @@ test('figures never round across a threshold, or show a minus zero', () => {
     formatDegrees(-0.04),
     formatDegrees(-4),
   ]).toEqual(['3.9 s', '2.3 s', '0°', '−4°']);
+});
+
+test('the gauge follows half a degree at once, and less at the next repaint', () => {
+  const next = points([
+    [50, 3.4],
+    [50, 2.5],
+    [500, 3.1],
+  ]);
+  expect(
+    next.map(point => steadied({ tMs: 0, liftDeg: 3 }, point).liftDeg),
+  ).toEqual([3, 2.5, 3.1]);
 });

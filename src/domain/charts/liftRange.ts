@@ -1,11 +1,17 @@
-import { BEARING_DOWN_DEG, TARGET_DEG } from '../../constants/limits';
+import {
+  BEARING_DOWN_DEG,
+  REPAINT_MS,
+  TARGET_DEG,
+} from '../../constants/limits';
 import type { Position, ScoredRep, SessionOverview } from '../../types/records';
+import type { LiftPoint } from '../../types/training';
 import { inPosition } from '../plan/sessionPlan';
 import { typicalLiftOf } from '../progress/repStats';
 
 const RECENT_SESSIONS = 5;
 const FIRST_GUESS_DEG = 6;
 const REST_ZONE_DEG = 0.5;
+const TREMOR_DEG = 0.45;
 const HEADROOM = 1.2;
 
 export type LiftRange = readonly [lowestDeg: number, highestDeg: number];
@@ -47,4 +53,16 @@ export function gaugePeakDeg(
 /** Near Rest the gauge stays still, so that breathing looks like neither a lift nor a push. */
 export function shownLiftDeg(liftDeg: number | null): number {
   return liftDeg === null || Math.abs(liftDeg) <= REST_ZONE_DEG ? 0 : liftDeg;
+}
+
+/** A real movement shows at once. The sensor's tremor waits for the next repaint, so that a steady hold looks steady. */
+export function steadied(shown: LiftPoint, next: LiftPoint): LiftPoint {
+  const isTremor = Math.abs(next.liftDeg - shown.liftDeg) < TREMOR_DEG;
+  return isTremor && repaintOf(next.tMs) === repaintOf(shown.tMs)
+    ? shown
+    : next;
+}
+
+export function repaintOf(ms: number): number {
+  return Math.floor(ms / REPAINT_MS);
 }

@@ -25,7 +25,7 @@ import {
   liftSteps,
   lowestTenths,
   smoothedUntilMs,
-  stepsWithin,
+  spansWithin,
   totalMs,
 } from './smoothing';
 
@@ -165,7 +165,7 @@ export class CuedRep {
     if (!steps.every(isMeasured)) return null;
 
     const hold = afterStrain(
-      stepsWithin(steps, cueMs, relaxMs),
+      spansWithin(steps, cueMs, relaxMs),
       this.restTenths - baseline,
     );
     const peakTenths = peakOf(hold);

@@ -6,6 +6,7 @@ import type {
   LiveSignal,
   Span,
 } from '../../types/training';
+import { steadied } from '../charts/liftRange';
 import type { SessionEngine } from './sessionEngine';
 
 export const NO_SIGNAL: LiveSignal = {
@@ -17,7 +18,7 @@ export const NO_SIGNAL: LiveSignal = {
 };
 
 const CHECK_EVERY_MS = 250;
-/** The gauge shows each frame. The line is calmer: it has fewer points, and moves only this share of the way to each frame. */
+/** The line is calmer than the gauge: it has fewer points, and moves only this share of the way to each frame. */
 const POINT_EVERY_MS = 150;
 const CALMING = 0.35;
 
@@ -25,7 +26,7 @@ const CALMING = 0.35;
 export class LiveWindow {
   private readonly engine: SessionEngine;
   private samplesSeen = 0;
-  private latestDeg = 0;
+  private latest: LiftPoint = { tMs: 0, liftDeg: 0 };
   private calmDeg = 0;
   private points: readonly LiftPoint[] = [];
   private holds: readonly Span[] = [];
@@ -44,7 +45,7 @@ export class LiveWindow {
       this.followHolds(nowMs);
     }
     const { points, holds, trouble, shown } = this;
-    const liftDeg = this.engine.hasSignal(uptime) ? this.latestDeg : null;
+    const liftDeg = this.engine.hasSignal(uptime) ? this.latest.liftDeg : null;
     // Frames move the line. The clock moves it only while there are none.
     const moved =
       points !== shown.points || (liftDeg === null && nowMs !== shown.nowMs);
@@ -58,8 +59,9 @@ export class LiveWindow {
     const { samples } = this.engine;
     for (; this.samplesSeen < samples.length; this.samplesSeen++) {
       const { tMs, angleTenths } = samples[this.samplesSeen];
-      this.latestDeg = this.engine.gaugeTenths(angleTenths) / 10;
-      this.calmDeg += CALMING * (this.latestDeg - this.calmDeg);
+      const liftDeg = this.engine.gaugeTenths(angleTenths) / 10;
+      this.latest = steadied(this.latest, { tMs, liftDeg });
+      this.calmDeg += CALMING * (liftDeg - this.calmDeg);
       if (
         tMs <
         (this.points[this.points.length - 1]?.tMs ?? -Infinity) + POINT_EVERY_MS

@@ -1,7 +1,7 @@
 import { BEARING_DOWN_DEG, CLEAR_LIFT_DEG } from '../../constants/limits';
 import type { Fault, RepOutcome } from '../../types/records';
 import { isHeldLongEnough } from './scoring';
-import { type LiftStep, lowestTenths, stepsWithin, totalMs } from './smoothing';
+import { type LiftStep, lowestTenths, spansWithin, totalMs } from './smoothing';
 
 /** A cough is over within this time. A push is not. */
 const DIP_MS = 750;
@@ -55,7 +55,7 @@ function shortfallOf({
   const reachedMs = held[0].fromMs;
   const leftMs = held[held.length - 1].toMs;
   const letsGo = (fromMs: number, toMs: number): boolean =>
-    lowestTenths(stepsWithin(steps, fromMs, toMs)) < peakTenths * LET_GO_SHARE;
+    lowestTenths(spansWithin(steps, fromMs, toMs)) < peakTenths * LET_GO_SHARE;
   const lostBeforeMs = reachedMs - (relaxMs - plannedMs);
   const lostBetweenMs = leftMs - reachedMs - heldMs;
   const lostAfterMs = relaxMs - leftMs;

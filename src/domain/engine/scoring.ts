@@ -7,7 +7,7 @@ import {
 } from '../../constants/limits';
 import { MAX_ONSET_MS } from '../../constants/routines';
 import type { Fault } from '../../types/records';
-import { type LiftStep, lowestTenths, stepsWithin } from './smoothing';
+import { type LiftStep, lowestTenths, spansWithin } from './smoothing';
 
 /** She needs time to react, so a hold may finish this long after Relax. */
 export const GRACE_MS = 1000;
@@ -48,7 +48,7 @@ export function heldSteps(
   const level = holdLevelTenths(peakTenths);
   if (level === null) return [];
   const high = steps.filter(step => step.tenths >= level);
-  return stepsWithin(high, high[0].fromMs, high[0].fromMs + plannedMs);
+  return spansWithin(high, high[0].fromMs, high[0].fromMs + plannedMs);
 }
 
 export function isHeldLongEnough(heldMs: number, plannedMs: number): boolean {

@@ -54,17 +54,17 @@ export function liftSteps(
   return steps;
 }
 
-export function stepsWithin(
-  steps: readonly LiftStep[],
+export function spansWithin<T extends Span>(
+  spans: readonly T[],
   fromMs: number,
   toMs: number,
-): LiftStep[] {
-  return steps
-    .filter(step => step.toMs > fromMs && step.fromMs < toMs)
-    .map(step => ({
-      fromMs: Math.max(step.fromMs, fromMs),
-      toMs: Math.min(step.toMs, toMs),
-      tenths: step.tenths,
+): T[] {
+  return spans
+    .filter(span => span.toMs > fromMs && span.fromMs < toMs)
+    .map(span => ({
+      ...span,
+      fromMs: Math.max(span.fromMs, fromMs),
+      toMs: Math.min(span.toMs, toMs),
     }));
 }
 

@@ -13,7 +13,13 @@ import { useLiveValue } from './useLiveSignal';
 const MARK_HEIGHT = 6;
 
 /** Three blocks wait behind the Rest mark: a lift and a sagging lift slide up, and a push slides down. */
-export function LiftGauge({ y }: { y: Scale }): ReactNode {
+export function LiftGauge({
+  y,
+  width,
+}: {
+  y: Scale;
+  width: number;
+}): ReactNode {
   const topOf =
     (sagging: boolean) =>
     ({ liftDeg, trouble }: LiveSignal): number =>
@@ -28,7 +34,7 @@ export function LiftGauge({ y }: { y: Scale }): ReactNode {
     ({ liftDeg }) => y(Math.min(0, shownLiftDeg(liftDeg))) - y(0),
   );
   return (
-    <View style={styles.track}>
+    <View style={[styles.track, { width }]}>
       <View style={[styles.clip, { height: y(0) }]}>
         <TranslateView testID="gauge-level" offset={lift} style={styles.lift} />
         <TranslateView
@@ -66,6 +72,7 @@ export function LiftGauge({ y }: { y: Scale }): ReactNode {
 const styles = StyleSheet.create({
   track: {
     flex: 1,
+    alignSelf: 'center',
     overflow: 'hidden',
     borderRadius: radius.tabBar,
     backgroundColor: colors.line,

@@ -11,7 +11,7 @@ import { formatDegrees } from '../../utils/format';
 import { scale, type Size } from '../../utils/scale';
 import { GaugeReading } from './GaugeReading';
 import { LiftGauge } from './LiftGauge';
-import { FutureLane, PastLane } from './TimeLanes';
+import { Timeline } from './Timeline';
 
 const GAUGE_SHARE = 0.26;
 
@@ -29,10 +29,7 @@ function Stage({
   size,
 }: Props & { size: Size }): ReactNode {
   const y = scale(gaugeRange(peakDeg), [size.height, 0]);
-  const lane = {
-    width: Math.round((size.width * (1 - GAUGE_SHARE)) / 2),
-    height: size.height,
-  };
+  const gaugeWidth = Math.round(size.width * GAUGE_SHARE);
   const label = (text: string, top: number): ReactNode => (
     <AppText
       variant="tag"
@@ -44,17 +41,16 @@ function Stage({
     </AppText>
   );
   return (
-    <View style={styles.row}>
+    <View style={styles.window}>
       <View style={[styles.restLine, { top: y(0) }]} />
-      <PastLane y={y} size={lane} running={running} />
-      <LiftGauge y={y} />
-      <FutureLane y={y} size={lane} running={running} />
+      <Timeline y={y} size={size} gaugeWidth={gaugeWidth} running={running} />
+      <LiftGauge y={y} width={gaugeWidth} />
       {usualDeg !== null && usualDeg < TARGET_DEG && (
         <View
           testID="usual-lift"
           style={[
             styles.usual,
-            { top: y(usualDeg), left: size.width - lane.width },
+            { top: y(usualDeg), left: (size.width + gaugeWidth) / 2 },
           ]}
         />
       )}
@@ -77,7 +73,7 @@ export const LiftStage = memo((props: Props): ReactNode => (
 
 const styles = StyleSheet.create({
   stage: { flexGrow: 1 },
-  row: { flex: 1, flexDirection: 'row' },
+  window: { flex: 1, overflow: 'hidden' },
   restLine: {
     position: 'absolute',
     left: 0,

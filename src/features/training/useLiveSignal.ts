@@ -1,10 +1,8 @@
 import { useContext, useRef, useSyncExternalStore } from 'react';
+import { repaintOf } from '../../domain/charts/liftRange';
 import type { LiveSignal } from '../../types/training';
 import type { Observable } from '../../utils/observable';
 import { LiveSignalContext } from './LiveSignalContext';
-
-/** Moving a picture is cheap and follows every frame. Repainting one is not. */
-export const REPAINT_MS = 500;
 
 /** A value that follows the signal without rendering anything. */
 export function useLiveValue<T>(
@@ -31,15 +29,11 @@ export function useLiveSignal<T>(pick: (signal: LiveSignal) => T): T {
   return useSyncExternalStore(source.subscribe, () => {
     const latest = source.get();
     if (
-      beatOf(latest) !== beatOf(shown.current) ||
+      repaintOf(latest.nowMs) !== repaintOf(shown.current.nowMs) ||
       (latest.liftDeg === null) !== (shown.current.liftDeg === null)
     ) {
       shown.current = latest;
     }
     return pick(shown.current);
   });
-}
-
-function beatOf({ nowMs }: LiveSignal): number {
-  return Math.floor(nowMs / REPAINT_MS);
 }
