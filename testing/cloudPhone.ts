@@ -64,6 +64,7 @@ export function cloudPhone() {
     ));
   const opened = async () => {
     const { records, sync } = await until(phone.app.user, Boolean);
+    await until(records.snapshot, ({ isWhole }) => isWhole);
     Object.assign(phone, { records, sync });
   };
   launch();

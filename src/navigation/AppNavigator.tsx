@@ -5,10 +5,10 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useAppSelector } from '../hooks/useStore';
 import { DeletingScreen } from '../screens/auth/DeletingScreen';
 import { LandingScreen } from '../screens/auth/LandingScreen';
+import { LoadingScreen } from '../screens/auth/LoadingScreen';
 import { OpeningScreen } from '../screens/auth/OpeningScreen';
 import { SignInScreen } from '../screens/auth/SignInScreen';
 import { CheckInScreen } from '../screens/main/CheckInScreen';
@@ -27,6 +27,7 @@ import { type Flow, selectFlow } from '../store/selectors';
 import { colors } from '../theme/colors';
 import type { AppStackParamList } from '../types/routes';
 import { TabsNavigator } from './TabsNavigator';
+import { wholeHistoryLayout } from './wholeHistoryLayout';
 
 const Stack = createNativeStackNavigator<AppStackParamList>();
 
@@ -79,25 +80,16 @@ const SCREENS: Record<Exclude<Flow, 'loading'>, ReactNode> = {
 
 export function AppNavigator(): ReactNode {
   const flow = useAppSelector(selectFlow);
-  // Building a screen here would only hold up the reading of her records.
-  if (flow === 'loading') {
-    return (
-      <ActivityIndicator
-        aria-label="Opening Steady"
-        color={colors.accent}
-        style={styles.loading}
-      />
-    );
-  }
+  // Building the navigator here would only hold up the reading of her records.
+  if (flow === 'loading') return <LoadingScreen />;
   return (
     <NavigationContainer theme={THEME} documentTitle={{ enabled: false }}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator
+        screenLayout={wholeHistoryLayout}
+        screenOptions={{ headerShown: false }}
+      >
         {SCREENS[flow]}
       </Stack.Navigator>
     </NavigationContainer>
   );
 }
-
-const styles = StyleSheet.create({
-  loading: { flex: 1, backgroundColor: colors.page },
-});

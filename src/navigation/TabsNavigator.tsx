@@ -9,6 +9,7 @@ import { LearnScreen } from '../screens/main/LearnScreen';
 import { SettingsScreen } from '../screens/main/SettingsScreen';
 import type { TabParamList } from '../types/routes';
 import { FloatingTabBar } from './FloatingTabBar';
+import { wholeHistoryLayout } from './wholeHistoryLayout';
 
 const Tabs = createBottomTabNavigator<TabParamList>();
 
@@ -18,7 +19,11 @@ const tabBar = (props: BottomTabBarProps): ReactNode => (
 
 export function TabsNavigator(): ReactNode {
   return (
-    <Tabs.Navigator tabBar={tabBar} screenOptions={{ headerShown: false }}>
+    <Tabs.Navigator
+      screenLayout={wholeHistoryLayout}
+      tabBar={tabBar}
+      screenOptions={{ headerShown: false }}
+    >
       <Tabs.Screen name="Home" component={HomeScreen} />
       <Tabs.Screen name="Learn" component={LearnScreen} />
       <Tabs.Screen name="History" component={HistoryScreen} />

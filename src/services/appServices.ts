@@ -38,6 +38,8 @@ export interface AppServices extends Stoppable {
   account: AccountService;
   deletion: DeletionService;
   user: Observable<UserServices | null>;
+  /** The share that is done, while opening her storage takes long. */
+  openProgress: Observable<number | null>;
   /** Why her storage would not open. */
   openError: Observable<string | null>;
   retryOpen: () => Promise<void>;
@@ -59,6 +61,7 @@ export function createAppServices(
   const today = watchToday(host.clock, host.appState);
   const account = createAccountService(backend, host);
   const user = observable<UserServices | null>(null);
+  const openProgress = observable<number | null>(null);
   const openError = observable<string | null>(null);
   const signedOutAccounts = observable<readonly SignedOutAccount[]>([]);
   const liveSignal = observable(NO_SIGNAL);
@@ -104,17 +107,17 @@ export function createAppServices(
     if (uid !== null && uid === openUid) return;
     await closeUser();
     openError.set(null);
+    openProgress.set(null);
     if (!uid) {
       // Reminders may be left from a launch that was killed, or whose storage would not open.
       await host.notifier.cancelAll();
       return signedOutAccounts.set(await listStoredAccounts(host));
     }
-    const opened = await openUserServices(
-      host,
-      uid,
-      remoteFor(backend, uid),
-      () => deletion.noticeMarker(uid),
-    );
+    const opened = await openUserServices(host, uid, remoteFor(backend, uid), {
+      onAccountDeleted: () => deletion.noticeMarker(uid),
+      onProgress: openProgress.set,
+      onUnreadable: error => inTurn(closeUser).then(() => failToOpen(error)),
+    });
     opened.training.signal.subscribe(liveSignal.set);
     opened.training.state.subscribe(session => {
       if (session === null) followAccount();
@@ -125,11 +128,13 @@ export function createAppServices(
     await noteAccountInUse(host, uid);
   }
 
+  function failToOpen(error: unknown): void {
+    host.reporter.report('storage.open', error);
+    openError.set(errorMessage(error));
+  }
+
   const followAccount = (): Promise<void> =>
-    inTurn(switchUser).catch(error => {
-      host.reporter.report('storage.open', error);
-      openError.set(errorMessage(error));
-    });
+    inTurn(switchUser).catch(failToOpen);
   const unsubscribe = account.state.subscribe(followAccount);
 
   async function removeData(uid: string): Promise<void> {
@@ -147,6 +152,7 @@ export function createAppServices(
     reporter: host.reporter,
     account,
     user,
+    openProgress,
     openError,
     deletion,
     signedOutAccounts,

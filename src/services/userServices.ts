@@ -1,3 +1,4 @@
+import { dayOf } from '../domain/progress/calendar';
 import { isUnderWay, promptOf } from '../domain/trainingState';
 import type { KeyValueStorage, PdfMaker, Stoppable } from '../types/system';
 import type { Alerts } from '../types/training';
@@ -8,8 +9,9 @@ import {
   type ReminderService,
 } from './reminders/reminderService';
 import { openDatabase } from './storage/keyValue';
-import { loadIndex } from './storage/loadIndex';
+import { loadIndex, loadRecentIndex } from './storage/loadIndex';
 import { openPhoneSettings, type PhoneSettings } from './storage/phoneSettings';
+import type { RecordIndex } from './storage/recordIndex';
 import {
   createRecordService,
   type RecordService,
@@ -51,23 +53,32 @@ export function openUserStorage(host: Host, uid: string): KeyValueStorage {
   return openDatabase(host, `steady-${uid}`);
 }
 
+interface Listeners {
+  onAccountDeleted?: () => void;
+  /** While her overviews are being built again. */
+  onProgress?: (share: number) => void;
+  /** Her older history would not load, after Home had opened. */
+  onUnreadable?: (error: unknown) => void;
+}
+
 export async function openUserServices(
   host: Host,
   uid: string,
   remote: Remote,
-  onAccountDeleted: () => void,
+  { onAccountDeleted, onProgress, onUnreadable }: Listeners = {},
 ): Promise<UserServices> {
   const storage = openUserStorage(host, uid);
   await upgradeStorage(storage, UPGRADE_STEPS, host.reporter);
   const database = userDatabase(storage);
-  const table = new RecordTable(
-    database,
-    await loadIndex(storage, host.reporter),
-  );
-  const [journal, phoneSettings] = await Promise.all([
+  const [recent, journal, phoneSettings] = await Promise.all([
+    loadRecentIndex(storage, dayOf(host.clock.now())),
     openJournal(database),
     openPhoneSettings(database),
   ]);
+  const loadWhole = (): Promise<RecordIndex> =>
+    loadIndex(storage, host.reporter, onProgress);
+  const table = new RecordTable(database, recent ?? (await loadWhole()));
+  if (recent) table.reindex(loadWhole).catch(onUnreadable);
   const records = createRecordService(host, table, uid);
   const recovery = await recoverRecordings(host, records);
 

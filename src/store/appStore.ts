@@ -71,6 +71,7 @@ export function createAppStore(services: AppServices): Store<RootState> {
   follow(services.account.state, mirrors.account);
   follow(services.deletion.state, mirrors.deletion);
   follow(services.signedOutAccounts, mirrors.signedOutAccounts);
+  follow(services.openProgress, mirrors.openProgress);
   follow(services.openError, mirrors.openError);
   followUser(services.user.get());
   services.user.subscribe(followUser);

@@ -71,7 +71,7 @@ export function selectHasStrandedSessions({
   records,
   today,
 }: RootState): boolean {
-  const since = records?.phoneOnlyDays[0];
+  const since = records?.isWhole && records.phoneOnlyDays[0];
   return since ? daysBetween(since, today) >= STRANDED_DAYS : false;
 }
 

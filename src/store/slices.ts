@@ -53,6 +53,7 @@ export const mirrors = {
     [],
     'app',
   ),
+  openProgress: mirror<number | null>('openProgress', null, 'app'),
   openError: mirror<string | null>('openError', null, 'app'),
   failures: mirror<readonly Failure[]>('failures', [], 'app'),
   /** Null until her storage is open. */

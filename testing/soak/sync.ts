@@ -4,7 +4,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { DEFAULT_PREFERENCES } from '../../src/constants/preferences';
 import { DEFAULT_PLAN } from '../../src/constants/routines';
 import { withPlan } from '../../src/domain/plan/course';
-import { isPageKey } from '../../src/services/storage/overviewPages';
+import { isMonthKey } from '../../src/services/storage/overviewPages';
 import { isRefusal } from '../../src/services/sync/remote';
 import { cloudPhone, isWrite, networks } from '../cloudPhone';
 import { dice } from '../dice';
@@ -126,7 +126,7 @@ async function soakAccount(seed) {
       [`sessions/${session.id}`, session.syncState === 'synced'],
       [`samples/${session.id}`, session.syncState === 'synced'],
       ['profile/main', profile?.syncState === 'synced'],
-      [[...stored.keys()].find(isPageKey), true],
+      [[...stored.keys()].find(isMonthKey), true],
     ]);
     if (isOnServer && key) stored.set(key, 'AAAA');
     return phone.relaunch();

@@ -27,6 +27,8 @@ interface CollectionRules<Whole, Overview> {
   /** A pass sends, and then fetches, the lowest first. */
   passOrder: number;
   overview: (record: Whole) => Overview;
+  /** Its place in her history. Null if it has none yet, and so is not ready to be sent. */
+  day?: (record: Overview) => string | null;
   /** What each phone keeps for itself, whatever the server's copy says. */
   ownFields?: (record: Whole) => Partial<Whole>;
   /** What has to follow when the record's times are corrected. */
@@ -61,6 +63,7 @@ export const COLLECTIONS: { [C in Collection]: RulesFor<C> } = {
     editableFields: ['leaks', 'pads', 'discomfort', 'updatedAt'],
     passOrder: 3,
     overview: checkIn => checkIn,
+    day: ({ localDate }) => localDate,
     dateFields: ({ createdAt }) => ({ localDate: wallClock(createdAt).day }),
   },
   sessions: {
@@ -73,6 +76,7 @@ export const COLLECTIONS: { [C in Collection]: RulesFor<C> } = {
       ...session,
       stats: repStats({ ...session, reps }),
     }),
+    day: ({ status, localDate }) => (status === 'recording' ? null : localDate),
     dateFields: ({ startedAt, utcOffsetMin }) => ({
       localDate: wallClock(startedAt, utcOffsetMin).day,
     }),

@@ -1,48 +1,96 @@
+import { daysAfter } from '../../domain/progress/calendar';
 import { isRecordPath } from '../../domain/records/collections';
+import type { RecordPath } from '../../types/records';
 import type { FailureReporter, KeyValueStorage } from '../../types/system';
-import { readTexts } from './keyValue';
-import {
-  isPageKey,
-  type PageEntry,
-  pageTexts,
-  readPage,
-} from './overviewPages';
-import { finishedSession, RecordIndex } from './recordIndex';
+import { readText, readTexts } from './keyValue';
+import { isMonthKey, type PageEntry, pageKey, readPage } from './overviewPages';
+import { RecordIndex } from './recordIndex';
 import { entryFromText, toListed } from './storedEntry';
 
-/** Reads the pages, and then only the records that they lack. The records' keys decide what exists. */
+// Between two reads the screen can answer a tap, or show progress.
+const PAGES_PER_READ = 6;
+const RECORDS_PER_READ = 300;
+
+async function readRecords(
+  storage: KeyValueStorage,
+  index: RecordIndex,
+  paths: RecordPath[],
+): Promise<PageEntry[]> {
+  const read: PageEntry[] = [];
+  for (const [path, text] of await readTexts(storage, paths)) {
+    const entry = entryFromText(path, text);
+    if (entry) read.push([path, toListed(path, entry)]);
+    else index.damaged.add(path);
+  }
+  read.forEach(entry => index.set(...entry));
+  return read;
+}
+
+/** All that Home needs, however long her history is. Null if the pages cannot give that. */
+export async function loadRecentIndex(
+  storage: KeyValueStorage,
+  today: string,
+): Promise<RecordIndex | null> {
+  const keys = new Set([null, daysAfter(today, -7), today].map(pageKey));
+  const pages = (await readTexts(storage, [...keys])).map(([, text]) =>
+    readPage(text),
+  );
+  if (pages.some(page => page.length === 0)) return null;
+  const [undated, ...months] = pages;
+  const index = new RecordIndex();
+  months.flat().forEach(entry => index.set(...entry));
+  await readRecords(
+    storage,
+    index,
+    undated.map(([path]) => path),
+  );
+  return index.snapshot().sessions.some(({ type }) => type === 'training')
+    ? index
+    : null;
+}
+
+/** Reads the months' pages, and then only the records that they lack. The records' keys decide what exists. */
 export async function loadIndex(
   storage: KeyValueStorage,
   reporter: FailureReporter,
+  onProgress?: (share: number) => void,
 ): Promise<RecordIndex> {
-  const index = new RecordIndex();
+  const index = Object.assign(new RecordIndex(), { isWhole: true });
   const keys = await storage.getAllKeys();
+  const months = keys.filter(isMonthKey).sort();
   const lacking = new Set(keys.filter(isRecordPath));
-  const staleKeys = new Set<string>();
-  for (const [key, text] of await readTexts(storage, keys.filter(isPageKey))) {
-    const entries = readPage(text);
-    if (entries.length === 0) staleKeys.add(key);
-    for (const entry of entries) {
-      const path = `sessions/${entry.record.id}` as const;
-      if (lacking.delete(path)) index.set(path, entry);
-      else staleKeys.add(key);
+  const stale: string[] = [];
+  while (months.length > 0) {
+    for (const [key, text] of await readTexts(
+      storage,
+      months.splice(0, PAGES_PER_READ),
+    )) {
+      const page = readPage(text);
+      const existing = page.filter(([path]) => lacking.delete(path));
+      existing.forEach(entry => index.set(...entry));
+      if (existing.length < Math.max(1, page.length)) stale.push(key);
     }
   }
 
-  const unpaged: PageEntry[] = [];
-  for (const [path, text] of await readTexts(storage, [...lacking])) {
-    const entry = entryFromText(path, text);
-    if (entry) index.set(path, toListed(path, entry));
-    else index.damaged.add(path);
-    const session = finishedSession(path, index.get(path));
-    if (session) unpaged.push(session);
+  const [unread, read] = [[...lacking], [] as PageEntry[]];
+  while (unread.length > 0) {
+    read.push(
+      ...(await readRecords(
+        storage,
+        index,
+        unread.splice(0, RECORDS_PER_READ),
+      )),
+    );
+    if (unread.length > 0) onProgress?.(1 - unread.length / lacking.size);
   }
 
+  const texts = index.pagesAfter(read);
   try {
-    if (staleKeys.size > 0) await storage.removeMany([...staleKeys]);
-    if (unpaged.length > 0) {
-      await storage.setMany(pageTexts(unpaged, () => index.finishedSessions()));
+    if (texts[pageKey()] === (await readText(storage, pageKey()))) {
+      delete texts[pageKey()];
     }
+    if (stale.length > 0) await storage.removeMany(stale);
+    if (Object.keys(texts).length > 0) await storage.setMany(texts);
   } catch (error) {
     reporter.report('storage.overviews', error);
   }

@@ -1,42 +1,35 @@
-// A cache of her finished sessions' overviews, a month to a key, which launch reads instead of the records.
+// A cache of her history's overviews, a month to a key, which launch reads instead of the records.
 import * as v from 'valibot';
 import { OVERVIEW_VERSION } from '../../domain/progress/repStats';
 import {
   daySchema,
-  type Entry,
-  type SessionOverview,
-  timeSchema,
+  type ListedEntry,
+  type RecordPath,
 } from '../../types/records';
 import { parseStored } from './keyValue';
 
-const PREFIX = 'pages/';
+export type PageEntry = [RecordPath, ListedEntry];
 
-export type PageEntry = Entry<SessionOverview>;
-
-// Each entry was checked in full as a record. Checking that again would be half of
-// a long history's launch, so this has only the fields that could crash a screen.
-function isSound(entry: PageEntry | null): boolean {
-  return (
-    typeof entry?.record?.id === 'string' &&
-    Boolean(entry.record.stats) &&
-    v.is(timeSchema, entry.record.startedAt) &&
-    v.is(daySchema, entry.record.localDate)
-  );
-}
+// Each was checked in full as a record. Checking that again would be half of a launch.
+const isSound = ([, { record }]: PageEntry): boolean =>
+  !('localDate' in record) || v.is(daySchema, record.localDate);
 
 const pageSchema = v.object({
   version: v.literal(OVERVIEW_VERSION),
   entries: v.custom<PageEntry[]>(
-    entries => Array.isArray(entries) && entries.every(isSound),
+    entries =>
+      Array.isArray(entries) &&
+      entries.every(entry => entry?.[1]?.record?.id && isSound(entry)),
   ),
 });
 
-export function isPageKey(key: string): boolean {
-  return key.startsWith(PREFIX);
+/** Records with no day, such as her profile, share one page. */
+export function pageKey(day?: string | null): string {
+  return `pages/${day?.slice(0, 7) ?? 'undated'}`;
 }
 
-function pageKey({ record }: PageEntry): string {
-  return PREFIX + record.localDate.slice(0, 7);
+export function isMonthKey(key: string): boolean {
+  return /^pages\/\d/.test(key);
 }
 
 /** A page that is damaged, or of another version, holds nothing. */
@@ -44,20 +37,6 @@ export function readPage(text: string | null): PageEntry[] {
   return parseStored(pageSchema, text)?.entries ?? [];
 }
 
-/** The text of each page that holds, or held, one of `changed`. `all` is every finished session. */
-export function pageTexts(
-  changed: PageEntry[],
-  all: () => PageEntry[],
-): Record<string, string> {
-  const pages = new Map(
-    changed.map(entry => [pageKey(entry), [] as PageEntry[]]),
-  );
-  if (pages.size === 0) return {};
-  for (const entry of all()) pages.get(pageKey(entry))?.push(entry);
-  return Object.fromEntries(
-    [...pages].map(([key, entries]) => [
-      key,
-      JSON.stringify({ version: OVERVIEW_VERSION, entries }),
-    ]),
-  );
+export function pageText(entries: Iterable<PageEntry> = []): string {
+  return JSON.stringify({ version: OVERVIEW_VERSION, entries: [...entries] });
 }

@@ -2,8 +2,8 @@ import {
   collectionOf,
   isIn,
   isTombstone,
-  PASS_ORDER,
   PROFILE_PATH,
+  rulesFor,
 } from '../../domain/records/collections';
 import { pairedByPriority } from '../../domain/records/merge';
 import type {
@@ -16,10 +16,12 @@ import type {
   RecordPath,
   SessionOverview,
 } from '../../types/records';
-import type { PageEntry } from './overviewPages';
+import { type PageEntry, pageKey, pageText } from './overviewPages';
 
 /** Immutable. A part that has not changed keeps its identity. */
 export interface RecordSnapshot {
+  /** False for a moment after launch, when it has only her last weeks. */
+  isWhole: boolean;
   profile: Profile | null;
   /** The paired one. */
   device: Device | null;
@@ -36,20 +38,13 @@ export interface RecordSnapshot {
   unreadableCount: number;
 }
 
-/** The entry, if it is a session that has ended and has not been deleted. */
-export function finishedSession(
+/** Undefined for a kind of record that has no day. */
+function dayOfEntry(
   path: RecordPath,
-  entry: ListedEntry | null | undefined,
-): PageEntry | null {
-  if (!entry || !isIn('sessions', path) || isTombstone(entry.record)) {
-    return null;
-  }
-  const session = entry as PageEntry;
-  return session.record.status === 'recording' ? null : session;
+  { record }: ListedEntry,
+): string | null | undefined {
+  return isTombstone(record) ? undefined : rulesFor(path).day?.(record);
 }
-
-const latestFirst = (a: SessionOverview, b: SessionOverview): number =>
-  b.startedAt - a.startedAt || Number(a.id < b.id) - Number(a.id > b.id);
 
 /** The records in memory, arranged so that a change never sorts the history again. */
 export class RecordIndex {
@@ -59,92 +54,105 @@ export class RecordIndex {
   readonly damaged = new Set<RecordPath>();
   latestOrder = 0;
   latestSyncedAt = 0;
-  private readonly entries = Object.fromEntries(
-    PASS_ORDER.map(name => [name, new Map()]),
-  ) as {
-    [C in Collection]: Map<RecordPath<C>, ListedEntry<C>>;
-  };
-  /** Null until the first snapshot sorts them. */
-  private sessions: SessionOverview[] | null = null;
-  /** The copies that snapshots share, until one of their records changes. */
-  private published: readonly SessionOverview[] | null = null;
-  private checkIns: readonly CheckIn[] | null = null;
+  isWhole = false;
+  private readonly entries = new Map<RecordPath, ListedEntry>();
+  private readonly pages: Record<string, Map<RecordPath, ListedEntry>> = {};
+  private readonly sessions: SessionOverview[] = [];
+  /** The lists that snapshots share, until one of their records changes. */
+  private readonly published: { [C in Collection]?: readonly Overviews[C][] } =
+    {};
 
-  get<C extends Collection>(path: RecordPath<C>): ListedEntry<C> | undefined {
-    return this.entries[collectionOf(path)].get(path);
+  has(path: RecordPath): boolean {
+    return this.entries.has(path);
   }
 
-  /** Without those that she has deleted. */
-  all<C extends Collection>(collection: C): Overviews[C][] {
-    return Array.from(
-      this.entries[collection].values(),
-      entry => entry.record,
-    ).filter((record): record is Overviews[C] => !isTombstone(record));
+  /** Her profile, her devices, or her running sessions. */
+  undated<C extends Collection>(collection: C): Overviews[C][] {
+    return recordsIn(collection, this.pages[pageKey()] ?? []);
   }
 
-  finishedSessions(): PageEntry[] {
-    return [...this.entries.sessions].flatMap(
-      ([path, entry]) => finishedSession(path, entry) ?? [],
+  /** The text that each page would have after these changes. A page that they do not touch is left out. */
+  pagesAfter(
+    changes: (readonly [RecordPath, ListedEntry | null])[],
+  ): Record<string, string> {
+    const drafts: typeof this.pages = {};
+    for (const [path, entry] of changes) {
+      const draftOf = (version: ListedEntry): Map<RecordPath, ListedEntry> => {
+        const key = pageKey(dayOfEntry(path, version));
+        return (drafts[key] ??= new Map(this.pages[key]));
+      };
+      const before = this.entries.get(path);
+      if (before) draftOf(before).delete(path);
+      if (entry) draftOf(entry).set(path, entry);
+    }
+    return Object.fromEntries(
+      Object.entries(drafts).map(([key, page]) => [key, pageText(page)]),
     );
   }
 
-  /** The first is her trainer; any others are to be forgotten. */
-  pairedDevices(): Device[] {
-    return pairedByPriority(this.all('devices'));
-  }
-
-  set<C extends Collection>(
-    path: RecordPath<C>,
-    entry: ListedEntry<C> | null,
-  ): void {
-    const [before, after] = [this.get(path), entry].map(version =>
-      finishedSession(path, version),
-    );
-    const { sessions } = this;
-    if (before) sessions?.splice(placeFor(before.record, sessions), 1);
-    if (after) {
-      sessions?.splice(placeFor(after.record, sessions), 0, after.record);
+  set(path: RecordPath, entry: ListedEntry | null): void {
+    this.remove(path);
+    this.published[collectionOf(path)] = undefined;
+    if (!entry) return;
+    const { record, origin } = entry;
+    const day = dayOfEntry(path, entry);
+    this.entries.set(path, entry);
+    (this.pages[pageKey(day)] ??= new Map()).set(path, entry);
+    if (day && isIn('sessions', path)) {
+      const session = record as SessionOverview;
+      this.sessions.splice(placeFor(session, this.sessions), 0, session);
     }
-    if (before || after) this.published = null;
-    if (isIn('checkIns', path)) this.checkIns = null;
-    this.unsent.delete(path);
-    if (!entry) {
-      this.entries[collectionOf(path)].delete(path);
-      return;
-    }
-    this.entries[collectionOf(path)].set(path, entry);
-    this.latestOrder = Math.max(this.latestOrder, entry.origin?.order ?? 0);
-    const isRecording =
-      isIn('sessions', path) && !after && !isTombstone(entry.record);
-    if (entry.record.syncState === 'synced') {
-      this.latestSyncedAt = Math.max(
-        this.latestSyncedAt,
-        entry.record.updatedAt,
-      );
-    } else if (!isRecording) this.unsent.set(path, entry);
+    this.latestOrder = Math.max(this.latestOrder, origin?.order ?? 0);
+    if (record.syncState === 'synced') {
+      this.latestSyncedAt = Math.max(this.latestSyncedAt, record.updatedAt);
+    } else if (day !== null) this.unsent.set(path, entry);
   }
 
   snapshot(): RecordSnapshot {
-    this.sessions ??= this.finishedSessions()
-      .map(entry => entry.record)
-      .sort(latestFirst);
+    const neverSent = [...this.unsent].filter(([, entry]) => !entry.onServer);
     return {
-      profile: this.all('profile')[0] ?? null,
-      device: this.pairedDevices()[0] ?? null,
-      sessions: (this.published ??= this.sessions.slice()),
-      checkIns: (this.checkIns ??= this.all('checkIns')),
+      isWhole: this.isWhole,
+      profile: this.undated('profile')[0] ?? null,
+      device: pairedByPriority(this.undated('devices'))[0] ?? null,
+      sessions: (this.published.sessions ??= this.sessions.slice().reverse()),
+      checkIns: (this.published.checkIns ??= recordsIn(
+        'checkIns',
+        this.entries,
+      )),
       unsentCount: this.unsent.size,
-      phoneOnlyDays: [...this.unsent]
-        .filter(([, entry]) => !entry.onServer)
-        .flatMap(
-          ([path, entry]) =>
-            finishedSession(path, entry)?.record.localDate ?? [],
-        )
+      phoneOnlyDays: recordsIn('sessions', neverSent)
+        .map(session => session.localDate)
         .sort(),
       profileDamaged: this.damaged.has(PROFILE_PATH),
       unreadableCount: this.damaged.size,
     };
   }
+
+  private remove(path: RecordPath): void {
+    const entry = this.entries.get(path);
+    if (!entry) return;
+    const day = dayOfEntry(path, entry);
+    for (const map of [this.entries, this.unsent, this.pages[pageKey(day)]]) {
+      map.delete(path);
+    }
+    if (day && isIn('sessions', path)) {
+      this.sessions.splice(
+        placeFor(entry.record as SessionOverview, this.sessions),
+        1,
+      );
+    }
+  }
+}
+
+function recordsIn<C extends Collection>(
+  collection: C,
+  entries: Iterable<PageEntry>,
+): Overviews[C][] {
+  return [...entries]
+    .filter(
+      ([path, { record }]) => isIn(collection, path) && !isTombstone(record),
+    )
+    .map(([, { record }]) => record as Overviews[C]);
 }
 
 /** Where a session is, or belongs, by binary search. */
@@ -155,7 +163,12 @@ function placeFor(
   let [low, high] = [0, sessions.length];
   while (low < high) {
     const middle = Math.floor((low + high) / 2);
-    if (latestFirst(sessions[middle], session) < 0) low = middle + 1;
+    const { startedAt, id } = sessions[middle];
+    const isEarlier =
+      startedAt === session.startedAt
+        ? id < session.id
+        : startedAt < session.startedAt;
+    if (isEarlier) low = middle + 1;
     else high = middle;
   }
   return low;

@@ -1,10 +1,11 @@
+import { dequal } from 'dequal/lite';
 import uuid from 'react-native-uuid';
 import * as v from 'valibot';
 import { DEFAULT_PREFERENCES } from '../../constants/preferences';
 import { finalStatus } from '../../domain/engine/sessionDraft';
 import { dayOf } from '../../domain/progress/calendar';
 import { isTombstone, PROFILE_PATH } from '../../domain/records/collections';
-import { editTime } from '../../domain/records/merge';
+import { editTime, pairedByPriority } from '../../domain/records/merge';
 import { changeSettings } from '../../domain/records/settingStamps';
 import { decodeSamples } from '../../domain/sampleBlob';
 import {
@@ -16,8 +17,8 @@ import {
   preferencesSchema,
   type Profile,
   type RecordPath,
+  type Records,
   type Rep,
-  type Session,
   type SessionDraft,
   type SessionOverview,
   type StoredRecord,
@@ -30,6 +31,9 @@ import type { Observable } from '../../utils/observable';
 import type { Host } from '../host';
 import type { RecordSnapshot } from './recordIndex';
 import type { Change, RecordTable } from './recordTable';
+
+/** Stamps a change 1 ms after the last, so that it cannot undo her edit on another phone. */
+const JUST_AFTER = 0;
 
 /** One user's data on this phone. A call resolves once its change is stored. */
 export interface RecordService {
@@ -51,7 +55,7 @@ export interface RecordService {
   editNote: (id: string, notes: string) => Promise<void>;
   dismissReplacedNote: (id: string) => Promise<void>;
   deleteSession: (id: string) => Promise<void>;
-  /** Makes a new one, unless `id` names one that she has. */
+  /** Makes a new one, unless `id` is given. */
   saveCheckIn: (
     answers: CheckInAnswers,
     id?: string,
@@ -68,7 +72,7 @@ export function createRecordService(
   table: RecordTable,
   userId: string,
 ): RecordService {
-  const { index, snapshot } = table;
+  const { snapshot } = table;
 
   async function edit(
     path: RecordPath,
@@ -91,38 +95,37 @@ export function createRecordService(
       return { path, entry: { ...previous, record, seenVersions } };
     }
     const origin = {
-      order: index.latestOrder + 1,
+      order: table.index.latestOrder + 1,
       madeAt: now,
-      notBeforeAt: index.latestSyncedAt,
+      notBeforeAt: table.index.latestSyncedAt,
     };
     return { path, entry: { record, onServer: false, origin } };
   }
 
-  /** Does nothing if the session has gone, as when her other phone deleted it. */
-  function changeSession(
-    id: string,
-    plan: (
-      session: Session,
-      path: RecordPath,
-    ) => Promise<Change> | Change | false,
-  ): Promise<void> {
-    const path: RecordPath<'sessions'> = `sessions/${id}`;
-    return table.change(async () => {
-      const session = await readSession(id);
-      if (!session && index.damaged.has(path)) {
-        throw new CodedError(
-          'damaged',
-          'This phone’s copy of the session is damaged. Sync, then try again.',
-        );
-      }
-      const change = session && (await plan(session, path));
-      return change ? [change] : [];
-    });
+  async function read<C extends Collection>(
+    path: RecordPath<C>,
+  ): Promise<Records[C] | null> {
+    const entry = await table.read(path);
+    return !entry || isTombstone(entry.record) ? null : entry.record;
   }
 
-  async function readSession(id: string): Promise<Session | null> {
-    const entry = await table.read<'sessions'>(`sessions/${id}`);
-    return !entry || isTombstone(entry.record) ? null : entry.record;
+  /** Does nothing if the record has gone, as when her other phone deleted it, or would stay the same. */
+  function amend<C extends Collection>(
+    path: RecordPath<C>,
+    changesTo: (record: Records[C]) => Partial<Records[C]>,
+    now?: number,
+  ): Promise<void> {
+    return table.change(async () => {
+      const record = await read(path);
+      if (!record && table.index.damaged.has(path)) {
+        throw new CodedError(
+          'damaged',
+          'This phone’s copy is damaged. Sync, then try again.',
+        );
+      }
+      const next = record && { ...record, ...changesTo(record) };
+      return !next || dequal(next, record) ? [] : [await edit(path, next, now)];
+    });
   }
 
   const deleteRecords = (name: Collection, ids: string[]): Promise<void> =>
@@ -132,8 +135,7 @@ export function createRecordService(
 
   const forgetPaired = (keep = 0): Promise<Change[]> =>
     Promise.all(
-      index
-        .pairedDevices()
+      pairedByPriority(table.index.undated('devices'))
         .slice(keep)
         .map(device =>
           edit(`devices/${device.id}`, { ...device, state: 'forgotten' }),
@@ -176,24 +178,11 @@ export function createRecordService(
       }),
 
     updateDevice: (id, changes) =>
-      table.change(async () => {
-        const device = index.pairedDevices().find(paired => paired.id === id);
-        const fields = Object.keys(changes) as (keyof TrainerDetails)[];
-        if (
-          !device ||
-          fields.every(field => changes[field] === device[field])
-        ) {
-          return [];
-        }
-        // A reading is not her edit: 1 ms later cannot undo a Forget on another phone.
-        return [
-          await edit(
-            `devices/${device.id}`,
-            { ...device, ...changes },
-            device.updatedAt,
-          ),
-        ];
-      }),
+      amend(
+        `devices/${id}`,
+        ({ state }) => (state === 'paired' ? changes : {}),
+        JUST_AFTER,
+      ),
 
     forgetDevice: () => table.change(() => forgetPaired()),
 
@@ -206,59 +195,45 @@ export function createRecordService(
       }),
 
     discardRecording: id =>
-      changeSession(
-        id,
-        (session, path) =>
-          session.status === 'recording' && { path, entry: null },
-      ),
+      table.change(async () => {
+        const path = `sessions/${id}` as const;
+        return (await read(path))?.status === 'recording'
+          ? [{ path, entry: null }]
+          : [];
+      }),
 
-    recordings: () =>
-      index.all('sessions').filter(({ status }) => status === 'recording'),
+    recordings: () => table.index.undated('sessions'),
 
     closeRecording: id =>
-      changeSession(id, (session, path) =>
-        edit(path, { ...session, status: finalStatus(session) }),
-      ),
+      amend(`sessions/${id}`, session => ({ status: finalStatus(session) })),
 
     editNote: (id, notes) =>
-      changeSession(
-        id,
-        (session, path) =>
-          notes !== session.notes &&
-          edit(path, { ...session, notes: v.parse(noteSchema, notes) }),
-      ),
+      amend(`sessions/${id}`, () => ({ notes: v.parse(noteSchema, notes) })),
 
-    // Stamped 1 ms later, so that it cannot undo a note from her other phone.
     dismissReplacedNote: id =>
-      changeSession(id, (session, path) =>
-        edit(path, { ...session, replacedNote: '' }, session.updatedAt),
-      ),
+      amend(`sessions/${id}`, () => ({ replacedNote: '' }), JUST_AFTER),
 
     deleteSession: id => deleteRecords('sessions', [id]),
 
-    saveCheckIn: (answers, id, createdAt = clock.now()) =>
-      table.change(async () => {
-        const checkIn = index
-          .all('checkIns')
-          .find(other => other.id === id) ?? {
-          id: uuid.v4(),
-          deleted: false,
-          createdAt,
-          localDate: dayOf(createdAt),
-        };
-        return [
-          await edit(`checkIns/${checkIn.id}`, {
-            ...checkIn,
-            ...v.parse(checkInAnswersSchema, answers),
-          }),
-        ];
-      }),
+    saveCheckIn(answers, id, createdAt = clock.now()) {
+      const checked = v.parse(checkInAnswersSchema, answers);
+      if (id) return amend(`checkIns/${id}`, () => checked);
+      const checkIn = {
+        ...checked,
+        id: uuid.v4(),
+        createdAt,
+        localDate: dayOf(createdAt),
+      };
+      return table.change(async () => [
+        await edit(`checkIns/${checkIn.id}`, { ...checkIn, deleted: false }),
+      ]);
+    },
 
     deleteCheckIns: ids => deleteRecords('checkIns', ids),
 
     async loadReps(id) {
       try {
-        return (await readSession(id))?.reps ?? null;
+        return (await read(`sessions/${id}`))?.reps ?? null;
       } catch (error) {
         reporter.report('storage.reps', error);
         return null;

@@ -8,12 +8,7 @@ import type {
 } from '../../types/records';
 import { observable, type Writable } from '../../utils/observable';
 import { readText, readTexts } from './keyValue';
-import { pageTexts } from './overviewPages';
-import {
-  finishedSession,
-  type RecordIndex,
-  type RecordSnapshot,
-} from './recordIndex';
+import { type RecordIndex, type RecordSnapshot } from './recordIndex';
 import { entryFromText, samplesKey, toListed } from './storedEntry';
 import type { UserDatabase } from './userDatabase';
 
@@ -27,7 +22,7 @@ export interface Change {
 
 /** Reads and writes one user's records, and keeps their index in step. */
 export class RecordTable {
-  readonly index: RecordIndex;
+  index: RecordIndex;
   readonly snapshot: Writable<RecordSnapshot>;
   /** Rises whenever sync has something new to do. */
   readonly edits = observable(0);
@@ -39,11 +34,19 @@ export class RecordTable {
     this.snapshot = observable(index.snapshot());
   }
 
+  /** Every change waits for the new index. */
+  reindex(load: () => Promise<RecordIndex>): Promise<void> {
+    return this.database.write(async () => {
+      this.index = await load();
+      this.publish(false);
+    });
+  }
+
   /** A record that is missing or damaged is left out. */
   async readMany<C extends Collection>(
     paths: RecordPath<C>[],
   ): Promise<Map<RecordPath<C>, Entry<StoredRecord<C>>>> {
-    const known = paths.filter(path => this.index.get(path));
+    const known = paths.filter(path => this.index.has(path));
     const entries = new Map<RecordPath<C>, Entry<StoredRecord<C>>>();
     for (const [path, text] of await readTexts(this.database.storage, known)) {
       const entry = entryFromText(path, text);
@@ -69,7 +72,7 @@ export class RecordTable {
 
   /** Has sync fetch the server's copy. */
   reportDamage(path: RecordPath): void {
-    if (this.index.damaged.has(path) || !this.index.get(path)) return;
+    if (this.index.damaged.has(path) || !this.index.has(path)) return;
     this.index.damaged.add(path);
     this.publish(true);
   }
@@ -92,17 +95,7 @@ export class RecordTable {
     const listed = changes.map(
       ({ path, entry }) => [path, entry && toListed(path, entry)] as const,
     );
-    const before = listed.flatMap(
-      ([path]) => finishedSession(path, index.get(path)) ?? [],
-    );
-    const after = listed.flatMap(change => finishedSession(...change) ?? []);
-    const replaced = new Set(before);
-    const texts = pageTexts([...before, ...after], () =>
-      index
-        .finishedSessions()
-        .filter(entry => !replaced.has(entry))
-        .concat(after),
-    );
+    const texts = index.pagesAfter(listed);
     const purged: string[] = [];
     for (const { path, entry, samples } of changes) {
       const key = samplesKey(path);

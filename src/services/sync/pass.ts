@@ -30,6 +30,8 @@ export async function runPass(
   onClockRead: (errorMs: number) => void,
 ): Promise<'synced' | 'refused' | 'accountDeleted'> {
   const { clock, table, records, journal, callServer } = context;
+  // Waits for the writes under way, and so for her whole history to load.
+  await table.change(() => []);
   // First, because the rules answer a deleted account with refusals and empty lists.
   if (await callServer(remote => remote.isAccountDeleted())) {
     return 'accountDeleted';

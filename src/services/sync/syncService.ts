@@ -32,7 +32,7 @@ interface Parts
   remote: Remote;
   /** No pass runs meanwhile. */
   isTraining: Observable<boolean>;
-  onAccountDeleted: () => void;
+  onAccountDeleted?: () => void;
 }
 
 function problemOf(error: unknown): SyncProblem {
@@ -123,7 +123,7 @@ export function createSyncService(parts: Parts): SyncService {
       rest(
         outcome === 'synced' ? describe('idle') : describe('failed', 'refused'),
       );
-      if (outcome === 'accountDeleted') parts.onAccountDeleted();
+      if (outcome === 'accountDeleted') parts.onAccountDeleted?.();
     } catch (error) {
       // She may have put it right since the last reading.
       clockIsWrong &&= hasReadClock;

@@ -283,11 +283,14 @@ test('a session without a rep is not saved', async () => {
 test('a discarded session leaves nothing to recover', async () => {
   await trainFor(30_000);
   await app.training.discard();
-  expect([...phone.disk.contents('steady-her').keys()]).toEqual([
+  const stored = phone.disk.contents('steady-her');
+  expect([...stored.keys()]).toEqual([
     'format',
+    'pages/undated',
     expect.stringMatching(/^devices\//),
     'phone',
   ]);
+  expect(stored.get('pages/undated')).not.toContain('sessions/');
 });
 
 test('on a full disk the session waits in memory, and Retry saves it', async () => {
