@@ -196,11 +196,17 @@ test('a frame moves the gauge, and renders nothing', async () => {
   }
   await find('Hold');
   const moves = jest.spyOn(Animated.Value.prototype, 'setValue');
-  const renders = [];
-  while (renders.length < 20) renders.push(await elementsMadeDuring(50));
-  expect(moves.mock.calls.length).toBeGreaterThanOrEqual(12);
-  // In a second the line is repainted twice, and the countdown changes once.
-  expect([2, 3]).toContain(renders.filter(count => count > 0).length);
+  const frames = [];
+  while (frames.length < 40) {
+    moves.mockClear();
+    const rendered = (await elementsMadeDuring(50)) > 0;
+    frames.push({ rendered, moved: moves.mock.calls.length > 0 });
+  }
+  expect(
+    frames.filter(({ moved, rendered }) => moved && !rendered).length,
+  ).toBeGreaterThanOrEqual(6);
+  // In each second the line is repainted twice, and the countdown changes once.
+  expect([4, 5, 6]).toContain(frames.filter(({ rendered }) => rendered).length);
 });
 
 test('her session is scored and synced, and takes a note above the keyboard', async () => {

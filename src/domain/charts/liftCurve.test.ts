@@ -88,13 +88,19 @@ test('figures never round across a threshold, or show a minus zero', () => {
   ]).toEqual(['3.9 s', '2.3 s', '0°', '−4°']);
 });
 
-test('the gauge follows half a degree at once, and less at the next repaint', () => {
-  const next = points([
-    [50, 3.4],
-    [50, 2.5],
-    [500, 3.1],
+test('the gauge follows each frame of a slow lift, and a small turn back only at a repaint', () => {
+  let shown = { tMs: 0, liftDeg: 0 };
+  const frames = points([
+    [50, 0.6],
+    [100, 0.7],
+    [150, 0.8],
+    [200, 0.6],
+    [250, 0.9],
+    [300, 0.4],
+    [350, 0.5],
+    [500, 0.5],
   ]);
-  expect(
-    next.map(point => steadied({ tMs: 0, liftDeg: 3 }, point).liftDeg),
-  ).toEqual([3, 2.5, 3.1]);
+  expect(frames.map(frame => (shown = steadied(shown, frame)).liftDeg)).toEqual(
+    [0.6, 0.7, 0.8, 0.8, 0.9, 0.4, 0.4, 0.5],
+  );
 });

@@ -55,12 +55,19 @@ export function shownLiftDeg(liftDeg: number | null): number {
   return liftDeg === null || Math.abs(liftDeg) <= REST_ZONE_DEG ? 0 : liftDeg;
 }
 
-/** A real movement shows at once. The sensor's tremor waits for the next repaint, so that a steady hold looks steady. */
-export function steadied(shown: LiftPoint, next: LiftPoint): LiftPoint {
-  const isTremor = Math.abs(next.liftDeg - shown.liftDeg) < TREMOR_DEG;
+export interface GaugePoint extends LiftPoint {
+  isRising?: boolean;
+}
+
+/** A movement shows at once, however slow. A small turn back is the sensor's tremor, and waits for the next repaint. */
+export function steadied(shown: GaugePoint, next: LiftPoint): GaugePoint {
+  const changeDeg = next.liftDeg - shown.liftDeg;
+  const isRising = changeDeg > 0;
+  const isTremor =
+    isRising !== shown.isRising && Math.abs(changeDeg) < TREMOR_DEG;
   return isTremor && repaintOf(next.tMs) === repaintOf(shown.tMs)
     ? shown
-    : next;
+    : { ...next, isRising };
 }
 
 export function repaintOf(ms: number): number {

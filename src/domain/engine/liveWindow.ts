@@ -6,7 +6,7 @@ import type {
   LiveSignal,
   Span,
 } from '../../types/training';
-import { steadied } from '../charts/liftRange';
+import { type GaugePoint, steadied } from '../charts/liftRange';
 import type { SessionEngine } from './sessionEngine';
 
 export const NO_SIGNAL: LiveSignal = {
@@ -26,7 +26,7 @@ const CALMING = 0.35;
 export class LiveWindow {
   private readonly engine: SessionEngine;
   private samplesSeen = 0;
-  private latest: LiftPoint = { tMs: 0, liftDeg: 0 };
+  private latest: GaugePoint = { tMs: 0, liftDeg: 0 };
   private calmDeg = 0;
   private points: readonly LiftPoint[] = [];
   private holds: readonly Span[] = [];
