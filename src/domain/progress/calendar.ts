@@ -1,6 +1,7 @@
 // Days are YYYY-MM-DD on her own calendar. As text they sort, and no clock change moves them.
 import { addDays } from 'date-fns/addDays';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { differenceInCalendarISOWeeks } from 'date-fns/differenceInCalendarISOWeeks';
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
 import { startOfISOWeek } from 'date-fns/startOfISOWeek';
@@ -18,6 +19,10 @@ export function daysAfter(day: string, count: number): string {
 
 export function daysBetween(from: string, to: string): number {
   return differenceInCalendarDays(parseISO(to), parseISO(from));
+}
+
+export function weeksBetween(from: string, to: string): number {
+  return differenceInCalendarISOWeeks(parseISO(to), parseISO(from));
 }
 
 export function mondayOf(day: string): string {

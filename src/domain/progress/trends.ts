@@ -1,6 +1,6 @@
 import type { CheckIn, SessionOverview } from '../../types/records';
 import { formatDegrees, formatSignedDegrees } from '../../utils/format';
-import { daysBetween, mondayOf } from './calendar';
+import { weeksBetween } from './calendar';
 import type { LiftChange } from './liftChange';
 import { testProgress, testsByPosition } from './selfTests';
 import { positionLabel } from './sessionLabels';
@@ -35,7 +35,7 @@ function leakTrend(checkIns: readonly CheckIn[]): Trend[] {
     .reverse()
     .map((point, i, all) => ({
       ...point,
-      followsGap: i > 0 && daysBetween(all[i - 1].day, mondayOf(point.day)) > 7,
+      followsGap: i > 0 && weeksBetween(all[i - 1].day, point.day) > 1,
     }));
   if (points.length === 0) return [];
   const [first, latest] = [points[0], points[points.length - 1]];
