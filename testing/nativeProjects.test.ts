@@ -2,7 +2,7 @@ import { execSync } from 'node:child_process';
 import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import { transformSync } from '@babel/core';
 import { name as moduleName } from '../app.json';
-import { dependencies } from '../package.json';
+import { dependencies, version } from '../package.json';
 import { backendSettings } from '../src/services/backend/backendSettings';
 import { typography } from '../src/theme/typography';
 
@@ -144,4 +144,12 @@ test('Back on Home keeps the Android activity, and with it the speech engine', (
   expect(read('android/app/src/main/java/com/steady/MainActivity.kt')).toMatch(
     /invokeDefaultOnBackPressed\(\) {\s+moveTaskToBack\(true\)\s+}/,
   );
+});
+
+test('all three projects have the same version', () => {
+  const xcode = read('ios/Steady.xcodeproj/project.pbxproj');
+  expect([
+    ...gradle.match(/(?<=versionName ")[^"]+/g),
+    ...xcode.match(/(?<=MARKETING_VERSION = )[^;]+/g),
+  ]).toEqual([version, version, version]);
 });

@@ -1,5 +1,6 @@
 import storedByVersion1 from '../../../testing/storedByVersion1.json';
 import storedByVersion2 from '../../../testing/storedByVersion2.json';
+import storedByVersion3 from '../../../testing/storedByVersion3.json';
 import { someCurve, testPhone } from '../../../testing/testPhone';
 import { isRecordPath } from '../../domain/records/collections';
 
@@ -15,7 +16,7 @@ function phoneWith(sample) {
 }
 
 async function expectWhole({ records }, sample) {
-  const { profile, device, sessions } = records.snapshot.get();
+  const { profile, device, sessions, checkIns } = records.snapshot.get();
   const whole = await Promise.all(
     sessions.map(async session => ({
       ...session,
@@ -26,13 +27,16 @@ async function expectWhole({ records }, sample) {
   const written = Object.keys(sample)
     .filter(isRecordPath)
     .map(key => JSON.parse(sample[key]).record);
-  expect(new Set([profile, device, ...whole])).toEqual(new Set(written));
+  expect(new Set([profile, device, ...whole, ...checkIns])).toEqual(
+    new Set(written),
+  );
   expect(await records.loadSamples(sessions[0].id)).toEqual(someCurve);
 }
 
 test.each([
   [1, storedByVersion1],
   [2, storedByVersion2],
+  [3, storedByVersion3],
 ])(
   'what format %d stored opens whole, also on a full disk',
   async (_, sample) => {
