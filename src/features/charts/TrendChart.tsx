@@ -71,5 +71,5 @@ export function TrendChart(props: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  plot: { height: 92 },
+  plot: { height: 112 },
 });
