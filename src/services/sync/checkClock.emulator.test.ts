@@ -63,6 +63,16 @@ test.each([
   },
 );
 
+test('a session from before the clock went wrong stays, however many passes it takes', async () => {
+  const made = await testDaily([0, ...Array(4).fill(-3 * DAY)]);
+  a.clockErrorMs = -3 * DAY;
+  a.network = (send, verb) => (isWrite(verb) ? networks.down() : send());
+  await a.syncNow();
+  a.network = networks.good;
+  await syncInTurn(a, b);
+  expect(trendOn(b)).toEqual(made);
+});
+
 test('sessions are moved once, however many passes it takes to send them', async () => {
   const made = await testDaily([-2 * DAY, -2 * DAY]);
   a.clockErrorMs = -2 * DAY;

@@ -51,6 +51,8 @@ export function correctDates(
         ms,
       ]),
     );
+    // The next pass must not judge those that stayed without those that moved.
+    const settlesAll = [...shifts.values()].some(ms => ms !== 0);
     return entries.flatMap(([path, entry]): Change[] => {
       // Her edit must stay later than the versions that it was made on.
       const believed =
@@ -61,7 +63,7 @@ export function correctDates(
         shifts.get(path) ?? 0,
         Math.max(now, ...believed) + 1,
       );
-      return record === entry.record
+      return record === entry.record && !settlesAll
         ? []
         : [{ path, entry: { ...entry, record, origin: null } }];
     });
