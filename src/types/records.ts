@@ -318,6 +318,8 @@ export const entrySchema = v.object({
   onServer: v.boolean(),
   /** `updatedAt` of each version that her unsent edits were made on. */
   seenVersions: v.optional(v.array(v.number())),
+  /** A hash of each text in those versions. Two phones can give one time to different texts. */
+  seenTexts: v.optional(v.array(v.string())),
   /** Kept until it is first sent. Null once its dates have been put right. */
   origin: v.nullish(originSchema),
 });

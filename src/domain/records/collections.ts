@@ -21,7 +21,13 @@ interface CollectionRules<Whole, Overview> {
   schema: v.GenericSchema<unknown, Whole> & { entries: v.ObjectEntries };
   canBeDeleted: boolean;
   /** Joins her unsent copy with the server's. It returns `theirs` if nothing is left to send. */
-  merge: (ours: Whole, theirs: Whole, hasSeenTheirs: boolean) => Whole;
+  merge: (
+    ours: Whole,
+    theirs: Whole,
+    hasSeen: (text: string) => boolean,
+  ) => Whole;
+  /** What she wrote in it, which no merge may drop unseen. */
+  texts?: (record: Whole) => string[];
   /** What is sent of a record that the server already has. */
   editableFields: readonly (keyof Whole)[] | 'all';
   /** A pass sends, and then fetches, the lowest first. */
@@ -70,6 +76,7 @@ export const COLLECTIONS: { [C in Collection]: RulesFor<C> } = {
     schema: sessionSchema,
     canBeDeleted: true,
     merge: mergeSessions,
+    texts: ({ notes, replacedNote = '' }) => [notes, replacedNote],
     editableFields: ['notes', 'replacedNote', 'updatedAt'],
     passOrder: 4,
     overview: ({ reps, ...session }) => ({

@@ -39,37 +39,32 @@ export function mergeDevices(ours: Device, theirs: Device): Device {
 export function mergeSessions(
   ours: Session,
   theirs: Session,
-  hasSeenTheirs: boolean,
+  hasSeen: (text: string) => boolean,
 ): Session {
-  if (hasSeenTheirs) {
-    const { notes, replacedNote = '' } = ours;
-    return {
-      ...theirs,
-      notes,
-      replacedNote,
-      updatedAt: editTime(ours.updatedAt, theirs),
-    };
-  }
   // A note that she never wrote must not win because its session's date was corrected.
   const writtenAt = ({ notes, updatedAt }: Session): number =>
     notes ? updatedAt : 0;
-  const [earlier, later] =
-    writtenAt(ours) > writtenAt(theirs) ? [theirs, ours] : [ours, theirs];
-  const { replacedNote = '' } = theirs;
-  const replaced = earlier.notes.trim();
-  const isKept = [later.notes, replacedNote].some(text =>
-    text.includes(replaced),
+  const { notes } =
+    hasSeen(theirs.notes) || writtenAt(ours) > writtenAt(theirs)
+      ? ours
+      : theirs;
+  const unseen = [theirs.replacedNote ?? '', theirs.notes].filter(
+    text => !hasSeen(text),
   );
-  if (isKept && later === theirs) return theirs;
+  let kept = '';
+  for (const text of [...unseen, ours.replacedNote ?? '', ours.notes]) {
+    if (![notes, kept].some(other => other.includes(text.trim()))) {
+      kept = `${text.trim()}\n\n${kept}`.trim();
+    }
+  }
+  if (notes === theirs.notes && kept === (theirs.replacedNote ?? '')) {
+    return theirs;
+  }
   return {
     ...theirs,
-    notes: later.notes,
-    replacedNote: isKept
-      ? replacedNote
-      : `${replaced}\n\n${replacedNote}`
-          .trim()
-          .slice(0, REPLACED_NOTE_MAX_LENGTH),
-    updatedAt: editTime(ours.updatedAt + 1, theirs),
+    notes,
+    replacedNote: kept.slice(0, REPLACED_NOTE_MAX_LENGTH),
+    updatedAt: editTime(ours.updatedAt, theirs),
   };
 }
 

@@ -1,3 +1,4 @@
+import hash from '@emotion/hash';
 import type {
   Collection,
   Entry,
@@ -9,7 +10,7 @@ import { isTombstone, rulesFor } from './collections';
 /** What this phone should hold, given the server's copy. It is `synced` unless something is left to send. */
 export function reconcile<C extends Collection>(
   path: RecordPath<C>,
-  { record: ours, seenVersions = [] }: Entry<StoredRecord<C>>,
+  { record: ours, seenTexts = [] }: Entry<StoredRecord<C>>,
   theirs: StoredRecord<C>,
 ): StoredRecord<C> {
   // A delete stands, whatever the times say.
@@ -19,10 +20,25 @@ export function reconcile<C extends Collection>(
   const merged =
     ours.syncState === 'synced'
       ? theirs
-      : merge(ours, theirs, seenVersions.includes(theirs.updatedAt));
+      : merge(ours, theirs, text => seenTexts.includes(hash(text)));
   return {
     ...merged,
     ...ownFields?.(ours),
     syncState: merged === theirs ? 'synced' : ours.syncState,
+  };
+}
+
+/** What an unsent entry remembers, once her edits stand on `version` too. */
+export function havingSeen(
+  path: RecordPath,
+  { seenVersions = [], seenTexts = [] }: Entry,
+  version: StoredRecord,
+): Pick<Entry, 'seenVersions' | 'seenTexts'> {
+  const texts = isTombstone(version)
+    ? []
+    : (rulesFor(path).texts?.(version) ?? []);
+  return {
+    seenVersions: [...seenVersions, version.updatedAt],
+    seenTexts: [...new Set([...seenTexts, ...texts.map(hash)])],
   };
 }

@@ -6,6 +6,7 @@ import { finalStatus } from '../../domain/engine/sessionDraft';
 import { dayOf } from '../../domain/progress/calendar';
 import { isTombstone, PROFILE_PATH } from '../../domain/records/collections';
 import { editTime, pairedByPriority } from '../../domain/records/merge';
+import { havingSeen } from '../../domain/records/reconcile';
 import { changeSettings } from '../../domain/records/settingStamps';
 import { decodeSamples } from '../../domain/sampleBlob';
 import {
@@ -88,11 +89,8 @@ export function createRecordService(
       syncState: 'local',
     } as const;
     if (previous) {
-      const seenVersions = [
-        ...(previous.seenVersions ?? []),
-        previous.record.updatedAt,
-      ];
-      return { path, entry: { ...previous, record, seenVersions } };
+      const seen = havingSeen(path, previous, previous.record);
+      return { path, entry: { ...previous, ...seen, record } };
     }
     const origin = {
       order: table.index.latestOrder + 1,

@@ -1,6 +1,6 @@
 import { dequal } from 'dequal/lite';
 import { isTombstone } from '../../domain/records/collections';
-import { reconcile } from '../../domain/records/reconcile';
+import { havingSeen, reconcile } from '../../domain/records/reconcile';
 import type { Change, RecordTable } from '../storage/recordTable';
 import type { ServerCopy } from './documents';
 
@@ -23,13 +23,9 @@ export function adoptCopies(
       if (isTombstone(record) || (!isDamaged && dequal(record, ours?.record))) {
         return [];
       }
-      const seenVersions =
-        record.syncState === 'synced'
-          ? undefined
-          : [...(ours?.seenVersions ?? []), theirs.updatedAt];
-      return [
-        { path, entry: { record, onServer: true, seenVersions }, samples },
-      ];
+      const seen =
+        ours && record.syncState !== 'synced' && havingSeen(path, ours, theirs);
+      return [{ path, entry: { ...seen, record, onServer: true }, samples }];
     });
   });
 }

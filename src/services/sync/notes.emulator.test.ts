@@ -90,3 +90,27 @@ test('text that she replaced herself is not kept, even if its answer was lost', 
   await syncInTurn(a, b);
   await expectEverywhere([{ notes: 'Second', replacedNote: '' }]);
 });
+
+test('notes that two slow clocks gave the same time are both kept', async () => {
+  await shared();
+  a.clockErrorMs = b.clockErrorMs = -3_600_000;
+  await a.records.editNote('s', 'Sore today');
+  await b.records.editNote('s', 'Ask');
+  await b.records.editNote('s', 'Ask about standing');
+  await syncInTurn(a, b, a);
+  await expectEverywhere([
+    { notes: 'Ask about standing', replacedNote: 'Sore today' },
+  ]);
+});
+
+test("her new note replaces her own, though the other phone's was set beside it later", async () => {
+  await shared();
+  await a.records.editNote('s', 'Sore today');
+  b.clockErrorMs = 5000;
+  await b.records.editNote('s', 'First thought');
+  await syncInTurn(b, a);
+  b.clockErrorMs = -3_600_000;
+  await b.records.editNote('s', 'Second');
+  await syncInTurn(b, a);
+  await expectEverywhere([{ notes: 'Second', replacedNote: 'Sore today' }]);
+});
