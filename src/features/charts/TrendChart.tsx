@@ -58,12 +58,15 @@ function Plot({ trend, axis, size }: Props & { size: Size }): ReactNode {
   );
 }
 
-export function TrendChart(props: Props): ReactNode {
+export function TrendChart({
+  isShort,
+  ...props
+}: Props & { isShort?: boolean }): ReactNode {
   const { title, points, unit } = props.trend;
   return (
     <MeasuredView
       label={`${title}: ${points.length} results, from ${points[0].value}${unit} to ${points[points.length - 1].value}${unit}`}
-      style={styles.plot}
+      style={isShort ? styles.shortPlot : styles.plot}
     >
       {size => <Plot {...props} size={size} />}
     </MeasuredView>
@@ -72,4 +75,5 @@ export function TrendChart(props: Props): ReactNode {
 
 const styles = StyleSheet.create({
   plot: { height: 112 },
+  shortPlot: { height: 88 },
 });

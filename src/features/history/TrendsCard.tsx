@@ -24,7 +24,11 @@ export function TrendsCard({
         <Fragment key={trend.title}>
           <Finding {...trend} />
           {trend.points.length > 1 && (
-            <TrendChart trend={trend} axis={timeAxisOf(trends)} />
+            <TrendChart
+              trend={trend}
+              axis={timeAxisOf(trends)}
+              isShort={trends.length > 1}
+            />
           )}
         </Fragment>
       ))}
