@@ -12,7 +12,7 @@ import { testResults } from '../domain/progress/selfTests';
 import { trendsOf } from '../domain/progress/trends';
 import { reportOnWeek } from '../domain/progress/weeks';
 import type {
-  CheckIn,
+  CheckInRecord,
   Course,
   Device,
   Plan,
@@ -31,7 +31,7 @@ export const selectDevice = (state: RootState): Device | null =>
   state.records?.device ?? null;
 export const selectSessions = (state: RootState): readonly SessionOverview[] =>
   state.records?.sessions ?? NONE;
-export const selectAllCheckIns = (state: RootState): readonly CheckIn[] =>
+export const selectAllCheckIns = (state: RootState): readonly CheckInRecord[] =>
   state.records?.checkIns ?? NONE;
 export const selectEmail = ({ account }: RootState): string =>
   account.kind === 'signedIn' ? account.email : '';

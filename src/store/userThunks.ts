@@ -4,7 +4,7 @@ import { scoredReps } from '../domain/repOutcome';
 import { NOTHING_RECOVERED } from '../services/storage/recovery';
 import type { UserServices } from '../services/userServices';
 import type {
-  CheckIn,
+  CheckInRecord,
   Plan,
   Preferences,
   SessionOverview,
@@ -42,7 +42,7 @@ export const deleteSession = command(user => user.records.deleteSession);
 export const saveCheckIn = command(user => user.records.saveCheckIn);
 export const deleteCheckIn = command(
   ({ records }) =>
-    (checkIn: CheckIn) =>
+    (checkIn: CheckInRecord) =>
       records.deleteCheckIns(
         idsInWeekOf(checkIn, records.snapshot.get().checkIns),
       ),

@@ -1,9 +1,9 @@
-import type { CheckIn, CheckInAnswers } from '../../types/records';
+import type { CheckInRecord, CheckInAnswers } from '../../types/records';
 import { pluralize } from '../../utils/format';
 import { mondayOf } from './calendar';
 
 /** One for each week, latest first. If two phones each made one in a week, the later stands for it. */
-export function weeklyCheckIns(all: readonly CheckIn[]): CheckIn[] {
+export function weeklyCheckIns(all: readonly CheckInRecord[]): CheckInRecord[] {
   const earliestFirst = [...all].sort((a, b) => a.createdAt - b.createdAt);
   return [
     ...new Map(
@@ -14,8 +14,8 @@ export function weeklyCheckIns(all: readonly CheckIn[]): CheckIn[] {
 
 /** Deleting a week's check-in must not bring back one that it stood for. */
 export function idsInWeekOf(
-  { localDate }: CheckIn,
-  all: readonly CheckIn[],
+  { localDate }: CheckInRecord,
+  all: readonly CheckInRecord[],
 ): string[] {
   const monday = mondayOf(localDate);
   return all

@@ -1,4 +1,4 @@
-import type { CheckIn, SessionOverview } from '../../types/records';
+import type { CheckInRecord, SessionOverview } from '../../types/records';
 import { formatDegrees, formatSignedDegrees } from '../../utils/format';
 import { weeksBetween } from './calendar';
 import type { LiftChange } from './liftChange';
@@ -27,7 +27,7 @@ export interface Trend extends Figure {
   points: TrendPoint[];
 }
 
-function leakTrend(checkIns: readonly CheckIn[]): Trend[] {
+function leakTrend(checkIns: readonly CheckInRecord[]): Trend[] {
   const points = checkIns
     .flatMap(({ createdAt, localDate, leaks }) =>
       leaks === null ? [] : { at: createdAt, day: localDate, value: leaks },
@@ -87,7 +87,7 @@ function testTrend(tests: readonly SessionOverview[]): Trend {
 
 /** Her leaks, if she has counted any, then her tests in each position. Both lists are latest first. */
 export function trendsOf(
-  checkIns: readonly CheckIn[],
+  checkIns: readonly CheckInRecord[],
   tests: readonly SessionOverview[],
 ): Trend[] {
   return [...leakTrend(checkIns), ...testsByPosition(tests).map(testTrend)];

@@ -1,14 +1,16 @@
 import * as v from 'valibot';
+import type {
+  Collection,
+  Overviews,
+  RecordPath,
+  Records,
+  StoredRecord,
+} from '../../types/collections';
 import {
   checkInSchema,
-  type Collection,
   deviceSchema,
-  type Overviews,
   profileSchema,
-  type RecordPath,
-  type Records,
   sessionSchema,
-  type StoredRecord,
   timeSchema,
   type Tombstone,
   tombstoneSchema,

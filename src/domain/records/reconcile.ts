@@ -4,7 +4,7 @@ import type {
   Entry,
   RecordPath,
   StoredRecord,
-} from '../../types/records';
+} from '../../types/collections';
 import { isTombstone, rulesFor } from './collections';
 
 /** What this phone should hold, given the server's copy. It is `synced` unless something is left to send. */

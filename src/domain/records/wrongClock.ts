@@ -7,7 +7,7 @@ import type {
   Origin,
   RecordPath,
   StoredRecord,
-} from '../../types/records';
+} from '../../types/collections';
 import { isTombstone, mapTimes, rulesFor } from './collections';
 
 /** A clock that is out by less than this is believed. firestore.rules allows the same. */

@@ -9,7 +9,11 @@ import type { Adherence, PeriodReport } from '../../domain/progress/periods';
 import { totalOf } from '../../domain/progress/repStats';
 import type { Figure } from '../../domain/progress/trends';
 import type { WeekReport } from '../../domain/progress/weeks';
-import type { CheckIn, Course, SessionOverview } from '../../types/records';
+import type {
+  CheckInRecord,
+  Course,
+  SessionOverview,
+} from '../../types/records';
 import { formatFullDay } from '../../utils/dateFormat';
 import { pluralize } from '../../utils/format';
 
@@ -95,7 +99,7 @@ export function adherenceFigures(
 }
 
 /** `checkIns` are latest first. */
-export function checkInFigures(checkIns: CheckIn[]): Figure[] {
+export function checkInFigures(checkIns: CheckInRecord[]): Figure[] {
   if (checkIns.length === 0) return [];
   const [latest] = checkIns;
   const painful = checkIns.filter(checkIn => checkIn.discomfort).length;

@@ -1,6 +1,6 @@
 import { daysAfter } from '../../domain/progress/calendar';
 import { isRecordPath } from '../../domain/records/collections';
-import type { RecordPath } from '../../types/records';
+import type { RecordPath } from '../../types/collections';
 import type { FailureReporter, KeyValueStorage } from '../../types/system';
 import { readText, readTexts } from './keyValue';
 import { isMonthKey, type PageEntry, pageKey, readPage } from './overviewPages';

@@ -1,11 +1,8 @@
 // A cache of her history's overviews, a month to a key, which launch reads instead of the records.
 import * as v from 'valibot';
 import { OVERVIEW_VERSION } from '../../domain/progress/repStats';
-import {
-  daySchema,
-  type ListedEntry,
-  type RecordPath,
-} from '../../types/records';
+import type { ListedEntry, RecordPath } from '../../types/collections';
+import { daySchema } from '../../types/records';
 import { parseStored } from './keyValue';
 
 export type PageEntry = [RecordPath, ListedEntry];

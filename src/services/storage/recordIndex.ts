@@ -7,13 +7,15 @@ import {
 } from '../../domain/records/collections';
 import { pairedByPriority } from '../../domain/records/merge';
 import type {
-  CheckIn,
   Collection,
-  Device,
   ListedEntry,
   Overviews,
-  Profile,
   RecordPath,
+} from '../../types/collections';
+import type {
+  CheckInRecord,
+  Device,
+  Profile,
   SessionOverview,
 } from '../../types/records';
 import { type PageEntry, pageKey, pageText } from './overviewPages';
@@ -27,7 +29,7 @@ export interface RecordSnapshot {
   device: Device | null;
   /** Latest `startedAt` first, without recordings and deleted sessions. */
   sessions: readonly SessionOverview[];
-  checkIns: readonly CheckIn[];
+  checkIns: readonly CheckInRecord[];
   /** Records of any kind that wait to be sent, deletes included. */
   unsentCount: number;
   /** The date of each session that exists on this phone alone, oldest first. */

@@ -9,20 +9,22 @@ import { editTime, pairedByPriority } from '../../domain/records/merge';
 import { havingSeen } from '../../domain/records/reconcile';
 import { changeSettings } from '../../domain/records/settingStamps';
 import { decodeSamples } from '../../domain/sampleBlob';
+import type {
+  Collection,
+  RecordPath,
+  Records,
+  StoredRecord,
+} from '../../types/collections';
 import {
   type CheckInAnswers,
   checkInAnswersSchema,
-  type Collection,
   noteSchema,
   type Preferences,
   preferencesSchema,
   type Profile,
-  type RecordPath,
-  type Records,
   type Rep,
   type SessionDraft,
   type SessionOverview,
-  type StoredRecord,
   type TrainerDetails,
   type Unstamped,
 } from '../../types/records';

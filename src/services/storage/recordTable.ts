@@ -5,7 +5,7 @@ import type {
   Entry,
   RecordPath,
   StoredRecord,
-} from '../../types/records';
+} from '../../types/collections';
 import { observable, type Writable } from '../../utils/observable';
 import { readText, readTexts } from './keyValue';
 import { type RecordIndex, type RecordSnapshot } from './recordIndex';

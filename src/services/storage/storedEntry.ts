@@ -11,7 +11,7 @@ import {
   type ListedEntry,
   type RecordPath,
   type StoredRecord,
-} from '../../types/records';
+} from '../../types/collections';
 import { parseStored } from './keyValue';
 
 /** Null for a record that has no samples. */

@@ -3,7 +3,7 @@ import {
   isInFuture,
   redate,
 } from '../../domain/records/wrongClock';
-import type { Entry, Origin, RecordPath } from '../../types/records';
+import type { Entry, Origin, RecordPath } from '../../types/collections';
 import { CodedError } from '../../utils/errors';
 import type { Change } from '../storage/recordTable';
 import type { SyncContext } from './syncContext';

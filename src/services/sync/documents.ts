@@ -11,7 +11,7 @@ import {
   rulesFor,
 } from '../../domain/records/collections';
 import { redate } from '../../domain/records/wrongClock';
-import type { RecordPath, StoredRecord } from '../../types/records';
+import type { RecordPath, StoredRecord } from '../../types/collections';
 
 /** The companion website reads this, so documents gain only optional fields. */
 export const SERVER_SCHEMA = 1;

@@ -4,7 +4,7 @@ import {
   PASS_ORDER,
 } from '../../domain/records/collections';
 import { isInFuture } from '../../domain/records/wrongClock';
-import type { RecordPath } from '../../types/records';
+import type { RecordPath } from '../../types/collections';
 import { correctDates, readClockError } from './checkClock';
 import { pullAgain, pullChanges } from './pull';
 import { pushRecords } from './push';

@@ -1,4 +1,4 @@
-import type { Collection, RecordPath } from '../../types/records';
+import type { Collection, RecordPath } from '../../types/collections';
 import { codeOf } from '../../utils/errors';
 import { adoptCopies } from './adopt';
 import type { ServerCopy } from './documents';

@@ -1,4 +1,4 @@
-import type { RecordPath } from '../../types/records';
+import type { RecordPath } from '../../types/collections';
 import type { RecordTable } from '../storage/recordTable';
 import { adoptCopies } from './adopt';
 import type { ServerCopy } from './documents';

@@ -16,7 +16,7 @@ import {
 } from 'firebase/firestore/lite';
 import { isTombstone } from '../../domain/records/collections';
 import { reconcile } from '../../domain/records/reconcile';
-import type { Collection, Entry, RecordPath } from '../../types/records';
+import type { Collection, Entry, RecordPath } from '../../types/collections';
 import { CodedError, codeOf } from '../../utils/errors';
 import type { Backend } from '../backend/backend';
 import {
