@@ -9,7 +9,7 @@ import {
   isSteady,
   levelSoFar,
   RELEASED_MS,
-  restBefore,
+  restLevel,
   secondBefore,
   settledLevel,
 } from './restingAngle';
@@ -171,7 +171,7 @@ export class CueSchedule {
       this.backAtRest = level !== null;
     }
     if (nowMs >= rep.nextCueMs) {
-      this.cueLift(nowMs, restBefore(nowMs, BASELINE_MS, rep.relaxMs));
+      this.cueLift(nowMs, { fromMs: nowMs - BASELINE_MS, toMs: nowMs });
     }
   }
 
@@ -198,11 +198,13 @@ export class CueSchedule {
       this.fastSet = {
         cueMs,
         count: plan.fastLifts,
-        baselineTenths: levelSoFar(this.samples, rest),
+        baselineTenths: rep
+          ? restLevel(this.samples, rest.toMs, BASELINE_MS, rep)
+          : levelSoFar(this.samples, rest),
       };
     } else {
       const start = rep
-        ? { previousTenths: rep.baselineTenths, previousRelaxMs: rep.relaxMs }
+        ? { baselineTenths: rep.baselineTenths, relaxMs: rep.relaxMs }
         : { steadyBlock: rest };
       this.rep = new CuedRep(this.samples, cueMs, plan, start);
     }

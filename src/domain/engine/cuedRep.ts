@@ -6,7 +6,8 @@ import { outcomeOf } from './outcome';
 import {
   levelSoFar,
   RELEASED_MS,
-  restBefore,
+  type PreviousRep,
+  restLevel,
   rivalBaselines,
   secondBefore,
   settledLevel,
@@ -36,8 +37,7 @@ const OWN_REST_MS = 1500;
 export type RepScore = Omit<ScoredRep, 'index'>;
 
 /** The first rep after a start or resume has a steady block. A later one has a rep before it. */
-export type RepStart =
-  { steadyBlock: Span } | { previousTenths: number; previousRelaxMs: number };
+export type RepStart = { steadyBlock: Span } | PreviousRep;
 
 /** One rep, from its Lift cue to the end of its rest, read from the samples as they come. */
 export class CuedRep {
@@ -154,11 +154,7 @@ export class CuedRep {
   score(nowMs: number, interrupted: boolean): RepScore | null {
     const { cueMs, relaxMs, plannedMs, samples } = this;
     const baseline = this.isInDoubt
-      ? trueBaseline(
-          this.restTenths,
-          this.rivals,
-          levelSoFar(samples, secondBefore(this.heardUntilMs + 1)),
-        )
+      ? this.likeliestBaseline
       : this.baselineTenths;
     const toMs = Math.min(nowMs, relaxMs + GRACE_MS);
     const steps = liftSteps(samples, { fromMs: cueMs, toMs }, baseline);
@@ -222,6 +218,18 @@ export class CuedRep {
     return this.samples[this.samples.length - 1].tMs;
   }
 
+  /** By the latest second. Before she has had time to let go, that is no proof of a higher one. */
+  private get likeliestBaseline(): number {
+    const { restTenths, rivals } = this;
+    const latest = secondBefore(this.heardUntilMs + 1);
+    const hasLetGo = latest.fromMs >= this.relaxMs + GRACE_MS;
+    return trueBaseline(
+      restTenths,
+      rivals.filter(level => hasLetGo || level < restTenths),
+      levelSoFar(this.samples, latest),
+    );
+  }
+
   /** The previous rep's baseline, and where she was at the last moment, if they differ from her own rest. */
   private get rivals(): number[] {
     if (this.settledRivals) return this.settledRivals;
@@ -230,7 +238,7 @@ export class CuedRep {
       toMs: this.cueMs,
     };
     const rivals = rivalBaselines(this.restTenths, [
-      ...('previousTenths' in this.start ? [this.start.previousTenths] : []),
+      ...('steadyBlock' in this.start ? [] : [this.start.baselineTenths]),
       levelSoFar(this.samples, lastMoment),
     ]);
     if (this.heardUntilMs >= this.cueMs) this.settledRivals = rivals;
@@ -240,16 +248,16 @@ export class CuedRep {
   /** Where she lay before the cue. It counts frames that arrive after the cue. */
   private get restTenths(): number {
     if (this.settledRest !== null) return this.settledRest;
-    const span =
-      'steadyBlock' in this.start
-        ? this.start.steadyBlock
-        : restBefore(
-            this.cueMs - EARLY_START_MS,
-            OWN_REST_MS,
-            this.start.previousRelaxMs,
-          );
-    const level = levelSoFar(this.samples, span);
-    if (this.heardUntilMs >= span.toMs) this.settledRest = level;
+    const { samples, start } = this;
+    const toMs =
+      'steadyBlock' in start
+        ? start.steadyBlock.toMs
+        : this.cueMs - EARLY_START_MS;
+    const level =
+      'steadyBlock' in start
+        ? levelSoFar(samples, start.steadyBlock)
+        : restLevel(samples, toMs, OWN_REST_MS, start);
+    if (this.heardUntilMs >= toMs) this.settledRest = level;
     return level;
   }
 

@@ -90,3 +90,27 @@ test.each([
     expect(withFast(five(flick(deg)), { posture }).fastSet.lifts).toBe(lifts);
   },
 );
+
+test('after a rest that was not heard, her last hold is not taken for her rest', () => {
+  const trace = traceOf([hold, level(6, 1200, 4200)], {
+    plan: { holds: 2, holdSec: 2, restSec: 5, fastLifts: 5 },
+    fast: five(flick(5)),
+    missing: tMs =>
+      (tMs > 5500 && tMs < 9600) || (tMs > 13_800 && tMs < 17_100),
+  });
+  expect(sessionOf(trace)).toMatchObject({
+    reps: [{ outcome: 'correct' }, { outcome: 'correct', onsetSec: 1.2 }],
+    fastSet: { baselineDeg: 30, lifts: 5 },
+  });
+});
+
+test('an early start is still a lift if the session stops before she can let go', () => {
+  const trace = traceOf([level(8), level(8, 0, 6000)], {
+    posture: tMs => (tMs >= 17_400 && tMs < 18_000 ? 38 : 30),
+    missing: tMs => tMs > 23_200,
+  });
+  expect(playTrace(trace).reps.map(rep => rep.outcome)).toEqual([
+    'correct',
+    'correct',
+  ]);
+});

@@ -59,7 +59,7 @@ export function secondBefore(toMs: number): Span {
 }
 
 /** The last `ms` of a rest. In a short one she is still letting go, so it shrinks to the last second. */
-export function restBefore(toMs: number, ms: number, relaxMs: number): Span {
+function restBefore(toMs: number, ms: number, relaxMs: number): Span {
   return {
     fromMs: Math.min(toMs - 1000, Math.max(toMs - ms, relaxMs + RELEASED_MS)),
     toMs,
@@ -90,6 +90,25 @@ export function levelSoFar(samples: readonly Sample[], span: Span): number {
     to - SMOOTHING_SAMPLES,
   );
   return median(anglesOf(samples.slice(Math.max(0, from), to)));
+}
+
+/** The rep before a rest. */
+export interface PreviousRep {
+  baselineTenths: number;
+  relaxMs: number;
+}
+
+/** Her level in the last `ms` of a rest. If the rest was not heard, reading back would find her hold, so the old baseline stands. */
+export function restLevel(
+  samples: readonly Sample[],
+  toMs: number,
+  ms: number,
+  { baselineTenths, relaxMs }: PreviousRep,
+): number {
+  const heard = anglesDuring(samples, restBefore(toMs, Infinity, relaxMs));
+  return heard.length > SMOOTHING_SAMPLES / 2
+    ? levelSoFar(samples, restBefore(toMs, ms, relaxMs))
+    : baselineTenths;
 }
 
 /** Levels that could be her true rest, and would give another verdict than her own rest does. */
