@@ -47,11 +47,25 @@ export function cloudPhone() {
     now: () => phone.trueNow() + phone.clockErrorMs,
   };
 
+  const onTheWire = new Set();
+  function track(reply) {
+    const settled = Promise.allSettled([reply]).then(() =>
+      onTheWire.delete(settled),
+    );
+    onTheWire.add(settled);
+    return reply;
+  }
+  async function answered() {
+    do await Promise.all(onTheWire).then(() => clock.advance(0));
+    while (onTheWire.size > 0);
+  }
+
   const overNetwork = server =>
     Object.fromEntries(
       Object.entries(server).map(([verb, request]) => [
         verb,
-        (...args) => phone.network(() => request(...args), verb, ...args),
+        (...args) =>
+          phone.network(() => track(request(...args)), verb, ...args),
       ]),
     );
   const remoteFor = (_, uid) => overNetwork(firestoreRemote(backend, uid));
@@ -72,6 +86,13 @@ export function cloudPhone() {
   return Object.assign(phone, {
     backend,
     sessions: () => phone.records.snapshot.get().sessions,
+    /** Time stands still while the emulator works, so that a slow machine misses no deadline. */
+    async wait(ms) {
+      await answered();
+      for (let leftMs = ms; leftMs > 0; leftMs -= 1000) {
+        await clock.advance(Math.min(leftMs, 1000)).then(answered);
+      }
+    },
     rested: () =>
       until(phone.sync.status, status => status.activity !== 'syncing'),
     syncNow() {

@@ -22,6 +22,8 @@ beforeEach(async () => {
 afterEach(() => Promise.all([a.close(), b.close()]));
 
 async function expireToken(phone) {
+  // A pass that is still running would lose the token first.
+  await phone.wait(0);
   await manageAccounts('accounts:update', { localId: uid, disableUser: true });
   await expect(
     phone.backend.auth.currentUser.getIdToken(true),
@@ -52,7 +54,7 @@ test('refusals are explained, without telling who has an account', async () => {
 test('an expired token stops reminders and erases nothing, and her sessions go up when she is back', async () => {
   await expireToken(a);
   await closed(a);
-  await a.clock.advance(0);
+  await a.wait(0);
   expect(a.reminders).toBeNull();
   expect(await serverDocuments(uid, 'sessions')).toEqual([]);
   await a.enter('signIn', email);
@@ -64,11 +66,11 @@ test('an expired token stops reminders and erases nothing, and her sessions go u
 test('a running session finishes before an expired token takes effect', async () => {
   a.network = networks.down;
   await a.records.pairDevice(detailsOf(a.trainer));
-  await a.clock.advance(500);
+  await a.wait(500);
   const { training } = a.app.user.get();
   training.start(setupOf('test'));
   await expireToken(a);
-  await a.clock.advance(43_000);
+  await a.wait(43_000);
   expect(training.state.get().stage.kind).toBe('saved');
   training.dismiss();
   await closed(a);
@@ -112,7 +114,7 @@ test('a second account on the phone sees and sends nothing of hers', async () =>
 test("a fresh install throws away an earlier install's token", async () => {
   a.disk.contents('steady').clear();
   await a.relaunch();
-  await a.clock.advance(0);
+  await a.wait(0);
   expect([a.app.account.state.get().kind, a.backend.auth.currentUser]).toEqual([
     'signedOut',
     null,
@@ -150,7 +152,7 @@ test('a failed read at launch offers Retry and keeps her token', async () => {
   a.disk.unreadable = true;
   await a.relaunch();
   expect(selectFlow(createAppStore(a.app).getState())).toBe('opening');
-  await a.clock.advance(0);
+  await a.wait(0);
   expect(a.reminders).not.toBeNull();
   a.disk.unreadable = false;
   await a.app.retryOpen();
@@ -180,7 +182,7 @@ test('a new account that restarts before its first sync has nothing to restore',
 
 test('the next account sees none of her Technical details', async () => {
   a.host.reporter.report('bluetooth.scan', null);
-  await a.clock.advance(0).then(a.relaunch);
+  await a.wait(0).then(a.relaunch);
   expect(a.failures()).toEqual(['bluetooth.scan unknown']);
   await expireToken(a);
   await closed(a);

@@ -61,8 +61,7 @@ test('an edit during an upload is not marked as sent', async () => {
   expect(a.sessions()).toMatchObject([
     { notes: 'typed meanwhile', syncState: 'local' },
   ]);
-  await a.clock.advance(1000);
-  await a.rested();
+  await a.wait(1000);
   await b.syncNow();
   await expectEverywhere([{ notes: 'typed meanwhile' }]);
 });

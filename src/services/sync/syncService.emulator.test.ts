@@ -60,7 +60,7 @@ test('offline it retries after 30 s, 2 min and 10 min, fails, and recovers with 
 test('a phone left open pulls every 5 min, and not in the background', async () => {
   const countAfter5Min = async id => {
     await save(b, id).then(b.syncNow);
-    await a.clock.advance(5 * MINUTE).then(a.rested);
+    await a.wait(5 * MINUTE);
     return a.sessions().length;
   };
   expect([await countAfter5Min('one'), await countAfter5Min('two')]).toEqual([
@@ -72,13 +72,13 @@ test('a phone left open pulls every 5 min, and not in the background', async () 
 
 test('no pass runs during a session, and one at its end', async () => {
   await a.records.pairDevice(detailsOf(a.trainer));
-  await a.clock.advance(1000).then(a.rested);
+  await a.wait(1000);
   const requests = [];
   a.network = (send, verb) => send(requests.push(verb));
   a.app.user.get().training.start(setupOf('standard'));
   await a.clock.advance(303_000);
   expect(requests).toEqual([]);
-  await a.clock.advance(2000).then(a.rested);
+  await a.wait(2000);
   expect(requests).toEqual([
     'isAccountDeleted',
     'serverTime',
