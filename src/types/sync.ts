@@ -1,11 +1,8 @@
 /** `refused`: the server answered, and would not take or give something. */
 export type SyncProblem = 'network' | 'storage' | 'refused';
 
-export interface SyncStatus {
-  /** `retrying` waits out the backoff; `failed` follows the last retry or a refusal. */
-  activity: 'idle' | 'syncing' | 'retrying' | 'failed';
-  /** Why it is retrying or has failed. */
-  problem: SyncProblem | null;
+/** What outlasts a launch. */
+export interface SyncProgress {
   /** When everything was last sent and fetched. */
   lastSyncedAt: number | null;
   /** This phone has finished a whole pull. */
@@ -14,6 +11,13 @@ export interface SyncStatus {
   serverProfile: 'unknown' | 'checked' | 'unreadable';
   /** Documents on the server that this release cannot read. */
   skippedCount: number;
+}
+
+export interface SyncStatus extends SyncProgress {
+  /** `retrying` waits out the backoff; `failed` follows the last retry or a refusal. */
+  activity: 'idle' | 'syncing' | 'retrying' | 'failed';
+  /** Why it is retrying or has failed. */
+  problem: SyncProblem | null;
   /** The latest pass found this phone's clock over a day out. */
   clockIsWrong: boolean;
 }

@@ -15,12 +15,13 @@ const moving = (toFormat, from, to) => ({
   }),
 });
 
-let disk, steps;
+let disk, steps, report;
 const stored = () => Object.fromEntries(disk.contents('db'));
-const upgrade = () => upgradeStorage(disk.open('db'), steps);
+const upgrade = () => upgradeStorage(disk.open('db'), steps, { report });
 
 beforeEach(() => {
   disk = memoryDisk();
+  report = jest.fn();
   disk.contents('db').set('a/1', 'one').set('a/2', 'two');
   steps = [moving(2, 'a/', 'b/'), moving(3, 'b/', 'c/')];
 });
@@ -36,6 +37,7 @@ describe.each(['kill', 'full disk'])('a %s', mishap => {
   test.each([1, 2, 3, 4, 5, 6])('at write %d loses nothing', async write => {
     expect(await disk.interrupt(upgrade, mishap, write)).toBe(true);
     expect(stored().format).not.toBe('3');
+    expect(report).toHaveBeenCalledTimes(mishap === 'kill' ? 0 : 1);
     await upgrade();
     expect(stored()).toEqual({ format: '3', 'c/1': 'one', 'c/2': 'two' });
   });

@@ -8,12 +8,11 @@ const FORMAT_KEY = 'format';
  * Changes one user's storage to the next format. A kill or a full disk can stop it
  * at any write, and then it runs again from its start. So it must accept what it
  * has already converted, and remove a thing only after storing its replacement.
+ * Meanwhile the app opens without it, so that a full disk does not lock her out.
  */
 export interface UpgradeStep {
   toFormat: number;
   run: (storage: KeyValueStorage) => Promise<void>;
-  /** The app can read her data without it, so a full disk need not lock her out. */
-  canWait?: boolean;
 }
 
 export async function upgradeStorage(
@@ -29,14 +28,14 @@ export async function upgradeStorage(
       'A newer version of Steady stored your data. Update Steady to open it.',
     );
   }
-  const due = steps.filter(step => step.toFormat > format);
   try {
-    for (const { toFormat, run } of due) {
+    for (const { toFormat, run } of steps.filter(
+      step => step.toFormat > format,
+    )) {
       await run(storage);
       await storage.setMany({ [FORMAT_KEY]: String(toFormat) });
     }
   } catch (error) {
-    if (!due.every(step => step.canWait)) throw error;
     reporter.report('storage.upgrade', error);
   }
 }

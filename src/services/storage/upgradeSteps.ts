@@ -13,15 +13,13 @@ const format1Journal = v.pipe(
   }),
 );
 
-/** The journal has a new key, and its cursors start again. */
+/** The journal has a new key. */
 async function toFormat2(storage: KeyValueStorage): Promise<void> {
   const texts = await storage.getMany(['sync/1']);
   const { success, output: old } = v.safeParse(format1Journal, texts['sync/1']);
   if (!success) return;
   const restored = old.lastSyncedAt !== null;
-  await storage.setMany({
-    sync: JSON.stringify({ ...old, cursors: {}, restored }),
-  });
+  await storage.setMany({ sync: JSON.stringify({ ...old, restored }) });
   await storage.removeMany(['sync/1']);
 }
 
@@ -66,20 +64,10 @@ async function toFormat3(storage: KeyValueStorage): Promise<void> {
     }
     await storage.removeMany([key]);
   }
-  // Format 2 dropped the fields that it did not know, so everything is pulled again.
-  const journal = v.safeParse(
-    v.pipe(json, v.looseObject({})),
-    (await storage.getMany(['sync'])).sync,
-  );
-  if (journal.success) {
-    await storage.setMany({
-      sync: JSON.stringify({ ...journal.output, cursors: {} }),
-    });
-  }
 }
 
 /** In order. Each starts from what the one before it leaves. */
 export const UPGRADE_STEPS: readonly UpgradeStep[] = [
-  { toFormat: 2, run: toFormat2, canWait: true },
-  { toFormat: 3, run: toFormat3, canWait: true },
+  { toFormat: 2, run: toFormat2 },
+  { toFormat: 3, run: toFormat3 },
 ];

@@ -52,15 +52,9 @@ export function documentUpdate(
   );
 }
 
-export function timestampFromMicros(micros: number): Timestamp {
-  return new Timestamp(Math.floor(micros / 1e6), (micros % 1e6) * 1000);
-}
-
-/** `syncedAt` at the server's full precision, which a cursor needs. */
-export function syncedMicros(snapshot: QueryDocumentSnapshot): number {
-  const { seconds = Infinity, nanoseconds = 0 } =
-    snapshot.get('syncedAt') ?? {};
-  return seconds * 1e6 + Math.floor(nanoseconds / 1000);
+export function syncedAtOf(snapshot: QueryDocumentSnapshot): number {
+  const time = snapshot.get('syncedAt');
+  return time instanceof Timestamp ? Math.floor(time.toMillis()) : Infinity;
 }
 
 export function serverCopy(snapshot: QueryDocumentSnapshot): ServerCopy {
@@ -76,9 +70,7 @@ export function serverCopy(snapshot: QueryDocumentSnapshot): ServerCopy {
   return {
     path,
     // Format 1's rules let in dates long after the document's arrival.
-    record:
-      record &&
-      redate(path, record, 0, Math.ceil(syncedMicros(snapshot) / 1000)),
+    record: record && redate(path, record, 0, syncedAtOf(snapshot)),
     samples: samples instanceof Bytes ? samples.toUint8Array() : undefined,
   };
 }

@@ -1,29 +1,8 @@
-import {
-  isIn,
-  isRecordPath,
-  PASS_ORDER,
-} from '../../domain/records/collections';
-import { isInFuture } from '../../domain/records/wrongClock';
-import type { RecordPath } from '../../types/collections';
+import { isIn, PASS_ORDER } from '../../domain/records/collections';
 import { correctDates, readClockError } from './checkClock';
 import { pullAgain, pullChanges } from './pull';
 import { pushRecords } from './push';
 import type { SyncContext } from './syncContext';
-
-/** Records that the phone lacks, or holds in a state that cannot be right. */
-function doubtfulPaths(
-  { table, journal }: SyncContext,
-  serverAt: number,
-): RecordPath[] {
-  const misdated = table.snapshot
-    .get()
-    .sessions.filter(session => isInFuture(session.startedAt, serverAt));
-  return [
-    ...table.index.damaged,
-    ...journal.get().skipped,
-    ...misdated.map(session => `sessions/${session.id}`),
-  ].filter(isRecordPath);
-}
 
 export async function runPass(
   context: SyncContext,
@@ -47,7 +26,7 @@ export async function runPass(
   await correctDates(context, unsent, errorMs);
   const allAccepted = await pushRecords(context, unsent);
 
-  await pullAgain(context, doubtfulPaths(context, serverAt));
+  await pullAgain(context);
   for (const name of PASS_ORDER) await pullChanges(context, name, serverAt);
   await records.forgetRivalDevices();
 

@@ -1,4 +1,5 @@
-import type { Collection, RecordPath } from '../../types/collections';
+import { isRecordPath } from '../../domain/records/collections';
+import type { Collection } from '../../types/collections';
 import { codeOf } from '../../utils/errors';
 import { adoptCopies } from './adopt';
 import type { ServerCopy } from './documents';
@@ -28,13 +29,11 @@ async function receive(
   await journal.update({ skipped: [...skipped] });
 }
 
-/** The server's copy may be no better, so each is asked for once in a launch. */
-export async function pullAgain(
-  context: SyncContext,
-  paths: RecordPath[],
-): Promise<void> {
-  const { callServer, pulledAgain } = context;
-  for (const path of paths) {
+/** Asks for what is damaged or was skipped. The server's copy may be no better, so once in a launch. */
+export async function pullAgain(context: SyncContext): Promise<void> {
+  const { table, journal, callServer, pulledAgain } = context;
+  const paths = [...table.index.damaged, ...journal.get().skipped];
+  for (const path of paths.filter(isRecordPath)) {
     if (pulledAgain.has(path)) continue;
     const copy = await callServer(remote => remote.get(path));
     if (copy) await receive(context, [copy]);
@@ -48,9 +47,9 @@ export async function pullChanges(
   serverAt: number,
 ): Promise<void> {
   const { clock, journal, callServer } = context;
-  const fromMicros = journal.get().cursors[name] ?? 0;
-  const settledMicros = (serverAt - OVERLAP_MS) * 1000;
-  let seenMicros = 0;
+  const fromAt = journal.get().pulledUpTo[name] ?? 0;
+  const settledAt = serverAt - OVERLAP_MS;
+  let seenAt = 0;
   let after: Page['next'] = null;
   let size = FIRST_PAGE_SIZE;
 
@@ -58,7 +57,7 @@ export async function pullChanges(
     const startUptime = clock.uptime();
     try {
       const page = await callServer(remote =>
-        remote.page(name, fromMicros, after, size),
+        remote.page(name, fromAt, after, size),
       );
       const growth = Math.min(
         MAX_PAGE_GROWTH,
@@ -74,17 +73,17 @@ export async function pullChanges(
   }
 
   do {
-    const { copies, lastMicros, next } = await nextPage();
+    const { copies, lastAt, next } = await nextPage();
     await receive(context, copies);
 
-    seenMicros = lastMicros ?? seenMicros;
+    seenAt = lastAt ?? seenAt;
     // Until the last page, more documents may share that time.
     const cursor = Math.max(
-      fromMicros,
-      Math.min(settledMicros, next ? seenMicros : seenMicros + 1),
+      fromAt,
+      Math.min(settledAt, next ? seenAt : seenAt + 1),
     );
     await journal.update({
-      cursors: { ...journal.get().cursors, [name]: cursor },
+      pulledUpTo: { ...journal.get().pulledUpTo, [name]: cursor },
     });
     after = next;
   } while (after);

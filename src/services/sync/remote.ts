@@ -11,6 +11,7 @@ import {
   type QueryDocumentSnapshot,
   runTransaction,
   startAfter,
+  Timestamp,
   type Transaction,
   where,
 } from 'firebase/firestore/lite';
@@ -23,8 +24,7 @@ import {
   documentUpdate,
   type ServerCopy,
   serverCopy,
-  syncedMicros,
-  timestampFromMicros,
+  syncedAtOf,
   wholeDocument,
 } from './documents';
 
@@ -45,7 +45,7 @@ export function isRefusal(error: unknown): boolean {
 export interface Page {
   copies: ServerCopy[];
   /** `syncedAt` of the last of them. */
-  lastMicros?: number;
+  lastAt?: number;
   /** Where the next page starts, or null after the last. */
   next: QueryDocumentSnapshot | null;
 }
@@ -61,7 +61,7 @@ export interface Remote {
   get: (path: RecordPath) => Promise<ServerCopy | null>;
   page: (
     name: Collection,
-    fromMicros: number,
+    fromAt: number,
     after: Page['next'],
     size: number,
   ) => Promise<Page>;
@@ -141,10 +141,10 @@ export function firestoreRemote(
       return snapshot.exists() ? serverCopy(snapshot) : null;
     },
 
-    async page(name, fromMicros, after, size) {
+    async page(name, fromAt, after, size) {
       const changed = query(
         collection(owner, name),
-        where('syncedAt', '>=', timestampFromMicros(fromMicros)),
+        where('syncedAt', '>=', Timestamp.fromMillis(fromAt)),
         orderBy('syncedAt'),
         limit(size),
       );
@@ -153,7 +153,7 @@ export function firestoreRemote(
       );
       return {
         copies: docs.map(serverCopy),
-        lastMicros: docs.slice(-1).map(syncedMicros)[0],
+        lastAt: docs.slice(-1).map(syncedAtOf)[0],
         next: docs[size - 1] ?? null,
       };
     },

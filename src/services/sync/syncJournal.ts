@@ -1,11 +1,16 @@
 import * as v from 'valibot';
+import { PROFILE_PATH } from '../../domain/records/collections';
 import { timeSchema } from '../../types/records';
+import type { SyncProgress } from '../../types/sync';
 import { openStoredValue, type StoredValue } from '../storage/storedValue';
 import type { UserDatabase } from '../storage/userDatabase';
 
 const journalSchema = v.object({
-  /** For each collection, the `syncedAt` in microseconds before which every write has been pulled. */
-  cursors: v.record(v.string(), v.optional(v.number())),
+  /**
+   * For each collection, the `syncedAt` before which every write has been pulled. Formats 1
+   * and 2 lack it, and so pull everything again: they dropped fields that they did not know.
+   */
+  pulledUpTo: v.optional(v.record(v.string(), v.optional(timeSchema)), {}),
   /** This phone has finished a whole pull. */
   restored: v.boolean(),
   lastSyncedAt: v.nullable(timeSchema),
@@ -18,9 +23,20 @@ export type SyncJournal = StoredValue<v.InferOutput<typeof journalSchema>>;
 
 export function openJournal(database: UserDatabase): Promise<SyncJournal> {
   return openStoredValue(database, 'sync', journalSchema, {
-    cursors: {},
+    pulledUpTo: {},
     restored: false,
     lastSyncedAt: null,
     skipped: [],
   });
+}
+
+export function progressIn(journal: SyncJournal): SyncProgress {
+  const { pulledUpTo, lastSyncedAt, restored, skipped } = journal.get();
+  const checked = 'profile' in pulledUpTo ? 'checked' : 'unknown';
+  return {
+    lastSyncedAt,
+    restored,
+    serverProfile: skipped.includes(PROFILE_PATH) ? 'unreadable' : checked,
+    skippedCount: skipped.length,
+  };
 }

@@ -1,4 +1,3 @@
-import { PROFILE_PATH } from '../../domain/records/collections';
 import { isClockWrong } from '../../domain/records/wrongClock';
 import type { SyncProblem, SyncStatus } from '../../types/sync';
 import type { Cancel, Stoppable } from '../../types/system';
@@ -8,9 +7,10 @@ import { CodedError, codeOf } from '../../utils/errors';
 import { type Observable, observable } from '../../utils/observable';
 import type { Host } from '../host';
 import { runPass } from './pass';
-import type { SyncContext } from './syncContext';
 import { markFailed } from './push';
 import { isRefusal, type Remote } from './remote';
+import type { SyncContext } from './syncContext';
+import { progressIn } from './syncJournal';
 
 const REQUEST_MS = 15_000;
 const BACKOFF_MS = [30_000, 120_000, 600_000];
@@ -42,40 +42,17 @@ function problemOf(error: unknown): SyncProblem {
 
 /** Decides when a pass runs, and says how sync is going. */
 export function createSyncService(parts: Parts): SyncService {
-  const {
-    clock,
-    appState,
-    online,
-    reporter,
-    table,
-    journal,
-    remote,
-    isTraining,
-  } = parts;
+  const { clock, appState, online, reporter } = parts;
+  const { table, journal, remote, isTraining } = parts;
+  const status = observable<SyncStatus>({
+    activity: 'idle',
+    problem: null,
+    clockIsWrong: false,
+    ...progressIn(journal),
+  });
+  const tell = (news: Partial<SyncStatus>): void =>
+    status.set({ ...status.get(), ...news });
 
-  let clockIsWrong = false;
-
-  function describe(
-    activity: SyncStatus['activity'],
-    problem: SyncProblem | null = null,
-  ): SyncStatus {
-    const { cursors, lastSyncedAt, restored, skipped } = journal.get();
-    const checked = 'profile' in cursors ? 'checked' : 'unknown';
-    const serverProfile = skipped.includes(PROFILE_PATH)
-      ? 'unreadable'
-      : checked;
-    return {
-      activity,
-      problem,
-      lastSyncedAt,
-      restored,
-      serverProfile,
-      skippedCount: skipped.length,
-      clockIsWrong,
-    };
-  }
-
-  const status = observable(describe('idle'));
   const [nextPass, afterEdit] = [cancelSlot(), cancelSlot()];
   let failures = 0;
   let askedDuringPass = false;
@@ -83,9 +60,6 @@ export function createSyncService(parts: Parts): SyncService {
   /** Ends the pass at the request that it is waiting for. */
   let stopWaiting: Cancel | undefined;
   const mustWait = (): boolean => stopped || isTraining.get();
-
-  const describeAgain = (): void =>
-    status.set(describe(status.get().activity, status.get().problem));
 
   const context: SyncContext = {
     ...parts,
@@ -112,22 +86,20 @@ export function createSyncService(parts: Parts): SyncService {
       return;
     }
     askedDuringPass = false;
-    status.set(describe('syncing'));
+    tell({ activity: 'syncing', problem: null });
     let hasReadClock = false;
     try {
       const outcome = await runPass(context, errorMs => {
-        [hasReadClock, clockIsWrong] = [true, isClockWrong(errorMs)];
-        describeAgain();
+        hasReadClock = true;
+        tell({ clockIsWrong: isClockWrong(errorMs) });
       });
       failures = 0;
-      rest(
-        outcome === 'synced' ? describe('idle') : describe('failed', 'refused'),
-      );
+      rest(outcome === 'synced' ? null : 'refused');
       if (outcome === 'accountDeleted') parts.onAccountDeleted?.();
     } catch (error) {
       // She may have put it right since the last reading.
-      clockIsWrong &&= hasReadClock;
-      if (codeOf(error) === 'interrupted') status.set(describe('idle'));
+      if (!hasReadClock) tell({ clockIsWrong: false });
+      if (codeOf(error) === 'interrupted') tell({ activity: 'idle' });
       else backOff(error);
     }
     if (stopped) nextPass.cancel();
@@ -141,16 +113,16 @@ export function createSyncService(parts: Parts): SyncService {
     const waitMs = BACKOFF_MS[failures++];
     if (waitMs) {
       nextPass.replace(clock.after(waitMs, sync));
-      status.set(describe('retrying', problemOf(error)));
+      tell({ activity: 'retrying', problem: problemOf(error) });
     } else {
-      rest(describe('failed', problemOf(error)));
+      rest(problemOf(error));
       markFailed(table, [...table.index.unsent.keys()]).catch(cause =>
         reporter.report('sync.markFailed', cause),
       );
     }
   }
 
-  function rest(outcome: SyncStatus): void {
+  function rest(problem: SyncProblem | null): void {
     // Coming back to the app or the network starts a pass, and so the polling, again.
     nextPass.replace(
       clock.after(
@@ -158,7 +130,7 @@ export function createSyncService(parts: Parts): SyncService {
         () => appState.get() !== 'background' && online.get() && sync(),
       ),
     );
-    status.set(outcome);
+    tell({ activity: problem ? 'failed' : 'idle', problem });
   }
 
   function syncNow(): void {
@@ -172,7 +144,7 @@ export function createSyncService(parts: Parts): SyncService {
   }
 
   const subscriptions = [
-    journal.subscribe(describeAgain),
+    journal.subscribe(() => tell(progressIn(journal))),
     // On leaving too, because Android stops the timer that would send her last edit.
     appState.subscribe(
       now => (now === 'active' || table.index.unsent.size > 0) && syncNow(),
