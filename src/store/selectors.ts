@@ -2,11 +2,7 @@ import { createSelector } from '@reduxjs/toolkit';
 import { activeUid } from '../domain/activeUser';
 import { batteryVerdict } from '../domain/battery';
 import { usualLiftDeg } from '../domain/charts/liftRange';
-import {
-  daysBetween,
-  daysUntilDue,
-  mondayOf,
-} from '../domain/progress/calendar';
+import { daysAfter, daysUntilDue, mondayOf } from '../domain/progress/calendar';
 import { weeklyCheckIns } from '../domain/progress/checkIns';
 import { testResults } from '../domain/progress/selfTests';
 import { trendsOf } from '../domain/progress/trends';
@@ -67,13 +63,16 @@ export const selectIsRestoring = ({ account, sync }: RootState): boolean =>
 const STRANDED_DAYS = 3;
 
 /** A session has been on this phone alone for days. */
-export function selectHasStrandedSessions({
-  records,
-  today,
-}: RootState): boolean {
-  const since = records?.isWhole && records.phoneOnlyDays[0];
-  return since ? daysBetween(since, today) >= STRANDED_DAYS : false;
-}
+export const selectHasStrandedSessions = createSelector(
+  (state: RootState) => state.records,
+  selectToday,
+  (records, today): boolean => {
+    const lastDay = daysAfter(today, -STRANDED_DAYS);
+    return Boolean(
+      records?.isWhole && records.phoneOnlyDays.some(day => day <= lastDay),
+    );
+  },
+);
 
 export const selectUsualLift = createSelector(
   selectSessions,

@@ -32,8 +32,6 @@ interface CollectionRules<Whole, Overview> {
   texts?: (record: Whole) => string[];
   /** What is sent of a record that the server already has. */
   editableFields: readonly (keyof Whole)[] | 'all';
-  /** A pass sends, and then fetches, the lowest first. */
-  passOrder: number;
   overview: (record: Whole) => Overview;
   /** Its place in her history. Null if it has none yet, and so is not ready to be sent. */
   day?: (record: Overview) => string | null;
@@ -45,13 +43,13 @@ interface CollectionRules<Whole, Overview> {
 
 type RulesFor<C extends Collection> = CollectionRules<Records[C], Overviews[C]>;
 
+/** A pass sends, and then fetches, them in the order of these rows. */
 export const COLLECTIONS: { [C in Collection]: RulesFor<C> } = {
   profile: {
     schema: profileSchema,
     canBeDeleted: false,
     merge: mergeProfiles,
     editableFields: 'all',
-    passOrder: 1,
     overview: profile => profile,
   },
   devices: {
@@ -59,7 +57,6 @@ export const COLLECTIONS: { [C in Collection]: RulesFor<C> } = {
     canBeDeleted: false,
     merge: mergeDevices,
     editableFields: 'all',
-    passOrder: 2,
     overview: device => device,
     // iOS gives each phone its own id for the same trainer.
     ownFields: ({ bleId }) => ({ bleId }),
@@ -69,7 +66,6 @@ export const COLLECTIONS: { [C in Collection]: RulesFor<C> } = {
     canBeDeleted: true,
     merge: laterCopy,
     editableFields: ['leaks', 'pads', 'discomfort', 'updatedAt'],
-    passOrder: 3,
     overview: checkIn => checkIn,
     day: ({ localDate }) => localDate,
     dateFields: ({ createdAt }) => ({ localDate: wallClock(createdAt).day }),
@@ -80,7 +76,6 @@ export const COLLECTIONS: { [C in Collection]: RulesFor<C> } = {
     merge: mergeSessions,
     texts: ({ notes, replacedNote = '' }) => [notes, replacedNote],
     editableFields: ['notes', 'replacedNote', 'updatedAt'],
-    passOrder: 4,
     overview: ({ reps, ...session }) => ({
       ...session,
       stats: repStats({ ...session, reps }),
@@ -94,9 +89,7 @@ export const COLLECTIONS: { [C in Collection]: RulesFor<C> } = {
 
 export const PROFILE_PATH: RecordPath<'profile'> = 'profile/main';
 
-export const PASS_ORDER = (Object.keys(COLLECTIONS) as Collection[]).sort(
-  (a, b) => COLLECTIONS[a].passOrder - COLLECTIONS[b].passOrder,
-);
+export const PASS_ORDER = Object.keys(COLLECTIONS) as Collection[];
 
 const TIME_FIELDS = new Set(
   Object.values(COLLECTIONS)

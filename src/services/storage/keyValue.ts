@@ -1,3 +1,4 @@
+import chunk from 'lodash/chunk';
 import * as v from 'valibot';
 import type { FailurePlace, KeyValueStorage } from '../../types/system';
 import { CodedError, errorMessage } from '../../utils/errors';
@@ -18,8 +19,7 @@ export async function readTexts<Key extends string>(
   keys: Key[],
 ): Promise<[Key, string | null][]> {
   const found: [Key, string | null][] = [];
-  for (let from = 0; from < keys.length; from += KEYS_PER_READ) {
-    const batch = keys.slice(from, from + KEYS_PER_READ);
+  for (const batch of chunk(keys, KEYS_PER_READ)) {
     const texts = await storage.getMany(batch);
     for (const key of batch) found.push([key, texts[key]]);
   }

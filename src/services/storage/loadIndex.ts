@@ -1,3 +1,4 @@
+import chunk from 'lodash/chunk';
 import { daysAfter } from '../../domain/progress/calendar';
 import { isRecordPath } from '../../domain/records/collections';
 import type { RecordPath } from '../../types/collections';
@@ -39,11 +40,8 @@ export async function loadRecentIndex(
   const [undated, ...months] = pages;
   const index = new RecordIndex();
   months.flat().forEach(entry => index.set(...entry));
-  await readRecords(
-    storage,
-    index,
-    undated.map(([path]) => path),
-  );
+  const paths = undated.map(([path]) => path);
+  await readRecords(storage, index, paths);
   return index.snapshot().sessions.some(({ type }) => type === 'training')
     ? index
     : null;
@@ -60,11 +58,8 @@ export async function loadIndex(
   const months = keys.filter(isMonthKey).sort();
   const lacking = new Set(keys.filter(isRecordPath));
   const stale: string[] = [];
-  while (months.length > 0) {
-    for (const [key, text] of await readTexts(
-      storage,
-      months.splice(0, PAGES_PER_READ),
-    )) {
+  for (const batch of chunk(months, PAGES_PER_READ)) {
+    for (const [key, text] of await readTexts(storage, batch)) {
       const page = readPage(text);
       const existing = page.filter(([path]) => lacking.delete(path));
       existing.forEach(entry => index.set(...entry));
@@ -72,16 +67,11 @@ export async function loadIndex(
     }
   }
 
-  const [unread, read] = [[...lacking], [] as PageEntry[]];
-  while (unread.length > 0) {
-    read.push(
-      ...(await readRecords(
-        storage,
-        index,
-        unread.splice(0, RECORDS_PER_READ),
-      )),
-    );
-    if (unread.length > 0) onProgress?.(1 - unread.length / lacking.size);
+  const read: PageEntry[] = [];
+  const batches = chunk([...lacking], RECORDS_PER_READ);
+  for (const [i, batch] of batches.entries()) {
+    if (i > 0) onProgress?.(i / batches.length);
+    read.push(...(await readRecords(storage, index, batch)));
   }
 
   const texts = index.pagesAfter(read);

@@ -1,3 +1,4 @@
+import bounds from 'binary-search-bounds';
 import {
   collectionOf,
   isIn,
@@ -32,7 +33,7 @@ export interface RecordSnapshot {
   checkIns: readonly CheckInRecord[];
   /** Records of any kind that wait to be sent, deletes included. */
   unsentCount: number;
-  /** The date of each session that exists on this phone alone, oldest first. */
+  /** The date of each session that exists on this phone alone. */
   phoneOnlyDays: readonly string[];
   /** Her profile is on this phone, but damaged. */
   profileDamaged: boolean;
@@ -60,6 +61,7 @@ export class RecordIndex {
   private readonly entries = new Map<RecordPath, ListedEntry>();
   private readonly pages: Record<string, Map<RecordPath, ListedEntry>> = {};
   private readonly sessions: SessionOverview[] = [];
+  private readonly phoneOnly = new Map<RecordPath, string>();
   /** The lists that snapshots share, until one of their records changes. */
   private readonly published: { [C in Collection]?: readonly Overviews[C][] } =
     {};
@@ -102,7 +104,8 @@ export class RecordIndex {
     (this.pages[pageKey(day)] ??= new Map()).set(path, entry);
     if (day && isIn('sessions', path)) {
       const session = record as SessionOverview;
-      this.sessions.splice(placeFor(session, this.sessions), 0, session);
+      this.sessions.splice(this.placeOf(session), 0, session);
+      if (!entry.onServer) this.phoneOnly.set(path, day);
     }
     this.latestOrder = Math.max(this.latestOrder, origin?.order ?? 0);
     if (record.syncState === 'synced') {
@@ -111,7 +114,6 @@ export class RecordIndex {
   }
 
   snapshot(): RecordSnapshot {
-    const neverSent = [...this.unsent].filter(([, entry]) => !entry.onServer);
     return {
       isWhole: this.isWhole,
       profile: this.undated('profile')[0] ?? null,
@@ -122,9 +124,7 @@ export class RecordIndex {
         this.entries,
       )),
       unsentCount: this.unsent.size,
-      phoneOnlyDays: recordsIn('sessions', neverSent)
-        .map(session => session.localDate)
-        .sort(),
+      phoneOnlyDays: [...this.phoneOnly.values()],
       profileDamaged: this.damaged.has(PROFILE_PATH),
       unreadableCount: this.damaged.size,
     };
@@ -134,15 +134,17 @@ export class RecordIndex {
     const entry = this.entries.get(path);
     if (!entry) return;
     const day = dayOfEntry(path, entry);
-    for (const map of [this.entries, this.unsent, this.pages[pageKey(day)]]) {
+    const page = this.pages[pageKey(day)];
+    for (const map of [this.entries, this.unsent, this.phoneOnly, page]) {
       map.delete(path);
     }
     if (day && isIn('sessions', path)) {
-      this.sessions.splice(
-        placeFor(entry.record as SessionOverview, this.sessions),
-        1,
-      );
+      this.sessions.splice(this.placeOf(entry.record as SessionOverview), 1);
     }
+  }
+
+  private placeOf(session: SessionOverview): number {
+    return bounds.ge(this.sessions, session, byStart);
   }
 }
 
@@ -157,21 +159,6 @@ function recordsIn<C extends Collection>(
     .map(([, { record }]) => record as Overviews[C]);
 }
 
-/** Where a session is, or belongs, by binary search. */
-function placeFor(
-  session: SessionOverview,
-  sessions: SessionOverview[],
-): number {
-  let [low, high] = [0, sessions.length];
-  while (low < high) {
-    const middle = Math.floor((low + high) / 2);
-    const { startedAt, id } = sessions[middle];
-    const isEarlier =
-      startedAt === session.startedAt
-        ? id < session.id
-        : startedAt < session.startedAt;
-    if (isEarlier) low = middle + 1;
-    else high = middle;
-  }
-  return low;
+function byStart(a: SessionOverview, b: SessionOverview): number {
+  return a.startedAt - b.startedAt || Number(a.id > b.id) - Number(a.id < b.id);
 }
