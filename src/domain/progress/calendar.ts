@@ -3,10 +3,10 @@ import { addDays } from 'date-fns/addDays';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { differenceInCalendarISOWeeks } from 'date-fns/differenceInCalendarISOWeeks';
 import { lightFormat } from 'date-fns/lightFormat';
-import { parseISO } from 'date-fns/parseISO';
 import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 import { wallClock } from '../../utils/timeZone';
 
+const noonOf = (day: string): Date => new Date(`${day}T12:00:00`);
 const asDay = (date: Date): string => lightFormat(date, 'yyyy-MM-dd');
 
 export function dayOf(moment: number): string {
@@ -14,24 +14,24 @@ export function dayOf(moment: number): string {
 }
 
 export function daysAfter(day: string, count: number): string {
-  return asDay(addDays(parseISO(day), count));
+  return asDay(addDays(noonOf(day), count));
 }
 
 export function daysBetween(from: string, to: string): number {
-  return differenceInCalendarDays(parseISO(to), parseISO(from));
+  return differenceInCalendarDays(noonOf(to), noonOf(from));
 }
 
 export function weeksBetween(from: string, to: string): number {
-  return differenceInCalendarISOWeeks(parseISO(to), parseISO(from));
+  return differenceInCalendarISOWeeks(noonOf(to), noonOf(from));
 }
 
 export function mondayOf(day: string): string {
-  return asDay(startOfISOWeek(parseISO(day)));
+  return asDay(startOfISOWeek(noonOf(day)));
 }
 
 /** Monday to Sunday. */
 export function weekOf(day: string): string[] {
-  const monday = startOfISOWeek(parseISO(day));
+  const monday = startOfISOWeek(noonOf(day));
   return Array.from({ length: 7 }, (_, i) => asDay(addDays(monday, i)));
 }
 

@@ -1,7 +1,7 @@
 import type { ScoredRep, SessionOverview } from '../../types/records';
 import { pluralize } from '../../utils/format';
 import { sessionFigures } from '../engine/sessionDraft';
-import { inPosition, positionOf } from '../plan/sessionPlan';
+import { positionOf } from '../plan/sessionPlan';
 import { feedbackFor, type RepFeedback } from '../repFeedback';
 import { isLift, wasNotLetGo } from '../repOutcome';
 import { daysAfter } from './calendar';
@@ -12,18 +12,20 @@ export function changeSinceFirstWeek(
   session: SessionOverview,
   history: readonly SessionOverview[],
 ): LiftChange | null {
-  const alike = inPosition(history, positionOf(session)).filter(
-    other => other.type === 'training' && other.stats.liftCount > 0,
-  );
-  if (!alike.includes(session)) return null;
-  const weekEnd = daysAfter(alike[alike.length - 1].localDate, 6);
+  const isAlike = (other: SessionOverview): boolean =>
+    other.type === 'training' &&
+    other.stats.liftCount > 0 &&
+    positionOf(other) === positionOf(session);
+  const first = [...history].reverse().find(isAlike);
+  if (!first || !isAlike(session)) return null;
+  const weekEnd = daysAfter(first.localDate, 6);
   if (session.localDate <= weekEnd) return null;
+  const firstWeek = history.filter(
+    other => other.localDate <= weekEnd && isAlike(other),
+  );
   const liftDeg = ({ stats }: SessionOverview): number =>
     stats.typicalLiftDeg ?? 0;
-  return liftChange(
-    alike.filter(other => other.localDate <= weekEnd).map(liftDeg),
-    [liftDeg(session)],
-  );
+  return liftChange(firstWeek.map(liftDeg), [liftDeg(session)]);
 }
 
 /** Why a session's figures are not what its rows would lead her to expect. */

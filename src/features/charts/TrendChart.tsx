@@ -30,7 +30,7 @@ function Plot({ trend, axis, size }: Props & { size: Size }): ReactNode {
     width,
     height: size.height - LABEL_HEIGHT,
   });
-  const dots = spots.slice(spots.length > MOST_DOTS ? -1 : 0).reverse();
+  const [latestX, latestY] = spots[spots.length - 1];
   return (
     <Svg {...size}>
       <Guides values={levels} y={y} width={width} />
@@ -41,15 +41,13 @@ function Plot({ trend, axis, size }: Props & { size: Size }): ReactNode {
         size={size}
       />
       <ChartLine path={path} />
-      {dots.map(([cx, cy], i) => (
-        <Circle
-          key={i}
-          cx={cx}
-          cy={cy}
-          r={i === 0 ? 6 : 3.5}
-          fill={i === 0 ? colors.accent : colors.text}
+      {spots.length <= MOST_DOTS && (
+        <ChartLine
+          path={spots.map(spot => `M${spot}h0.1`).join('')}
+          width={7}
         />
-      ))}
+      )}
+      <Circle cx={latestX} cy={latestY} r={6} fill={colors.accent} />
       <ChartLabel y={size.height - 3}>{formatFullDay(axis[0].day)}</ChartLabel>
       <ChartLabel x={width} y={size.height - 3} textAnchor="end">
         {formatFullDay(axis[1].day)}

@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
+import { type ReactNode, useMemo, useState } from 'react';
 import {
   FlatList,
   type StyleProp,
@@ -8,23 +8,14 @@ import {
 } from 'react-native';
 import { Chips } from '../../components/Chips';
 import { AppText } from '../../components/AppText';
-import { Divider } from '../../components/Divider';
-import { HStack } from '../../components/HStack';
-import { daysAfter, mondayOf } from '../../domain/progress/calendar';
-import {
-  inCalendarOrder,
-  sessionsBetween,
-} from '../../domain/progress/periods';
-import { countLabel } from '../../domain/progress/sessionLabels';
+import { inCalendarOrder } from '../../domain/progress/periods';
 import { useAppSelector } from '../../hooks/useStore';
-import { selectSessions, selectToday } from '../../store/selectors';
-import { radius } from '../../theme/radius';
+import { selectSessions } from '../../store/selectors';
 import { spacing } from '../../theme/spacing';
 import type { SessionOverview, SessionType } from '../../types/records';
-import { formatShortDay } from '../../utils/dateFormat';
 import { DeleteSessionSheet } from './DeleteSessionSheet';
 import { RestoreNotice } from './RestoreNotice';
-import { SessionRow } from './SessionRow';
+import { SessionListItem } from './SessionListItem';
 import { TrendsCard } from './TrendsCard';
 
 const FILTERS = [
@@ -45,7 +36,6 @@ export function SessionList({
   onOpenCheckIns,
 }: Props): ReactNode {
   const sessions = useAppSelector(selectSessions);
-  const today = useAppSelector(selectToday);
   const [type, setType] = useState<SessionType | null>(null);
   const [deleting, setDeleting] = useState<SessionOverview | null>(null);
   const shown = useMemo(
@@ -56,46 +46,11 @@ export function SessionList({
     [sessions, type],
   );
 
-  // Weeks are worked out for the rows on screen alone, so that a long history opens as fast as a short one.
-  function row(session: SessionOverview, index: number): ReactElement {
-    const monday = mondayOf(session.localDate);
-    const sunday = daysAfter(monday, 6);
-    const isFirst = index === 0 || shown[index - 1].localDate > sunday;
-    const isLast =
-      index === shown.length - 1 || shown[index + 1].localDate < monday;
-    return (
-      <>
-        {isFirst && (
-          <HStack style={styles.week}>
-            <AppText variant="strong" role="heading" fill>
-              {monday === mondayOf(today)
-                ? 'This week'
-                : `Week of ${formatShortDay(monday, today)}`}
-            </AppText>
-            <AppText color="softText">
-              {countLabel(sessionsBetween(shown, monday, sunday))}
-            </AppText>
-          </HStack>
-        )}
-        <View
-          style={[styles.row, isFirst && styles.first, isLast && styles.last]}
-        >
-          {!isFirst && <Divider />}
-          <SessionRow
-            session={session}
-            onOpen={onOpen}
-            onDelete={setDeleting}
-          />
-        </View>
-      </>
-    );
-  }
-
   return (
     <>
       <FlatList
         data={shown}
-        initialNumToRender={4}
+        initialNumToRender={3}
         // A tap has to wait for the batch that is being built.
         maxToRenderPerBatch={3}
         windowSize={5}
@@ -113,14 +68,21 @@ export function SessionList({
           </View>
         }
         ListEmptyComponent={
-          <AppText color="softText" centered style={styles.week}>
+          <AppText color="softText" centered style={styles.empty}>
             {type
               ? 'No sessions of this kind yet.'
               : 'Your sessions will appear here.'}{' '}
             Start one from Home.
           </AppText>
         }
-        renderItem={({ item, index }) => row(item, index)}
+        renderItem={({ index }) => (
+          <SessionListItem
+            sessions={shown}
+            index={index}
+            onOpen={onOpen}
+            onDelete={setDeleting}
+          />
+        )}
       />
       {deleting !== null && (
         <DeleteSessionSheet
@@ -136,14 +98,5 @@ const styles = StyleSheet.create({
   // A virtual list cannot allow for a gap between rows that it has not drawn.
   list: { gap: 0 },
   top: { gap: spacing.sm + spacing.xs },
-  row: { overflow: 'hidden' },
-  first: {
-    borderTopLeftRadius: radius.card,
-    borderTopRightRadius: radius.card,
-  },
-  last: {
-    borderBottomLeftRadius: radius.card,
-    borderBottomRightRadius: radius.card,
-  },
-  week: { paddingTop: spacing.md, paddingBottom: spacing.sm },
+  empty: { paddingVertical: spacing.md },
 });
