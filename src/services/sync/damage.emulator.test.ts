@@ -26,7 +26,7 @@ test("a damaged record or blob is replaced by the server's copy, or removed by i
   }
   // No pull brings them: they have to be asked for.
   b.network = async (send, verb) =>
-    verb === 'page' ? { copies: [], next: null } : send();
+    verb === 'page' ? { copies: [], lastAt: 0, next: null } : send();
   await b.relaunch();
   expect([
     await b.records.loadSamples('blob'),

@@ -49,11 +49,9 @@ export async function pullChanges(
   const { clock, journal, callServer } = context;
   const fromAt = journal.get().pulledUpTo[name] ?? 0;
   const settledAt = serverAt - OVERLAP_MS;
-  let seenAt = 0;
-  let after: Page['next'] = null;
   let size = FIRST_PAGE_SIZE;
 
-  async function nextPage(): Promise<Page> {
+  async function fetchPage(after: Page['next']): Promise<Page> {
     const startUptime = clock.uptime();
     try {
       const page = await callServer(remote =>
@@ -68,23 +66,25 @@ export async function pullChanges(
     } catch (error) {
       if (codeOf(error) !== 'timeout' || size === 1) throw error;
       size = 1;
-      return nextPage();
+      return fetchPage(after);
     }
   }
 
-  do {
-    const { copies, lastAt, next } = await nextPage();
+  async function store({ copies, lastAt, next }: Page): Promise<void> {
     await receive(context, copies);
-
-    seenAt = lastAt ?? seenAt;
     // Until the last page, more documents may share that time.
-    const cursor = Math.max(
-      fromAt,
-      Math.min(settledAt, next ? seenAt : seenAt + 1),
-    );
+    const reachedAt = next ? lastAt : lastAt + 1;
+    const cursor = Math.max(fromAt, Math.min(settledAt, reachedAt));
     await journal.update({
       pulledUpTo: { ...journal.get().pulledUpTo, [name]: cursor },
     });
-    after = next;
-  } while (after);
+  }
+
+  let page: Page | null = await fetchPage(null);
+  while (page) {
+    [page] = await Promise.all([
+      page.next && fetchPage(page.next),
+      store(page),
+    ]);
+  }
 }

@@ -44,8 +44,8 @@ export function isRefusal(error: unknown): boolean {
 
 export interface Page {
   copies: ServerCopy[];
-  /** `syncedAt` of the last of them. */
-  lastAt?: number;
+  /** `syncedAt` of the last document so far, or 0. */
+  lastAt: number;
   /** Where the next page starts, or null after the last. */
   next: QueryDocumentSnapshot | null;
 }
@@ -151,9 +151,10 @@ export function firestoreRemote(
       const { docs } = await asOwner(() =>
         getDocs(after ? query(changed, startAfter(after)) : changed),
       );
+      const last = docs.at(-1) ?? after;
       return {
         copies: docs.map(serverCopy),
-        lastAt: docs.slice(-1).map(syncedAtOf)[0],
+        lastAt: last ? syncedAtOf(last) : 0,
         next: docs[size - 1] ?? null,
       };
     },
