@@ -11,7 +11,6 @@ import {
   deviceSchema,
   profileSchema,
   sessionSchema,
-  timeSchema,
   type Tombstone,
   tombstoneSchema,
 } from '../../types/records';
@@ -20,7 +19,7 @@ import { repStats } from '../progress/repStats';
 import { laterCopy, mergeDevices, mergeProfiles, mergeSessions } from './merge';
 
 interface CollectionRules<Whole, Overview> {
-  schema: v.GenericSchema<unknown, Whole> & { entries: v.ObjectEntries };
+  schema: v.GenericSchema<unknown, Whole>;
   canBeDeleted: boolean;
   /** Joins her unsent copy with the server's. It returns `theirs` if nothing is left to send. */
   merge: (
@@ -91,16 +90,6 @@ export const PROFILE_PATH: RecordPath<'profile'> = 'profile/main';
 
 export const PASS_ORDER = Object.keys(COLLECTIONS) as Collection[];
 
-const TIME_FIELDS = new Set(
-  Object.values(COLLECTIONS)
-    .flatMap(({ schema }) => Object.entries(schema.entries))
-    .filter(
-      ([, field]) =>
-        ('wrapped' in field ? field.wrapped : field) === timeSchema,
-    )
-    .map(([name]) => name),
-);
-
 export function isIn<C extends Collection>(
   collection: C,
   key: string,
@@ -140,14 +129,15 @@ export function readRecord<C extends Collection>(
   return result.success ? result.output : null;
 }
 
-/** A copy of a record's fields, with each of its times converted. */
+/** A copy of a record's fields, with each of its times converted. A time's name ends in `At`. */
 export function mapTimes<Fields extends object, Time = number>(
   fields: Fields,
   convert: (time: Time) => unknown,
 ): Fields {
-  const converted = { ...fields } as Record<string, unknown>;
-  for (const name of TIME_FIELDS) {
-    if (name in converted) converted[name] = convert(converted[name] as Time);
-  }
-  return converted as Fields;
+  return Object.fromEntries(
+    Object.entries(fields).map(([name, value]) => [
+      name,
+      name.endsWith('At') ? convert(value) : value,
+    ]),
+  ) as Fields;
 }

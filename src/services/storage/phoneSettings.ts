@@ -20,10 +20,5 @@ export const DEFAULT_PHONE_SETTINGS: PhoneSettings =
 export function openPhoneSettings(
   database: UserDatabase,
 ): Promise<StoredValue<PhoneSettings>> {
-  return openStoredValue(
-    database,
-    'phone',
-    settingsSchema,
-    DEFAULT_PHONE_SETTINGS,
-  );
+  return openStoredValue(database, 'phone', settingsSchema);
 }

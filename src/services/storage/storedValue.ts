@@ -9,15 +9,14 @@ export interface StoredValue<T> extends Observable<T> {
   update: (changes: Partial<T>) => Promise<void>;
 }
 
-/** A value that is missing or damaged starts again as `initial`. */
+/** A value that is missing or damaged starts again from the schema's defaults. */
 export async function openStoredValue<T>(
   { storage, write }: UserDatabase,
   key: string,
   schema: v.GenericSchema<unknown, T>,
-  initial: T,
 ): Promise<StoredValue<T>> {
   const value = observable(
-    parseStored(schema, await readText(storage, key)) ?? initial,
+    parseStored(schema, await readText(storage, key)) ?? v.parse(schema, {}),
   );
   return {
     get: value.get,
