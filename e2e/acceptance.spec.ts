@@ -160,17 +160,10 @@ test('acceptance 8: tests of 6° and 9° show +3° and a rising chart', async ({
   await she.taps('Back');
   await she.reads('Self-Test', 'In 7 days');
   await she.opens('History');
-  const dots = she.app
-    .getByRole('img', { name: '2 results, from 6° to 9°' })
-    .locator('circle');
-  const [latest, first] = [
-    await dots.nth(0).boundingBox(),
-    await dots.nth(1).boundingBox(),
-  ];
-  expect([latest.x > first.x + 100, latest.y < first.y - 20]).toEqual([
-    true,
-    true,
-  ]);
+  const chart = she.app.getByRole('img', { name: '2 results, from 6° to 9°' });
+  const line = await chart.locator('path[d*=L]').getAttribute('d');
+  const [firstX, firstY, latestX, latestY] = line.match(/\d+/g).map(Number);
+  expect([latestX > firstX + 100, latestY < firstY - 20]).toEqual([true, true]);
   await she.taps(/Peak 9°/);
   await she.sees(/^\+3°$/);
 });

@@ -1,3 +1,4 @@
+import { expect } from '@playwright/test';
 import { inspect } from './inspect';
 import { test } from './patient';
 
@@ -55,4 +56,32 @@ test('a phone that gives no time zone shows the crash screen', async ({
   });
   await page.reload();
   await inspect(she, 'crash', 'Something went wrong', 'time zone');
+});
+
+test('a note never goes back to earlier text while it is being stored', async ({
+  she,
+}) => {
+  await she.joins();
+  await she.completes('Self-Test');
+  const note = 'Easier today, but tired by the end.';
+  // React writes each text that it shows into the field's own child, too.
+  const shown = await she.field('Notes').evaluateHandle(field => {
+    const lengths = [];
+    new MutationObserver(() => lengths.push(field.value.length)).observe(
+      field,
+      {
+        childList: true,
+        characterData: true,
+        subtree: true,
+      },
+    );
+    return lengths;
+  });
+  await she.field('Notes').pressSequentially(note, { delay: 40 });
+  await expect(she.field('Notes')).toHaveValue(note);
+  const lengths = await shown.jsonValue();
+  expect([lengths.at(-1), lengths]).toEqual([
+    note.length,
+    lengths.toSorted((a, b) => a - b),
+  ]);
 });

@@ -1,6 +1,6 @@
 import { type ReactNode, useDeferredValue } from 'react';
 
-/** Builds and updates what is out of sight in the background, so that the screen answers sooner. */
+/** Builds what is out of sight in the background, so that the screen opens sooner. */
 export function BelowTheFold({ children }: { children: ReactNode }): ReactNode {
-  return useDeferredValue(children, null);
+  return useDeferredValue(true, false) && children;
 }

@@ -68,7 +68,7 @@ export function ClinicianReport({
       <Card title={dates}>
         <Findings figures={figures} />
       </Card>
-      <BelowTheFold>
+      <BelowTheFold key={dates}>
         {weeks.length > 0 && (
           <Card title="Week by week">
             {weeks.map(row => (
@@ -78,7 +78,7 @@ export function ClinicianReport({
         )}
       </BelowTheFold>
       <Card title="Latest sessions">
-        <BelowTheFold>
+        <BelowTheFold key={dates}>
           {latest.map(session => (
             <ReportedSession key={session.id} session={session} />
           ))}
