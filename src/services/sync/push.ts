@@ -6,7 +6,6 @@ import { isRefusal } from './remote';
 import type { SyncContext } from './syncContext';
 
 /** The server's answers are stored in batches, because each store refreshes the screens. */
-const BATCH_SIZE = 100;
 const BATCH_MS = 2000;
 
 /** False if any record was refused. The others go on. */
@@ -33,12 +32,7 @@ export async function pushRecords(
       const copy = await send(context, path);
       if (copy?.record) accepted.push(copy);
       else if (copy) refused.push(path);
-      if (
-        accepted.length >= BATCH_SIZE ||
-        clock.uptime() - storedUptime >= BATCH_MS
-      ) {
-        await storeAccepted();
-      }
+      if (clock.uptime() - storedUptime >= BATCH_MS) await storeAccepted();
     }
   } finally {
     await storeAccepted();
