@@ -3,12 +3,8 @@ import { air } from './testing/fakeBleModule';
 import { setTimeout as realSleep } from 'node:timers/promises';
 import notifee from '@notifee/react-native';
 // The tests are steps of one journey, so the app stays mounted between them.
-import {
-  act,
-  fireEvent,
-  render,
-  screen,
-} from '@testing-library/react-native/pure';
+import '@testing-library/react-native/dont-cleanup-after-each';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { files } from 'expo-file-system/legacy';
 import { shareAsync } from 'expo-sharing';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
@@ -20,6 +16,8 @@ import {
   ScrollView,
   Vibration,
 } from 'react-native';
+import { GestureDetector, State } from 'react-native-gesture-handler';
+import { fireGestureHandler } from 'react-native-gesture-handler/jest-utils';
 import { items as keychain } from 'react-native-keychain';
 import { checkMultiple } from 'react-native-permissions';
 import DateTimePicker from 'react-native-modal-datetime-picker';
@@ -234,9 +232,29 @@ test('Save as PDF hands a neutrally named file to the share sheet', async () => 
   await tap('Done');
 });
 
-test('a screen reader can delete a session', async () => {
+test('a swipe asks whether to delete, unless it is short or the system takes it over', async () => {
   fireEvent.press(screen.getByLabelText('Back'));
   await tap('Learn', 'Settings', 'History');
+  await find(/3 of 3 reps/);
+  const asksAfter = async (translationX, state) => {
+    const { gesture } = screen.UNSAFE_getByType(GestureDetector).props;
+    await act(async () =>
+      fireGestureHandler(gesture, [
+        { state: State.ACTIVE },
+        { state, translationX },
+      ]),
+    );
+    return screen.queryByText('Delete this session?') !== null;
+  };
+  expect([
+    await asksAfter(-30, State.END),
+    await asksAfter(-120, State.CANCELLED),
+    await asksAfter(-120, State.END),
+  ]).toEqual([false, false, true]);
+  await tap('Cancel');
+});
+
+test('a screen reader can delete a session', async () => {
   fireEvent(await find(/3 of 3 reps/), 'accessibilityAction', {
     nativeEvent: { actionName: 'delete' },
   });

@@ -124,3 +124,24 @@ test.describe('in America', () => {
     await she.reads('Next reminder', 'Thu, Jan 9, 9:00 am');
   });
 });
+
+test('a short swipe neither opens nor deletes a session, and a tap still opens it', async ({
+  she,
+  page,
+}) => {
+  await she.joins();
+  await she.completes('Self-Test');
+  await she.taps('Back');
+  await she.opens('History');
+  await she.hasSynced();
+  const { x, y } = await she.button(/3 of 3/).boundingBox();
+  await page.mouse.move(x + 280, y + 40);
+  await page.mouse.down();
+  await page.mouse.move(x + 240, y + 40, { steps: 8 });
+  await she.sees(/^Delete$/);
+  await page.mouse.up();
+  await expect(she.text(/Delete/)).toHaveCount(0);
+  await expect(she.text('Each rep')).toHaveCount(0);
+  await she.taps(/3 of 3/);
+  await she.sees('Each rep');
+});

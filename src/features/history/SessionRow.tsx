@@ -1,9 +1,7 @@
-import { memo, type ReactNode, useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
-import Swipeable from 'react-native-gesture-handler/Swipeable';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { SwipeRow } from '../../components/SwipeRow';
 import { Touchable } from '../../components/Touchable';
-import { AppText } from '../../components/AppText';
-import { colors } from '../../theme/colors';
 import { spacing } from '../../theme/spacing';
 import type { SessionOverview } from '../../types/records';
 import { SessionFlags } from './SessionFlags';
@@ -17,44 +15,23 @@ interface Props {
   onDelete: (session: SessionOverview) => void;
 }
 
-function deleteMark(): ReactNode {
+export function SessionRow({ session, onOpen, onDelete }: Props): ReactNode {
   return (
-    <View aria-hidden style={styles.mark}>
-      <AppText variant="strong" color="page">
-        Delete
-      </AppText>
-    </View>
-  );
-}
-
-export const SessionRow = memo(
-  ({ session, onOpen, onDelete }: Props): ReactNode => {
-    // With a mouse, the end of a drag is also a click.
-    const dragged = useRef(false);
-    return (
-      <Swipeable
-        renderRightActions={deleteMark}
-        overshootRight={false}
-        onSwipeableOpenStartDrag={() => (dragged.current = true)}
-        onSwipeableClose={() => (dragged.current = false)}
-        onSwipeableOpen={(_, row) => {
-          row.close();
-          onDelete(session);
-        }}
-      >
+    <SwipeRow label="Delete" onSwipe={() => onDelete(session)}>
+      {isSwiping => (
         <Touchable
           style={styles.row}
-          onPress={() => dragged.current || onOpen(session.id)}
+          onPress={() => isSwiping || onOpen(session.id)}
           accessibilityActions={SCREEN_READER_ACTIONS}
           onAccessibilityAction={() => onDelete(session)}
         >
           <SessionLines session={session} />
           <SessionFlags session={session} />
         </Touchable>
-      </Swipeable>
-    );
-  },
-);
+      )}
+    </SwipeRow>
+  );
+}
 
 const styles = StyleSheet.create({
   row: {
@@ -62,11 +39,5 @@ const styles = StyleSheet.create({
     alignItems: 'stretch',
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm + spacing.xs,
-    backgroundColor: colors.card,
-  },
-  mark: {
-    justifyContent: 'center',
-    paddingHorizontal: spacing.lg,
-    backgroundColor: colors.bad,
   },
 });
