@@ -2,7 +2,11 @@ import { createSelector } from '@reduxjs/toolkit';
 import { activeUid } from '../domain/activeUser';
 import { batteryVerdict } from '../domain/battery';
 import { usualLiftDeg } from '../domain/charts/liftRange';
-import { daysAfter, daysUntilDue, mondayOf } from '../domain/progress/calendar';
+import {
+  daysBetween,
+  daysUntilDue,
+  mondayOf,
+} from '../domain/progress/calendar';
 import { weeklyCheckIns } from '../domain/progress/checkIns';
 import { testResults } from '../domain/progress/selfTests';
 import { trendsOf } from '../domain/progress/trends';
@@ -63,16 +67,13 @@ export const selectIsRestoring = ({ account, sync }: RootState): boolean =>
 const STRANDED_DAYS = 3;
 
 /** A session has been on this phone alone for days. */
-export const selectHasStrandedSessions = createSelector(
-  (state: RootState) => state.records,
-  selectToday,
-  (records, today): boolean => {
-    const lastDay = daysAfter(today, -STRANDED_DAYS);
-    return Boolean(
-      records?.isWhole && records.phoneOnlyDays.some(day => day <= lastDay),
-    );
-  },
-);
+export function selectHasStrandedSessions({
+  records,
+  today,
+}: RootState): boolean {
+  const days = records?.isWhole ? records.phoneOnlyDays : NONE;
+  return days.some(day => daysBetween(day, today) >= STRANDED_DAYS);
+}
 
 export const selectUsualLift = createSelector(
   selectSessions,

@@ -62,7 +62,7 @@ export class RecordIndex {
   private readonly pages: Record<string, Map<RecordPath, ListedEntry>> = {};
   private readonly sessions: SessionOverview[] = [];
   private readonly phoneOnly = new Map<RecordPath, string>();
-  /** The lists that snapshots share, until one of their records changes. */
+  /** The lists that snapshots share, until one of their records changes. A recording is in none. */
   private readonly published: { [C in Collection]?: readonly Overviews[C][] } =
     {};
 
@@ -96,10 +96,10 @@ export class RecordIndex {
 
   set(path: RecordPath, entry: ListedEntry | null): void {
     this.remove(path);
-    this.published[collectionOf(path)] = undefined;
     if (!entry) return;
     const { record, origin } = entry;
     const day = dayOfEntry(path, entry);
+    if (day !== null) delete this.published[collectionOf(path)];
     this.entries.set(path, entry);
     (this.pages[pageKey(day)] ??= new Map()).set(path, entry);
     if (day && isIn('sessions', path)) {
@@ -134,6 +134,7 @@ export class RecordIndex {
     const entry = this.entries.get(path);
     if (!entry) return;
     const day = dayOfEntry(path, entry);
+    if (day !== null) delete this.published[collectionOf(path)];
     const page = this.pages[pageKey(day)];
     for (const map of [this.entries, this.unsent, this.phoneOnly, page]) {
       map.delete(path);

@@ -5,6 +5,7 @@ import {
   testPhone,
 } from '../../../testing/testPhone';
 import { OVERVIEW_VERSION } from '../../domain/progress/repStats';
+import { selectHasStrandedSessions } from '../../store/selectors';
 import { isMonthKey } from './overviewPages';
 
 let phone, records, stored;
@@ -233,4 +234,27 @@ test('launch gives her last weeks first, says so, and holds her edits until it h
     isWhole: true,
     sessions: [{}, {}, {}, {}, { notes: 'kept' }],
   });
+});
+
+test('a running session leaves the list as it is, until it ends', async () => {
+  const { sessions } = records.snapshot.get();
+  const running = aSession('d', { status: 'recording' });
+  await records.saveSession(running, someSamples);
+  await records.saveSession(running, someSamples);
+  expect(records.snapshot.get().sessions).toBe(sessions);
+  await records.closeRecording('d');
+  expect(ids()).toEqual(['d', 'c', 'b', 'a']);
+});
+
+test('the oldest session that was never sent is stranded after three days, until she deletes it', async () => {
+  const isStrandedOn = today =>
+    selectHasStrandedSessions({ records: records.snapshot.get(), today });
+  await reopen('another');
+  const days = { recent: '2020-03-03', old: '2020-03-01' };
+  for (const [id, localDate] of Object.entries(days)) {
+    await records.saveSession(aSession(id, { localDate }), someSamples);
+  }
+  expect(['2020-03-03', '2020-03-04'].map(isStrandedOn)).toEqual([false, true]);
+  await records.deleteSession('old');
+  expect(isStrandedOn('2020-03-04')).toBe(false);
 });
