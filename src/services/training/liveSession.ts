@@ -54,6 +54,7 @@ export class LiveSession {
   drive(step: (engine: SessionEngine, uptime: number) => void): void {
     const { engine } = this;
     const uptime = this.parts.clock.uptime();
+    const repsBefore = engine.scoreboard.finishedReps;
     step(engine, uptime);
     const { kind } = engine.status;
     if (kind === 'running') this.scheduleTick(uptime);
@@ -62,11 +63,12 @@ export class LiveSession {
 
     const ended = kind === 'ended';
     const { finishedReps } = engine.scoreboard;
+    // Scoring, saving and showing a rep together would hold up the gauge, so each takes a frame.
+    if (kind === 'running' && finishedReps !== repsBefore) return;
     if (finishedReps !== this.storedReps || ended !== this.storedAsEnded) {
       this.storedReps = finishedReps;
       this.storedAsEnded = ended;
       this.store();
-      // Saving and rendering together would hold up a frame. The verdict shows at the next one.
       if (kind === 'running') return;
     }
     this.show();
