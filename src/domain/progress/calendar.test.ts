@@ -116,3 +116,19 @@ test("after a flight, her date and reminders follow the system's zone though Dat
     ['2027-01-07', '2027-01-07T15:00:00.000Z'],
   ]);
 });
+
+test('weeks are counted whole across clock changes and the new year, far from UTC too', () => {
+  const counts = withRealTimeZones(MODULES, steady =>
+    ['Europe/London', 'Pacific/Kiritimati', 'Pacific/Pago_Pago'].map(zone => {
+      process.env.TZ = zone;
+      steady.mondayOf.cache.clear();
+      return [
+        steady.weeksBetween('2027-03-22', '2027-03-28'),
+        steady.weeksBetween('2027-03-28', '2027-03-29'),
+        steady.weeksBetween('2027-10-25', '2027-11-07'),
+        steady.weeksBetween('2026-12-27', '2027-01-04'),
+      ];
+    }),
+  );
+  expect(counts).toEqual(Array(3).fill([0, 1, 1, 2]));
+});

@@ -1,9 +1,11 @@
 // Days are YYYY-MM-DD on her own calendar. As text they sort, and no clock change moves them.
 import { addDays } from 'date-fns/addDays';
+import { millisecondsInWeek } from 'date-fns/constants';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
-import { differenceInCalendarISOWeeks } from 'date-fns/differenceInCalendarISOWeeks';
+import { differenceInMilliseconds } from 'date-fns/differenceInMilliseconds';
 import { lightFormat } from 'date-fns/lightFormat';
 import { startOfISOWeek } from 'date-fns/startOfISOWeek';
+import memoize from 'lodash/memoize';
 import { wallClock } from '../../utils/timeZone';
 
 const noonOf = (day: string): Date => new Date(`${day}T12:00:00`);
@@ -21,12 +23,16 @@ export function daysBetween(from: string, to: string): number {
   return differenceInCalendarDays(noonOf(to), noonOf(from));
 }
 
-export function weeksBetween(from: string, to: string): number {
-  return differenceInCalendarISOWeeks(noonOf(to), noonOf(from));
-}
+/** Remembered, because Home and History each ask it of every check-in. */
+export const mondayOf = memoize((day: string): string =>
+  asDay(startOfISOWeek(noonOf(day))),
+);
 
-export function mondayOf(day: string): string {
-  return asDay(startOfISOWeek(noonOf(day)));
+export function weeksBetween(from: string, to: string): number {
+  // A day alone is read as UTC, where all weeks are equally long.
+  return (
+    differenceInMilliseconds(mondayOf(to), mondayOf(from)) / millisecondsInWeek
+  );
 }
 
 /** Monday to Sunday. */

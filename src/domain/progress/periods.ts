@@ -34,7 +34,11 @@ export function sessionsBetween(
 /** Latest day first. After a flight west that is not the order in which she trained. */
 export function inCalendarOrder(
   sessions: readonly SessionOverview[],
-): SessionOverview[] {
+): readonly SessionOverview[] {
+  const isInOrder = sessions.every(
+    ({ localDate }, i) => i === 0 || localDate <= sessions[i - 1].localDate,
+  );
+  if (isInOrder) return sessions;
   return [...sessions].sort(
     (a, b) =>
       Number(a.localDate < b.localDate) - Number(a.localDate > b.localDate) ||

@@ -41,7 +41,7 @@ export function SessionList({
   const shown = useMemo(
     () =>
       inCalendarOrder(
-        sessions.filter(session => !type || session.type === type),
+        type ? sessions.filter(session => session.type === type) : sessions,
       ),
     [sessions, type],
   );

@@ -3,8 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Divider } from '../../components/Divider';
 import { HStack } from '../../components/HStack';
-import { daysAfter, mondayOf } from '../../domain/progress/calendar';
-import { sessionsBetween } from '../../domain/progress/periods';
+import { mondayOf } from '../../domain/progress/calendar';
 import { countLabel } from '../../domain/progress/sessionLabels';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectToday } from '../../store/selectors';
@@ -16,7 +15,7 @@ import { SessionRow } from './SessionRow';
 
 interface Props {
   /** Latest day first. */
-  sessions: SessionOverview[];
+  sessions: readonly SessionOverview[];
   index: number;
   onOpen: (id: string) => void;
   onDelete: (session: SessionOverview) => void;
@@ -27,10 +26,11 @@ export const SessionListItem = memo(
   ({ sessions, index, ...actions }: Props): ReactNode => {
     const today = useAppSelector(selectToday);
     const monday = mondayOf(sessions[index].localDate);
-    const sunday = daysAfter(monday, 6);
-    const isFirst = index === 0 || sessions[index - 1].localDate > sunday;
-    const isLast =
-      index === sessions.length - 1 || sessions[index + 1].localDate < monday;
+    const isInWeek = (i: number): boolean =>
+      i in sessions && mondayOf(sessions[i].localDate) === monday;
+    let end = index + 1;
+    while (isInWeek(end)) end++;
+    const [isFirst, isLast] = [!isInWeek(index - 1), end === index + 1];
     return (
       <>
         {isFirst && (
@@ -41,7 +41,7 @@ export const SessionListItem = memo(
                 : `Week of ${formatShortDay(monday, today)}`}
             </AppText>
             <AppText color="softText">
-              {countLabel(sessionsBetween(sessions, monday, sunday))}
+              {countLabel(sessions.slice(index, end))}
             </AppText>
           </HStack>
         )}
