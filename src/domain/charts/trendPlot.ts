@@ -34,7 +34,10 @@ export function plotTrend(
     Math.round(y(value)),
   ]);
   const path = spots
-    .map((spot, i) => `${i === 0 || points[i].followsGap ? 'M' : 'L'}${spot}`)
+    .map((spot, i) => {
+      const pen = i === 0 || points[i].followsGap ? 'M' : 'L';
+      return `${pen}${spot[0]} ${spot[1]}`;
+    })
     .join('');
   return { levels: [2 * half, half, 0], y, spots, path };
 }

@@ -28,15 +28,14 @@ export interface Trend extends Figure {
 }
 
 function leakTrend(checkIns: readonly CheckInRecord[]): Trend[] {
-  const points = checkIns
-    .flatMap(({ createdAt, localDate, leaks }) =>
-      leaks === null ? [] : { at: createdAt, day: localDate, value: leaks },
-    )
-    .reverse()
-    .map((point, i, all) => ({
-      ...point,
-      followsGap: i > 0 && weeksBetween(all[i - 1].day, point.day) > 1,
-    }));
+  const points: TrendPoint[] = [];
+  for (const { createdAt, localDate, leaks } of [...checkIns].reverse()) {
+    if (leaks === null) continue;
+    const before = points.at(-1);
+    const followsGap =
+      before !== undefined && weeksBetween(before.day, localDate) > 1;
+    points.push({ at: createdAt, day: localDate, value: leaks, followsGap });
+  }
   if (points.length === 0) return [];
   const [first, latest] = [points[0], points[points.length - 1]];
   return [
