@@ -28,10 +28,9 @@ export async function upgradeStorage(
       'A newer version of Steady stored your data. Update Steady to open it.',
     );
   }
+  const due = steps.filter(step => step.toFormat > format);
   try {
-    for (const { toFormat, run } of steps.filter(
-      step => step.toFormat > format,
-    )) {
+    for (const { toFormat, run } of due) {
       await run(storage);
       await storage.setMany({ [FORMAT_KEY]: String(toFormat) });
     }

@@ -3,6 +3,8 @@ import storedByVersion2 from '../../../testing/storedByVersion2.json';
 import storedByVersion3 from '../../../testing/storedByVersion3.json';
 import { someCurve, testPhone } from '../../../testing/testPhone';
 import { isRecordPath } from '../../domain/records/collections';
+import { openJournal } from '../sync/syncJournal';
+import { userDatabase } from './userDatabase';
 
 const FORMAT_1_JOURNAL =
   '{"cursors":{"sessions":{"micros":1799053200000000,"movedAt":1799053200000,"settled":false}},"lastSyncedAt":1799053200000,"skipped":[]}';
@@ -89,4 +91,17 @@ test('an unsent note of format 2 still knows the copy that it was made on', asyn
   expect(JSON.parse(phone.stored.get('sessions/s')).seenVersions).toEqual([
     1799053200000,
   ]);
+});
+
+test.each([
+  [1, { ...storedByVersion1, 'sync/1': FORMAT_1_JOURNAL }],
+  [2, storedByVersion2],
+])('after format %d, everything is pulled again', async (_, sample) => {
+  const phone = phoneWith(sample);
+  await phone.open();
+  const journal = await openJournal(
+    userDatabase(phone.disk.open('steady-her')),
+  );
+  const { restored, pulledUpTo } = journal.get();
+  expect([restored, pulledUpTo]).toEqual([true, {}]);
 });

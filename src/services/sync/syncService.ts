@@ -42,8 +42,16 @@ function problemOf(error: unknown): SyncProblem {
 
 /** Decides when a pass runs, and says how sync is going. */
 export function createSyncService(parts: Parts): SyncService {
-  const { clock, appState, online, reporter } = parts;
-  const { table, journal, remote, isTraining } = parts;
+  const {
+    clock,
+    appState,
+    online,
+    reporter,
+    table,
+    journal,
+    remote,
+    isTraining,
+  } = parts;
   const status = observable<SyncStatus>({
     activity: 'idle',
     problem: null,
