@@ -27,14 +27,15 @@ export function encodeSamples(
   samples: readonly Sample[],
   { compress = true } = {},
 ): Uint8Array {
-  const deltas = (field: keyof Sample): number[] =>
-    samples.map((sample, i) => sample[field] - (samples[i - 1]?.[field] ?? 0));
   const bytes: number[] = [];
-  for (const value of [
-    ...deltas('tMs'),
-    ...deltas('angleTenths').map(zigzag),
-  ]) {
-    varint.encode(value, bytes, bytes.length);
+  let [lastMs, lastTenths] = [0, 0];
+  for (const { tMs } of samples) {
+    varint.encode(tMs - lastMs, bytes, bytes.length);
+    lastMs = tMs;
+  }
+  for (const { angleTenths } of samples) {
+    varint.encode(zigzag(angleTenths - lastTenths), bytes, bytes.length);
+    lastTenths = angleTenths;
   }
   // Times are one long run and angles are noise, so other matches only cost bits.
   const deflated = zlib.deflateSync(

@@ -48,6 +48,8 @@ export class LiveSession {
     this.origin = { id: uuid.v4(), deviceId, startedAt: parts.clock.now() };
     this.engine = new SessionEngine(setup, parts.clock.uptime());
     this.window = new LiveWindow(this.engine);
+    // zlib's first call is slow, and would otherwise hold up the gauge at her first rep.
+    encodeSamples([], { compress: false });
   }
 
   /** Passes a frame or a command to the engine, and acts on what follows from it. */
