@@ -6,6 +6,7 @@ import type { Host } from '../host';
 
 // SQLite before Android 12 takes at most 999 parameters in a statement.
 const KEYS_PER_READ = 900;
+const jsonSchema = v.pipe(v.string(), v.parseJson());
 
 export async function readText(
   storage: KeyValueStorage,
@@ -31,7 +32,8 @@ export function parseStored<Schema extends v.GenericSchema>(
   schema: Schema,
   text: string | null,
 ): v.InferOutput<Schema> | null {
-  const result = v.safeParse(v.pipe(v.string(), v.parseJson(), schema), text);
+  const json = v.safeParse(jsonSchema, text);
+  const result = json.success ? v.safeParse(schema, json.output) : json;
   return result.success ? result.output : null;
 }
 

@@ -12,7 +12,6 @@ const isSound = ([, { record }]: PageEntry): boolean =>
   !('localDate' in record) || v.is(daySchema, record.localDate);
 
 const pageSchema = v.object({
-  version: v.literal(OVERVIEW_VERSION),
   entries: v.custom<PageEntry[]>(
     entries =>
       Array.isArray(entries) &&
@@ -29,8 +28,9 @@ export function isMonthKey(key: string): boolean {
   return /^pages\/\d/.test(key);
 }
 
-/** A page that is damaged, or of another version, holds nothing. */
+/** A page that is damaged, or of another version, holds nothing. The version is read without parsing the rest. */
 export function readPage(text: string | null): PageEntry[] {
+  if (!text?.startsWith(`{"version":${OVERVIEW_VERSION},`)) return [];
   return parseStored(pageSchema, text)?.entries ?? [];
 }
 
