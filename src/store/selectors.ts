@@ -8,6 +8,7 @@ import {
   mondayOf,
 } from '../domain/progress/calendar';
 import { weeklyCheckIns } from '../domain/progress/checkIns';
+import { reportOn } from '../domain/progress/periods';
 import { testResults } from '../domain/progress/selfTests';
 import { trendsOf } from '../domain/progress/trends';
 import { reportOnWeek } from '../domain/progress/weeks';
@@ -87,6 +88,12 @@ export const selectThisWeek = createSelector(
   selectToday,
   (sessions, course, today) =>
     reportOnWeek(sessions, course, mondayOf(today), today),
+);
+export const selectPeriod = createSelector(
+  selectSessions,
+  (_: RootState, weeks: number) => weeks,
+  selectToday,
+  reportOn,
 );
 export const selectDaysUntilTest = createSelector(
   selectTests,

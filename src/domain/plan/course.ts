@@ -52,19 +52,24 @@ export function trainingDays(
   days: string[],
   today: string,
 ): TrainingDay[] {
-  return days.map(day => {
-    const training = sessions.filter(
-      session =>
-        session.type === 'training' && dayTrained(session, today) === day,
-    );
-    const completed = training.filter(isCompleted).length;
-    return {
+  const byDay = new Map(
+    days.map(day => [
       day,
-      prescribed: prescribedOn(course, day),
-      completed,
-      endedEarly: training.length - completed,
-    };
-  });
+      {
+        day,
+        prescribed: prescribedOn(course, day),
+        completed: 0,
+        endedEarly: 0,
+      },
+    ]),
+  );
+  for (const session of sessions) {
+    const day = byDay.get(dayTrained(session, today));
+    if (day && session.type === 'training') {
+      day[isCompleted(session) ? 'completed' : 'endedEarly']++;
+    }
+  }
+  return [...byDay.values()];
 }
 
 export interface PlanProgress {

@@ -132,3 +132,19 @@ test('weeks are counted whole across clock changes and the new year, far from UT
   );
   expect(counts).toEqual(Array(3).fill([0, 1, 1, 2]));
 });
+
+test('a run of days has each day once, where a clock change skips midnight too', () => {
+  const runs = withRealTimeZones(MODULES, steady => {
+    process.env.TZ = 'America/Santiago';
+    return [
+      steady.daysFrom('2027-09-04', '2027-09-06'),
+      steady.daysFrom('2027-04-03', '2027-04-05'),
+      steady.daysFrom('2027-01-01', '2027-01-01'),
+    ];
+  });
+  expect(runs).toEqual([
+    ['2027-09-04', '2027-09-05', '2027-09-06'],
+    ['2027-04-03', '2027-04-04', '2027-04-05'],
+    ['2027-01-01'],
+  ]);
+});

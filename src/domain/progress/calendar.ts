@@ -2,14 +2,14 @@
 import { addDays } from 'date-fns/addDays';
 import { millisecondsInWeek } from 'date-fns/constants';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
-import { differenceInMilliseconds } from 'date-fns/differenceInMilliseconds';
-import { lightFormat } from 'date-fns/lightFormat';
+import { formatISO } from 'date-fns/formatISO';
 import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 import memoize from 'lodash/memoize';
 import { wallClock } from '../../utils/timeZone';
 
 const noonOf = (day: string): Date => new Date(`${day}T12:00:00`);
-const asDay = (date: Date): string => lightFormat(date, 'yyyy-MM-dd');
+const asDay = (date: Date): string =>
+  formatISO(date, { representation: 'date' });
 
 export function dayOf(moment: number): string {
   return wallClock(moment).day;
@@ -31,14 +31,16 @@ export const mondayOf = memoize((day: string): string =>
 export function weeksBetween(from: string, to: string): number {
   // A day alone is read as UTC, where all weeks are equally long.
   return (
-    differenceInMilliseconds(mondayOf(to), mondayOf(from)) / millisecondsInWeek
+    (Date.parse(mondayOf(to)) - Date.parse(mondayOf(from))) / millisecondsInWeek
   );
 }
 
-/** Monday to Sunday. */
-export function weekOf(day: string): string[] {
-  const monday = startOfISOWeek(noonOf(day));
-  return Array.from({ length: 7 }, (_, i) => asDay(addDays(monday, i)));
+/** Both ends are included. */
+export function daysFrom(firstDay: string, lastDay: string): string[] {
+  const first = noonOf(firstDay);
+  return Array.from({ length: daysBetween(firstDay, lastDay) + 1 }, (_, i) =>
+    asDay(addDays(first, i)),
+  );
 }
 
 /** 0 when something weekly is due. `done` are the earlier ones, latest first. */

@@ -2,7 +2,7 @@ import { POSITIONS } from '../../constants/labels';
 import type { Course, Position, SessionOverview } from '../../types/records';
 import { type TrainingDay, trainingDays } from '../plan/course';
 import { inPosition, planOf } from '../plan/sessionPlan';
-import { daysAfter, mondayOf, weekOf } from './calendar';
+import { daysAfter, daysFrom, mondayOf } from './calendar';
 import {
   dayTrained,
   isCompleted,
@@ -36,11 +36,11 @@ export function reportOnWeek(
   firstDay: string,
   today: string,
 ): WeekReport {
-  const week = weekOf(firstDay);
+  const sunday = daysAfter(mondayOf(firstDay), 6);
   const sessions = sessionsBetween(
     allSessions,
     firstDay,
-    week[6] >= today ? daysAfter(today, 1) : week[6],
+    sunday < today ? sunday : daysAfter(today, 1),
   );
   const completed = sessions.filter(isCompleted);
   const allTraining = sessions.filter(session => session.type === 'training');
@@ -56,7 +56,7 @@ export function reportOnWeek(
     days: trainingDays(
       sessions,
       course,
-      week.filter(day => day >= firstDay && day <= today),
+      daysFrom(firstDay, sunday < today ? sunday : today),
       today,
     ),
     trainedDays: [

@@ -1,20 +1,16 @@
 import { Fragment, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { BelowTheFold } from '../../components/BelowTheFold';
 import { Card } from '../../components/Card';
 import { Divider } from '../../components/Divider';
-import { LinePair } from '../../components/LinePair';
 import { timeAxisOf } from '../../domain/charts/trendPlot';
 import type { Figure } from '../../domain/progress/trends';
+import { useAppSelector } from '../../hooks/useStore';
 import { Finding } from '../charts/Finding';
 import { TrendChart } from '../charts/TrendChart';
-import {
-  type ClinicianSummary,
-  MEANINGS,
-  type WeekRow,
-} from './clinicianSummary';
+import { MEANINGS, selectSummary } from './clinicianSummary';
 import { ReportedSession } from './ReportedSession';
+import { WeekByWeek } from './WeekByWeek';
 
 function Findings({ figures }: { figures: Figure[] }): ReactNode {
   return figures.map((figure, i) => (
@@ -25,34 +21,10 @@ function Findings({ figures }: { figures: Figure[] }): ReactNode {
   ));
 }
 
-function ReportedWeek({
-  week,
-  days,
-  sessions,
-  lift,
-  hold,
-  pushes,
-}: WeekRow): ReactNode {
-  return (
-    <>
-      <Divider />
-      <View testID="week" accessible>
-        <LinePair strong left={week} right={`Days ${days}`} />
-        <LinePair left={sessions} right={`Pushes ${pushes}`} />
-        <LinePair left={`Lift ${lift}`} right={`Hold ${hold}`} />
-      </View>
-    </>
+export function ClinicianReport({ weeks }: { weeks: number }): ReactNode {
+  const { dates, answers, figures, charts, latest } = useAppSelector(state =>
+    selectSummary(state, weeks),
   );
-}
-
-export function ClinicianReport({
-  dates,
-  answers,
-  figures,
-  charts,
-  weeks,
-  latest,
-}: ClinicianSummary): ReactNode {
   return (
     <>
       {answers.length > 0 && (
@@ -69,13 +41,7 @@ export function ClinicianReport({
         <Findings figures={figures} />
       </Card>
       <BelowTheFold key={dates}>
-        {weeks.length > 0 && (
-          <Card title="Week by week">
-            {weeks.map(row => (
-              <ReportedWeek key={row.week} {...row} />
-            ))}
-          </Card>
-        )}
+        <WeekByWeek weeks={weeks} />
       </BelowTheFold>
       <Card title="Latest sessions">
         <BelowTheFold key={dates}>
@@ -87,9 +53,11 @@ export function ClinicianReport({
           <AppText color="softText">No sessions in this period.</AppText>
         )}
       </Card>
-      <Card title="What the figures mean">
-        <AppText color="softText">{MEANINGS.join('\n\n')}</AppText>
-      </Card>
+      <BelowTheFold>
+        <Card title="What the figures mean">
+          <AppText color="softText">{MEANINGS.join('\n\n')}</AppText>
+        </Card>
+      </BelowTheFold>
     </>
   );
 }

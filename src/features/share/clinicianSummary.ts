@@ -1,26 +1,20 @@
 // Share View and its PDF both show this, so they cannot disagree.
 import { createSelector } from '@reduxjs/toolkit';
 import { correctMeaning } from '../../constants/labels';
-import { planProgress } from '../../domain/plan/course';
-import { progressLabel } from '../../domain/plan/planLabels';
-import { reportOn } from '../../domain/progress/periods';
+import { trainingDays } from '../../domain/plan/course';
+import { daysFrom } from '../../domain/progress/calendar';
 import type { Figure, Trend } from '../../domain/progress/trends';
-import {
-  firstReportedDay,
-  reportOnWeeks,
-  type WeekReport,
-} from '../../domain/progress/weeks';
+import { firstReportedDay } from '../../domain/progress/weeks';
 import {
   selectCheckIns,
   selectCourse,
-  selectSessions,
+  selectPeriod,
   selectToday,
   selectTrends,
 } from '../../store/selectors';
 import type { RootState } from '../../store/slices';
 import type { SessionOverview } from '../../types/records';
 import { formatFullDay } from '../../utils/dateFormat';
-import { floorToTenth, formatDegrees } from '../../utils/format';
 import {
   adherenceFigures,
   checkInFigures,
@@ -40,11 +34,6 @@ export const MEANINGS = [
   correctMeaning(),
 ];
 
-export type WeekRow = Record<
-  'week' | 'days' | 'sessions' | 'lift' | 'hold' | 'pushes',
-  string
->;
-
 export interface ClinicianSummary {
   dates: string;
   /** What a clinician asks first, in that order. */
@@ -52,54 +41,30 @@ export interface ClinicianSummary {
   figures: Figure[];
   /** Those with two results or more in the period. */
   charts: Trend[];
-  weeks: WeekRow[];
   latest: SessionOverview[];
-}
-
-function weekRow(week: WeekReport): WeekRow {
-  const { typicalLiftDeg, typicalHoldSec } = week;
-  const progress = planProgress(week.days);
-  return {
-    week: formatFullDay(week.firstDay),
-    days: `${week.trainedDays.length} of ${week.days.length}`,
-    sessions:
-      progress.prescribed > 0
-        ? `${progressLabel(progress)} prescribed`
-        : `${week.completedCount} completed`,
-    lift:
-      typicalLiftDeg === null
-        ? '–'
-        : `${formatDegrees(typicalLiftDeg)} ${week.position}`,
-    hold:
-      typicalHoldSec === null
-        ? '–'
-        : `${floorToTenth(typicalHoldSec)} of ${week.plannedHoldSec} s`,
-    pushes: week.sessions.length > 0 ? String(week.pushCount) : '–',
-  };
 }
 
 export const selectSummary = createSelector(
   [
-    selectSessions,
+    selectPeriod,
     selectCheckIns,
     selectTrends,
     selectCourse,
     selectToday,
     (_: RootState, weeks: number) => weeks,
   ],
-  (sessions, checkIns, trends, course, today, weekCount): ClinicianSummary => {
-    const report = reportOn(sessions, weekCount, today);
-    const weeks = reportOnWeeks(
+  (report, checkIns, trends, course, today, weekCount): ClinicianSummary => {
+    const days = trainingDays(
       report.sessions,
       course,
-      firstReportedDay(report, course),
+      daysFrom(firstReportedDay(report, course), today),
       today,
     );
     return {
       dates: `${formatFullDay(report.firstDay)} to ${formatFullDay(today)}`,
       answers: [
         ...trends,
-        ...planFigures(course, weeks, today),
+        ...planFigures(course, days, today),
         ...techniqueFigures(report.sessions),
       ],
       figures: [
@@ -114,7 +79,6 @@ export const selectSummary = createSelector(
           points: trend.points.filter(({ day }) => day >= report.firstDay),
         }))
         .filter(({ points }) => points.length > 1),
-      weeks: report.sessions.length > 0 ? weeks.map(weekRow) : [],
       latest: report.sessions.slice(0, SESSIONS_LISTED),
     };
   },

@@ -1,4 +1,4 @@
-import { planProgress } from '../../domain/plan/course';
+import { planProgress, type TrainingDay } from '../../domain/plan/course';
 import {
   planSentence,
   progressLabel,
@@ -8,7 +8,6 @@ import { answersLabel } from '../../domain/progress/checkIns';
 import type { Adherence, PeriodReport } from '../../domain/progress/periods';
 import { totalOf } from '../../domain/progress/repStats';
 import type { Figure } from '../../domain/progress/trends';
-import type { WeekReport } from '../../domain/progress/weeks';
 import type {
   CheckInRecord,
   Course,
@@ -19,10 +18,10 @@ import { pluralize } from '../../utils/format';
 
 export function planFigures(
   course: Course | undefined,
-  weeks: WeekReport[],
+  days: TrainingDay[],
   today: string,
 ): Figure[] {
-  const progress = planProgress(weeks.flatMap(week => week.days));
+  const progress = planProgress(days);
   const figures: Figure[] = [];
   if (progress.prescribed > 0) {
     figures.push({

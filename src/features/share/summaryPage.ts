@@ -6,11 +6,8 @@ import {
 } from '../../domain/charts/trendPlot';
 import type { Figure, Trend } from '../../domain/progress/trends';
 import { formatFullDay } from '../../utils/dateFormat';
-import {
-  type ClinicianSummary,
-  MEANINGS,
-  type WeekRow,
-} from './clinicianSummary';
+import { type ClinicianSummary, MEANINGS } from './clinicianSummary';
+import type { WeekRow } from './weekRows';
 
 // The margins are padding, because iOS ignores those of @page. It fits Letter, the shorter sheet.
 const STYLE = `
@@ -70,7 +67,8 @@ function chart(trend: Trend, axis: TimeAxis): string {
 
 /** One page of HTML, which needs nothing from the network. */
 export function summaryPage(
-  { dates, answers, figures, charts, weeks }: ClinicianSummary,
+  { dates, answers, figures, charts }: ClinicianSummary,
+  weeks: WeekRow[],
   name: string,
 ): string {
   return [

@@ -6,6 +6,7 @@ import { TextField } from '../../components/TextField';
 import { RestoreNotice } from '../../features/history/RestoreNotice';
 import { selectSummary } from '../../features/share/clinicianSummary';
 import { summaryPage } from '../../features/share/summaryPage';
+import { selectWeekRows } from '../../features/share/weekRows';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { selectIsRestoring } from '../../store/selectors';
 import { sharePdf } from '../../store/userThunks';
@@ -18,9 +19,9 @@ export function SavePdfScreen({
   route,
 }: AppScreenProps<'SavePdf'>): ReactNode {
   const dispatch = useAppDispatch();
-  const summary = useAppSelector(state =>
-    selectSummary(state, route.params.weeks),
-  );
+  const { weeks } = route.params;
+  const summary = useAppSelector(state => selectSummary(state, weeks));
+  const rows = useAppSelector(state => selectWeekRows(state, weeks));
   // A filed page could not say that it was made from part of her history.
   const restoring = useAppSelector(selectIsRestoring);
   const [name, setName] = useState('');
@@ -43,7 +44,9 @@ export function SavePdfScreen({
         icon="share"
         label="Make the PDF"
         disabled={restoring}
-        onPress={() => dispatch(sharePdf(summaryPage(summary, name.trim())))}
+        onPress={() =>
+          dispatch(sharePdf(summaryPage(summary, rows, name.trim())))
+        }
       />
     </Screen>
   );

@@ -5,8 +5,7 @@ import { HStack } from '../../components/HStack';
 import { Screen } from '../../components/Screen';
 import { RestoreNotice } from '../../features/history/RestoreNotice';
 import { ClinicianReport } from '../../features/share/ClinicianReport';
-import { selectSummary } from '../../features/share/clinicianSummary';
-import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import { useAppDispatch } from '../../hooks/useStore';
 import { notesHidden } from '../../store/slices';
 import type { AppScreenProps } from '../../types/routes';
 
@@ -16,7 +15,6 @@ export function ShareScreen({
   navigation,
 }: AppScreenProps<'Share'>): ReactNode {
   const [weeks, setWeeks] = useState(12);
-  const summary = useAppSelector(state => selectSummary(state, weeks));
   const dispatch = useAppDispatch();
   useEffect(() => {
     dispatch(notesHidden.actions.hide());
@@ -44,7 +42,7 @@ export function ShareScreen({
         onChoose={setWeeks}
       />
       <RestoreNotice />
-      <ClinicianReport {...summary} />
+      <ClinicianReport weeks={weeks} />
     </Screen>
   );
 }
