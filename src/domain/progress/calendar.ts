@@ -35,7 +35,7 @@ export function weeksBetween(from: string, to: string): number {
   );
 }
 
-/** Both ends are included. */
+/** Both ends are included. It steps by noons, because a clock change can skip a midnight. */
 export function daysFrom(firstDay: string, lastDay: string): string[] {
   const first = noonOf(firstDay);
   return Array.from({ length: daysBetween(firstDay, lastDay) + 1 }, (_, i) =>
